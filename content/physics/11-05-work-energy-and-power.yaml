@@ -172,22 +172,22 @@ questions:
       The block gains speed until $kx = mg$, at $x = 0.1\,\mathrm{m}$. There $K = 20(0.5) - 100(0.1)^2 = 9\,\mathrm{J}$, so $v = 3\,\mathrm{m\,s^{-1}}$.
 
       It stops where $20(0.4 + x) = 100x^2$, at $x = 0.4\,\mathrm{m}$. The speed at first contact, $2\sqrt2\,\mathrm{m\,s^{-1}}$, is not the greatest.
-  - key: bob-after-string-slackens
+  - key: bob-swings-round-peg
     topic: energy
     type: single
     difficulty: 5
     mode: standard
     stem: |-
-      A bob hanging on a light string of length $l$ is given a horizontal speed $\sqrt{7gl/2}$. The greatest height that it reaches above its starting point is
+      A bob on a light string $95\,\mathrm{cm}$ long is released from rest with the string taut and horizontal. The string catches on a thin peg $45\,\mathrm{cm}$ directly below the support. The greatest height that the bob then reaches above its lowest point is
     options:
-      - '$3l/2$'
-      - '$27l/16$'
-      - '$25l/16$'
-      - '$7l/4$'
+      - '$80.0\,\mathrm{cm}$'
+      - '$89.6\,\mathrm{cm}$'
+      - '$85.4\,\mathrm{cm}$'
+      - '$95.0\,\mathrm{cm}$'
     answer: 'B'
     solution: |-
-      Let the string go slack at $\phi$ above the horizontal, where $v^2 = gl\sin\phi$. Energy gives $v^2 = 3.5gl - 2gl(1 + \sin\phi)$, so $\sin\phi = 1/2$. The height there is $3l/2$ and $v^2 = gl/2$.
+      The bob circles the peg with $r = 0.5\,\mathrm{m}$. The string goes slack at $\phi$ above the horizontal, where $v^2 = gr\sin\phi$. Energy gives $v^2 = 2g(0.45 - r\sin\phi)$, so $\sin\phi = 0.6$, at a height of $80\,\mathrm{cm}$.
 
-      The bob is now a projectile moving at $60^\circ$ above the horizontal. It rises a further $v^2\sin^2 60^\circ/(2g) = 3l/16$, to $27l/16$.
+      The bob is now a projectile with vertical velocity $v\cos\phi$. It rises a further $v^2\cos^2\phi/(2g) = 9.6\,\mathrm{cm}$, to $89.6\,\mathrm{cm}$.
 
-      The value $7l/4$ assumes that it has no speed at the top.
+      It does not regain $95\,\mathrm{cm}$, because it still moves horizontally at the top.

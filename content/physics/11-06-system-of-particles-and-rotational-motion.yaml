@@ -417,16 +417,18 @@ questions:
       Take friction $f$ forwards. Then $F + f = Ma$ and $(F - f)R = \tfrac12 MRa$. So $a = 4F/(3M)$ and $f = F/3$, which is positive and hence forwards.
 
       The end of the tape moves by $2s$, so the kinetic energy is $2Fs$.
-  - key: cue-height
+  - key: ball-struck-above-centre
     topic: rolling
     type: numeric
     difficulty: 4
     mode: standard
     stem: |-
-      A uniform solid ball of radius $3.5\,\mathrm{cm}$ rests on a smooth table. It receives a horizontal impulse in the vertical plane through its centre and at once rolls without slipping. At what height above the table, in centimetres, was it struck? Give one decimal place.
-    answer: '4.9'
+      A uniform solid ball of radius $5\,\mathrm{cm}$ rests on a rough level table. A sharp horizontal blow, $6\,\mathrm{cm}$ above the table and in the vertical plane through its centre, starts it off at $2.8\,\mathrm{m\,s^{-1}}$. Find its speed once it rolls without slipping, in $\mathrm{m\,s^{-1}}$, to one decimal place.
+    answer: '2.4'
     solution: |-
-      For an impulse $J$ at a height $h$ above the centre, $J = Mv$ and $Jh = \tfrac25 MR^2\omega$. With $v = \omega R$, $h = 2R/5$. The height above the table is $7R/5 = 4.9\,\mathrm{cm}$.
+      The blow at height $h$ gives angular momentum $Mv_0h$ about a point on the line of contact. Friction has no torque about that point.
+
+      In pure rolling this angular momentum is $\tfrac75 MvR$. So $v = 5v_0h/(7R) = 2.4\,\mathrm{m\,s^{-1}}$.
   - key: spinning-disc-set-down
     topic: rolling
     type: single

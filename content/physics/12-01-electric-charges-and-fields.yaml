@@ -168,18 +168,18 @@ questions:
     difficulty: 5
     mode: standard
     stem: |-
-      An imaginary closed cylinder has radius $12\,\mathrm{cm}$ and length $14\,\mathrm{cm}$. A charge $+q$ is on its axis, inside it, $5\,\mathrm{cm}$ from the left face. Another charge $+q$ is on the axis outside it, $2\,\mathrm{cm}$ from the right face. Take $1/\sqrt{37} = 0.164$. The outward flux through the curved surface is about
+      An imaginary closed cylinder has radius $24\,\mathrm{cm}$ and length $14\,\mathrm{cm}$. A charge $+q$ is at its centre. Another charge $+q$ is outside it on its axis, $18\,\mathrm{cm}$ from the nearer flat face. The outward flux through the curved surface is
     options:
-      - '$0.49q/\varepsilon_0$'
-      - '$0.81q/\varepsilon_0$'
-      - '$1.00q/\varepsilon_0$'
-      - '$0.17q/\varepsilon_0$'
+      - '$0.28q/\varepsilon_0$'
+      - '$0.38q/\varepsilon_0$'
+      - '$0.62q/\varepsilon_0$'
+      - '$0.18q/\varepsilon_0$'
     answer: 'B'
     solution: |-
       A disc that subtends a half-angle $\theta$ at a charge intercepts a fraction $(1 - \cos\theta)/2$ of its flux.
 
-      For the inner charge the faces have $\cos\theta = 5/13$ and $3/5$, so the curved surface gets $(5/13 + 3/5)/2 = 0.492$.
+      For the inner charge each face has $\cos\theta = 7/25$ and takes $0.36$, leaving $0.28$ for the curved surface.
 
-      For the outer charge the faces have $\cos\theta = 0.164$ and $4/5$. What enters the near face and misses the far one leaves by the curved surface: $(0.8 - 0.164)/2 = 0.318$.
+      For the outer charge the faces have $\cos\theta = 0.6$ and $0.8$. A fraction $0.2$ enters the near face and $0.1$ leaves by the far one, so $0.1$ leaves by the curved surface.
 
-      The total is $0.81q/\varepsilon_0$. An outside charge gives zero flux through the whole surface, not through each part.
+      The total is $0.38q/\varepsilon_0$. An outside charge gives zero flux through the whole surface, not through each part.
