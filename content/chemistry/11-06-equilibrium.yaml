@@ -385,7 +385,7 @@ questions:
       - '1000 mL'
     answer: 'A'
     solution: |-
-      Ionisation is not small, so $K_a = (0.01)^2/(0.060-0.01) = 2\times10^{-3}$.
+      Ionisation is not small, so $K_a = (0.01)^2/(0.060-0.01)$ $= 2\times10^{-3}$.
 
       At pH 3, $[\ce{HA}] = 10^{-6}/K_a = 5\times10^{-4}$ M, and the total with the ionised part is $1.5\times10^{-3}$ M. This is a 40-fold dilution, to 400 mL. The small-ionisation formula wrongly gives 1000 mL.
   - key: which-mixtures-buffer
