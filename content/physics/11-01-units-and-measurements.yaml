@@ -63,11 +63,11 @@ questions:
     stem: |-
       The mass of a piece of foil is recorded as $0.040500\,\mathrm{g}$. How many significant figures does this reading have?
     options:
-      - '$7$'
-      - '$6$'
-      - '$3$'
       - '$5$'
-    answer: 'D'
+      - '$3$'
+      - '$6$'
+      - '$7$'
+    answer: 'A'
     solution: |-
       The zeros before the 4 only fix the decimal point. The digits 4, 0, 5, 0, 0 all count, so there are five. Dropping the trailing zeros gives three, but after a decimal point they are significant.
   - key: ratio-of-force-constants
@@ -78,11 +78,11 @@ questions:
     stem: |-
       A force depends on position $x$ and time $t$ as $F = a\sqrt{x} + bt^2$. The dimensions of $a/b$ are
     options:
-      - '$[\mathrm{L^{-1/2}T^{2}}]$'
       - '$[\mathrm{ML^{-1/2}T^{2}}]$'
       - '$[\mathrm{L^{-1/2}T^{-2}}]$'
+      - '$[\mathrm{L^{-1/2}T^{2}}]$'
       - '$[\mathrm{L^{1/2}T^{-2}}]$'
-    answer: 'A'
+    answer: 'C'
     solution: |-
       The two terms have the same dimensions, so $[a]\,\mathrm{L^{1/2}} = [b]\,\mathrm{T^2}$. Hence $[a/b] = [\mathrm{L^{-1/2}T^2}]$. Mass cancels in the ratio.
   - key: wire-density-error
@@ -103,11 +103,11 @@ questions:
     stem: |-
       In a system of units, the units of mass, length and time are $2\,\mathrm{kg}$, $5\,\mathrm{m}$ and $10\,\mathrm{s}$. What is the numerical value of an energy of $20\,\mathrm{J}$ in this system?
     options:
-      - '$40$'
       - '$4$'
+      - '$40$'
       - '$200$'
       - '$10$'
-    answer: 'A'
+    answer: 'B'
     solution: |-
       Energy has dimensions $[\mathrm{ML^2T^{-2}}]$, so the new unit is $2 \times 5^2/10^2 = 0.5\,\mathrm{J}$. The value is $20/0.5 = 40$. Multiplying by the unit instead of dividing gives 10.
   - key: screw-gauge-reading
@@ -135,11 +135,11 @@ questions:
     stem: |-
       A liquid has density $\rho$, surface tension $S$ and coefficient of viscosity $\eta$. Which combination has the dimensions of length?
     options:
-      - '$\dfrac{\eta^3}{\rho S^2}$'
       - '$\dfrac{\eta^2}{\rho S}$'
+      - '$\dfrac{\eta^3}{\rho S^2}$'
       - '$\dfrac{S^2}{\rho\eta}$'
       - '$\dfrac{\eta}{\rho S}$'
-    answer: 'B'
+    answer: 'A'
     solution: |-
       $[\eta] = \mathrm{ML^{-1}T^{-1}}$, $[\rho] = \mathrm{ML^{-3}}$ and $[S] = \mathrm{MT^{-2}}$.
 
@@ -153,10 +153,10 @@ questions:
       A convex lens forms a real image. The object and image distances are measured independently as $(30.0 \pm 0.3)\,\mathrm{cm}$ and $(60.0 \pm 0.6)\,\mathrm{cm}$. The focal length, with its maximum error, is
     options:
       - '$(20.0 \pm 0.9)\,\mathrm{cm}$'
-      - '$(20.0 \pm 0.2)\,\mathrm{cm}$'
       - '$(20.0 \pm 0.6)\,\mathrm{cm}$'
       - '$(20.0 \pm 0.4)\,\mathrm{cm}$'
-    answer: 'B'
+      - '$(20.0 \pm 0.2)\,\mathrm{cm}$'
+    answer: 'D'
     solution: |-
       With magnitudes, $1/f = 1/u + 1/v$ gives $f = 20.0\,\mathrm{cm}$. Differentiating,
 
@@ -172,13 +172,35 @@ questions:
       The power radiated by a slowly moving charged particle depends only on its charge $q$, its acceleration $a$, the permittivity $\varepsilon_0$ and the speed of light $c$. An alpha particle and a deuteron are released in the same uniform electric field. The ratio of the power radiated by the alpha particle to that radiated by the deuteron is
     options:
       - '$2$'
+      - '$4$'
       - '$16$'
       - '$1$'
-      - '$4$'
-    answer: 'D'
+    answer: 'B'
     solution: |-
       Power has no dimension of current, so $q$ and $\varepsilon_0$ appear only as $q^2/\varepsilon_0$, with dimensions $\mathrm{ML^3T^{-2}}$. Matching mass fixes its power at 1.
 
       Put $P \propto (q^2/\varepsilon_0)a^xc^y$. Length gives $3 + x + y = 2$ and time gives $2 + 2x + y = 3$, so $x = 2$ and $y = -3$. Thus $P \propto q^2a^2$.
 
       Both particles have the same $q/m$ and so the same acceleration. The alpha particle has twice the charge, and the ratio is 4. Ignoring its greater mass gives 16.
+  - key: match-quantities-to-dimensions
+    topic: dimensions
+    type: single
+    difficulty: 3
+    mode: standard
+    stem: |-
+      Match each quantity with its dimensions.
+
+      | Quantity | Dimensions |
+      | --- | --- |
+      | P. Angular impulse | I. $\mathrm{MT^{-2}}$ |
+      | Q. Energy density | II. $\mathrm{MT^{-3}}$ |
+      | R. Spring constant | III. $\mathrm{ML^2T^{-1}}$ |
+      | S. Wave intensity | IV. $\mathrm{ML^{-1}T^{-2}}$ |
+    options:
+      - 'P-II, Q-IV, R-I, S-III'
+      - 'P-III, Q-IV, R-II, S-I'
+      - 'P-III, Q-I, R-IV, S-II'
+      - 'P-III, Q-IV, R-I, S-II'
+    answer: 'D'
+    solution: |-
+      Angular impulse is torque times time, $\mathrm{ML^2T^{-1}}$. Energy density is energy per volume, $\mathrm{ML^{-1}T^{-2}}$. A spring constant is force per length, $\mathrm{MT^{-2}}$. Intensity is power per area, $\mathrm{MT^{-3}}$.

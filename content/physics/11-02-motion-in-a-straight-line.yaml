@@ -142,7 +142,7 @@ questions:
       - '$0.35$'
     answer: 'D'
     solution: |-
-      Since $v^2 - u^2 = 2as$, the fraction is $(10^2 - 4^2)/(16^2 - 4^2) = 84/240 = 0.35$. The speed is $10\,\mathrm{m\,s^{-1}}$ at half the time, not at half the length.
+      Since $v^2 - u^2 = 2as$, the fraction is $(10^2 - 4^2)/(16^2 - 4^2) = 0.35$. The speed is $10\,\mathrm{m\,s^{-1}}$ at half the time, not at half the length.
   - key: boat-with-drag
     topic: graphs
     type: single

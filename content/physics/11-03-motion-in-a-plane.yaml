@@ -181,4 +181,4 @@ questions:
 
       At a normal impact the velocity along the incline is zero, so $u\cos\alpha = gT\sin 30^\circ$. Hence $\cot\alpha = 2\tan 30^\circ$ and $\cos^2\alpha = 4/7$.
 
-      The distance is $u^2\cos^2\alpha/(2g\sin 30^\circ) = 112/10 = 11.2\,\mathrm{m}$. The value $13.1\,\mathrm{m}$ is the greatest range up the incline, which needs a different angle.
+      The distance is $u^2\cos^2\alpha/(2g\sin 30^\circ) = 11.2\,\mathrm{m}$. The value $13.1\,\mathrm{m}$ is the greatest range up the incline, which needs a different angle.

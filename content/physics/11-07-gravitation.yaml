@@ -70,8 +70,8 @@ questions:
     options:
       - 'Angular momentum about the Sun'
       - 'Angular velocity about the Sun'
-      - 'Potential energy in the Sun''s field'
       - 'Magnitude of linear momentum'
+      - 'Potential energy in the Sun''s field'
     answer: 'A'
     solution: |-
       The Sun's pull is directed at the Sun and has no torque about it, so angular momentum is conserved. Speed, angular velocity and potential energy all change with distance.
@@ -110,9 +110,9 @@ questions:
     options:
       - '$12\,\mathrm{h}$'
       - '$21\,\mathrm{h}$'
-      - '$24\,\mathrm{h}$'
       - '$56\,\mathrm{h}$'
-    answer: 'C'
+      - '$24\,\mathrm{h}$'
+    answer: 'D'
     solution: |-
       The orbital radii are $2R$ and $8R$. By Kepler's third law, $T = 3 \times 4^{3/2} = 24\,\mathrm{h}$. Using the heights as radii gives $56\,\mathrm{h}$.
   - key: potential-at-null-point
@@ -172,12 +172,29 @@ questions:
     options:
       - '$3\sqrt3\,T/2$ and $v/\sqrt3$'
       - '$\sqrt2\,T$ and $v/\sqrt3$'
-      - '$2\sqrt2\,T$ and $v/\sqrt6$'
       - '$\sqrt2\,T$ and $v/\sqrt6$'
-    answer: 'D'
+      - '$2\sqrt2\,T$ and $v/\sqrt6$'
+    answer: 'C'
     solution: |-
       The energy becomes $(\tfrac34 - 1)GMm/r = -GMm/(4r)$, so the semi-major axis is $2r$ and the farthest distance is $3r$.
 
       The new period is $2^{3/2}T$, and half of it is $\sqrt2\,T$.
 
       Angular momentum gives a speed $\sqrt{3/2}\,v/3 = v/\sqrt6$ there. The value $v/\sqrt3$ belongs to a circular orbit of radius $3r$.
+  - key: pen-in-space-station
+    topic: orbits
+    type: single
+    difficulty: 2
+    mode: standard
+    stem: |-
+      **Assertion:** A pen released inside a space station orbiting $400\,\mathrm{km}$ above the Earth floats beside the astronaut.
+
+      **Reason:** The Earth's gravitational field is negligible at that height.
+    options:
+      - 'The assertion is true, but the reason is false'
+      - 'The assertion is false, but the reason is true'
+      - 'Both are true, but the reason does not explain the assertion'
+      - 'Both are true, and the reason explains the assertion'
+    answer: 'A'
+    solution: |-
+      At that height the field is still about $(6400/6800)^2$, or $89\%$, of its surface value. The pen floats because it and the station are in free fall with the same acceleration.

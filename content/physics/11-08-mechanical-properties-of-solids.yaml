@@ -79,7 +79,7 @@ questions:
       A steel wire of length $3\,\mathrm{m}$ and cross-section $0.5\,\mathrm{mm^{2}}$ carries a tension of $80\,\mathrm{N}$. With $Y = 2 \times 10^{11}\,\mathrm{Pa}$, find its extension in millimetres, to one decimal place.
     answer: '2.4'
     solution: |-
-      $AY = 0.5 \times 10^{-6} \times 2 \times 10^{11} = 10^5\,\mathrm{N}$. So $\Delta L = FL/(AY) = 240/10^5\,\mathrm{m} = 2.4\,\mathrm{mm}$.
+      $AY = 0.5 \times 10^{-6} \times 2 \times 10^{11} = 10^5\,\mathrm{N}$. So $\Delta L = FL/(AY) = 2.4\,\mathrm{mm}$.
   - key: two-materials-graph
     topic: young
     type: single

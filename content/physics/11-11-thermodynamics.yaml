@@ -181,7 +181,7 @@ questions:
       - '$20P_0V_0$'
     answer: 'A'
     solution: |-
-      In units of $P_0$ and $V_0$, $P = 8 - V$. Then $dQ = \tfrac52 P\,dV + \tfrac32 V\,dP = (20 - 4V)\,dV$, which is positive up to $V = 5$.
+      In units of $P_0$ and $V_0$, $P = 8 - V$. Then $dQ = \tfrac52 P\,dV + \tfrac32 V\,dP$ becomes $(20 - 4V)\,dV$, which is positive up to $V = 5$.
 
       From $V = 1$ to $5$, $W = 20$ and $\Delta U = \tfrac32(15 - 7) = 12$, so $Q = 32P_0V_0$.
 

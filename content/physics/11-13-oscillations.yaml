@@ -84,7 +84,7 @@ questions:
       A particle in simple harmonic motion has amplitude $13\,\mathrm{cm}$ and angular frequency $4\,\mathrm{rad\,s^{-1}}$. Find its speed, in $\mathrm{cm\,s^{-1}}$, when it is $5\,\mathrm{cm}$ from the mean position.
     answer: '48'
     solution: |-
-      $v = \omega\sqrt{A^2 - x^2} = 4\sqrt{169 - 25} = 48\,\mathrm{cm\,s^{-1}}$.
+      $v = \omega\sqrt{A^2 - x^2}$, which is $4\sqrt{169 - 25} = 48\,\mathrm{cm\,s^{-1}}$.
   - key: energy-ratio-position
     topic: shm
     type: single

@@ -65,9 +65,9 @@ questions:
       A material has a relative permeability of $0.99998$. It is
     options:
       - 'diamagnetic'
+      - 'superconducting'
       - 'ferromagnetic'
       - 'paramagnetic'
-      - 'superconducting'
     answer: 'A'
     solution: |-
       $\chi = \mu_r - 1 = -2 \times 10^{-5}$ is small and negative, which marks an ordinary diamagnetic material. A superconductor has $\mu_r = 0$.
@@ -81,8 +81,8 @@ questions:
     options:
       - '$20\,\mathrm{\mu T}$, along the moment'
       - '$10\,\mathrm{\mu T}$, opposite to the moment'
-      - '$20\,\mathrm{\mu T}$, opposite to the moment'
       - '$10\,\mathrm{\mu T}$, along the moment'
+      - '$20\,\mathrm{\mu T}$, opposite to the moment'
     answer: 'B'
     solution: |-
       $B = 10^{-7} \times 0.8/0.2^3 = 10^{-5}\,\mathrm{T}$. Beside a magnet the lines run from north to south, opposite to the moment. The axial field at this distance is $20\,\mathrm{\mu T}$.
@@ -119,11 +119,11 @@ questions:
     stem: |-
       A torque of $0.06\,\mathrm{N\,m}$ holds a magnet with its moment at $30^\circ$ to a uniform field. The work needed to turn it slowly from alignment with the field to $120^\circ$ is
     options:
-      - '$0.24\,\mathrm{J}$'
       - '$0.06\,\mathrm{J}$'
-      - '$0.09\,\mathrm{J}$'
       - '$0.18\,\mathrm{J}$'
-    answer: 'D'
+      - '$0.09\,\mathrm{J}$'
+      - '$0.24\,\mathrm{J}$'
+    answer: 'B'
     solution: |-
       $mB\sin 30^\circ = 0.06$ gives $mB = 0.12\,\mathrm{J}$. The work is $mB(1 - \cos 120^\circ) = 0.18\,\mathrm{J}$. Taking the cosine as positive gives $0.06\,\mathrm{J}$.
   - key: core-in-solenoid
@@ -134,11 +134,11 @@ questions:
     stem: |-
       A long solenoid carries a fixed current. It is then filled with a linear material of relative permeability 500. Which statements about its interior are correct?
     options:
-      - 'The field $B$ becomes 500 times as large'
-      - 'The magnetic intensity $H$ is unchanged'
-      - 'The magnetisation is 501 times $H$'
       - 'The magnetisation is directed opposite to $H$'
-    answer: 'A, B'
+      - 'The magnetisation is 501 times $H$'
+      - 'The magnetic intensity $H$ is unchanged'
+      - 'The field $B$ becomes 500 times as large'
+    answer: 'C, D'
     solution: |-
       $H = nI$ depends only on the winding and the current, so $B = \mu_0\mu_rH$ rises by a factor 500. The magnetisation is $(\mu_r - 1)H = 499H$, along $H$.
   - key: magnets-tied-together
@@ -149,11 +149,11 @@ questions:
     stem: |-
       Two bar magnets are tied one on top of the other and suspended to swing in a uniform horizontal field. The period of small swings is $3\,\mathrm{s}$ with like poles together and $6\,\mathrm{s}$ when one magnet is reversed. The ratio of the larger moment to the smaller is
     options:
-      - '$4 : 1$'
-      - '$2 : 1$'
       - '$5 : 3$'
+      - '$2 : 1$'
+      - '$4 : 1$'
       - '$3 : 1$'
-    answer: 'C'
+    answer: 'A'
     solution: |-
       The moment of inertia is the same in both cases, so $T^2$ varies inversely as the net moment. Then $(m_1 + m_2)/(m_1 - m_2) = 4$, giving $m_1 : m_2 = 5 : 3$. Forgetting to square the periods gives $3 : 1$.
   - key: floating-magnet
@@ -164,12 +164,31 @@ questions:
     stem: |-
       A short magnet is fixed at the bottom of a smooth vertical glass tube, with its axis vertical. A second short magnet, which cannot turn over, floats above it at a height $h$ much greater than their lengths. The period of small vertical oscillations of the upper magnet is
     options:
-      - '$\pi\sqrt{h/g}$'
       - '$\pi\sqrt{2h/g}$'
       - '$2\pi\sqrt{h/(3g)}$'
       - '$2\pi\sqrt{h/g}$'
-    answer: 'A'
+      - '$\pi\sqrt{h/g}$'
+    answer: 'D'
     solution: |-
       The axial field, and so the energy of the upper dipole, varies as $1/z^3$. The repulsion is therefore $F = C/z^4$, and it equals the weight $Mg$ at $z = h$.
 
       The effective spring constant is $-dF/dz = 4Mg/h$. So $\omega^2 = 4g/h$ and $T = \pi\sqrt{h/g}$. Taking the force to vary like the field gives $2\pi\sqrt{h/(3g)}$.
+  - key: surface-around-one-pole
+    topic: dipoles
+    type: single
+    difficulty: 2
+    mode: standard
+    stem: |-
+      **Statement I:** The net magnetic flux through a closed surface that encloses only the north end of a bar magnet is zero.
+
+      **Statement II:** Inside a bar magnet, the lines of $\vec B$ run from its north end to its south end.
+
+      Which statements are true?
+    options:
+      - 'Both statements'
+      - 'Only statement II'
+      - 'Only statement I'
+      - 'Neither statement'
+    answer: 'C'
+    solution: |-
+      The lines of $\vec B$ form closed loops and run from south to north inside the magnet. Every line that leaves the surface through the air enters it through the magnet, so the net flux is zero.
