@@ -148,14 +148,14 @@ questions:
       | Taxon | Category |
       | --- | --- |
       | P. Polymoniales | 1. Genus |
-      | Q. Convolvulaceae | 2. Class |
-      | R. *Petunia* | 3. Order |
-      | S. Dicotyledonae | 4. Family |
+      | Q. Convolvulaceae | 2. Family |
+      | R. *Petunia* | 3. Class |
+      | S. Dicotyledonae | 4. Order |
     options:
-      - 'P-3, Q-4, R-1, S-2'
+      - 'P-4, Q-2, R-1, S-3'
+      - 'P-2, Q-4, R-3, S-1'
+      - 'P-4, Q-2, R-3, S-1'
       - 'P-2, Q-4, R-1, S-3'
-      - 'P-3, Q-4, R-2, S-1'
-      - 'P-4, Q-3, R-1, S-2'
     answer: 'A'
     solution: |-
       Polymoniales is an order that includes the families Convolvulaceae and Solanaceae. *Petunia* is a genus of Solanaceae, and Dicotyledonae is a class. The ending -ales marks an order and -aceae a family.

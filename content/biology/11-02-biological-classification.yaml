@@ -137,15 +137,15 @@ questions:
 
       | Fungus | Class |
       | --- | --- |
-      | P. *Albugo* | 1. Basidiomycetes |
-      | Q. *Claviceps* | 2. Deuteromycetes |
-      | R. *Ustilago* | 3. Phycomycetes |
-      | S. *Colletotrichum* | 4. Ascomycetes |
+      | P. *Albugo* | 1. Deuteromycetes |
+      | Q. *Claviceps* | 2. Phycomycetes |
+      | R. *Ustilago* | 3. Ascomycetes |
+      | S. *Colletotrichum* | 4. Basidiomycetes |
     options:
-      - 'P-3, Q-4, R-1, S-2'
-      - 'P-3, Q-1, R-4, S-2'
-      - 'P-4, Q-3, R-1, S-2'
-      - 'P-2, Q-4, R-1, S-3'
+      - 'P-2, Q-3, R-4, S-1'
+      - 'P-2, Q-4, R-3, S-1'
+      - 'P-1, Q-3, R-4, S-2'
+      - 'P-1, Q-4, R-3, S-2'
     answer: 'A'
     solution: |-
       *Albugo*, a parasite of mustard, is a phycomycete. *Claviceps* is a sac fungus, the smut *Ustilago* is a basidiomycete, and *Colletotrichum* is listed among the imperfect fungi.
@@ -172,21 +172,21 @@ questions:
     stem: |-
       Which statements are correct?
 
-      I. Chemosynthetic bacteria obtain energy by oxidising inorganic substances.
+      I. The spores of slime moulds lack true walls.
 
-      II. The spores of slime moulds lack true walls.
+      II. Chemosynthetic bacteria obtain energy by oxidising inorganic substances.
 
       III. Whittaker's system places *Chlorella* and *Amoeba* in one kingdom.
 
       IV. The organisms that cause red tides have overlapping silica shells.
     options:
-      - 'I and III only'
+      - 'II and III only'
       - 'I and II only'
-      - 'I, III and IV only'
+      - 'II, III and IV only'
       - 'III and IV only'
     answer: 'A'
     solution: |-
-      Chemosynthetic bacteria oxidise substances such as ammonia and nitrite (I). Protista brought together unicellular eukaryotes such as *Chlorella* and *Amoeba* (III). Slime mould spores have true walls, and red tides are caused by dinoflagellates with cellulose plates.
+      Chemosynthetic bacteria oxidise substances such as ammonia and nitrite (II). Protista brought together unicellular eukaryotes such as *Chlorella* and *Amoeba* (III). Slime mould spores have true walls, and red tides are caused by dinoflagellates with cellulose plates.
   - key: three-fungal-isolates
     topic: fungi
     type: single

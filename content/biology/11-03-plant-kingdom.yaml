@@ -150,13 +150,13 @@ questions:
       | --- | --- |
       | P. *Ulothrix* | 1. Similar, without flagella |
       | Q. *Spirogyra* | 2. Static egg, motile male |
-      | R. *Fucus* | 3. Static egg, non-motile male |
-      | S. *Polysiphonia* | 4. Similar, with flagella |
+      | R. *Fucus* | 3. Similar, with flagella |
+      | S. *Polysiphonia* | 4. Static egg, non-motile male |
     options:
-      - 'P-4, Q-1, R-2, S-3'
-      - 'P-1, Q-4, R-3, S-2'
-      - 'P-1, Q-4, R-2, S-3'
-      - 'P-4, Q-1, R-3, S-2'
+      - 'P-3, Q-1, R-2, S-4'
+      - 'P-1, Q-3, R-4, S-2'
+      - 'P-1, Q-3, R-2, S-4'
+      - 'P-3, Q-1, R-4, S-2'
     answer: 'A'
     solution: |-
       *Ulothrix* and *Spirogyra* are both isogamous, but only *Ulothrix* has flagellated gametes. *Fucus* and *Polysiphonia* are both oogamous, but the red alga *Polysiphonia* has no motile cells.

@@ -134,7 +134,7 @@ questions:
       | S. *Balanoglossus* | 4. Nephridia |
     options:
       - 'P-4, Q-3, R-2, S-1'
-      - 'P-1, Q-2, R-4, S-3'
+      - 'P-4, Q-3, R-1, S-2'
       - 'P-3, Q-4, R-2, S-1'
       - 'P-3, Q-4, R-1, S-2'
     answer: 'C'

@@ -136,15 +136,15 @@ questions:
 
       | Plant | Placentation |
       | --- | --- |
-      | P. *Argemone* | 1. Basal |
-      | Q. Lemon | 2. Free central |
-      | R. Primrose | 3. Parietal |
-      | S. Marigold | 4. Axile |
+      | P. *Argemone* | 1. Parietal |
+      | Q. Lemon | 2. Axile |
+      | R. Primrose | 3. Basal |
+      | S. Marigold | 4. Free central |
     options:
-      - 'P-3, Q-4, R-2, S-1'
-      - 'P-4, Q-3, R-2, S-1'
-      - 'P-1, Q-4, R-2, S-3'
+      - 'P-1, Q-2, R-4, S-3'
       - 'P-3, Q-2, R-4, S-1'
+      - 'P-3, Q-4, R-2, S-1'
+      - 'P-1, Q-4, R-2, S-3'
     answer: 'A'
     solution: |-
       *Argemone* bears ovules on the ovary wall (parietal). Lemon has a central axis with septa (axile), primrose has a central axis without septa (free central), and marigold has a single basal ovule.

@@ -137,15 +137,15 @@ questions:
 
       | Epithelium | Site |
       | --- | --- |
-      | P. Simple squamous | 1. Fallopian tube |
-      | Q. Brush-bordered cuboidal | 2. Buccal cavity |
+      | P. Simple squamous | 1. Buccal cavity |
+      | Q. Brush-bordered cuboidal | 2. Proximal tubule |
       | R. Ciliated | 3. Lung alveoli |
-      | S. Compound | 4. Proximal tubule |
+      | S. Compound | 4. Fallopian tube |
     options:
-      - 'P-4, Q-3, R-1, S-2'
-      - 'P-2, Q-4, R-1, S-3'
-      - 'P-3, Q-4, R-1, S-2'
-      - 'P-3, Q-1, R-4, S-2'
+      - 'P-1, Q-4, R-2, S-3'
+      - 'P-1, Q-2, R-4, S-3'
+      - 'P-3, Q-2, R-4, S-1'
+      - 'P-3, Q-4, R-2, S-1'
     answer: 'C'
     solution: |-
       Thin squamous cells allow diffusion in the alveoli. Microvilli aid reabsorption in the proximal tubule, cilia move the ovum along the fallopian tube, and compound epithelium protects the buccal cavity.

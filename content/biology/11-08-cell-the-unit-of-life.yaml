@@ -332,15 +332,15 @@ questions:
 
       | Structure | Function |
       | --- | --- |
-      | P. Golgi apparatus | 1. Traps light |
-      | Q. Thylakoid | 2. Expels water |
-      | R. Centriole | 3. Forms glycolipids |
-      | S. Contractile vacuole | 4. Forms a basal body |
+      | P. Golgi apparatus | 1. Forms a basal body |
+      | Q. Thylakoid | 2. Forms glycolipids |
+      | R. Centriole | 3. Traps light |
+      | S. Contractile vacuole | 4. Expels water |
     options:
-      - 'P-3, Q-1, R-2, S-4'
-      - 'P-3, Q-1, R-4, S-2'
-      - 'P-4, Q-1, R-3, S-2'
-      - 'P-2, Q-3, R-4, S-1'
+      - 'P-2, Q-4, R-1, S-3'
+      - 'P-2, Q-3, R-1, S-4'
+      - 'P-1, Q-3, R-2, S-4'
+      - 'P-1, Q-4, R-2, S-3'
     answer: 'B'
     solution: |-
       The Golgi apparatus forms glycoproteins and glycolipids. Thylakoids hold chlorophyll, centrioles form the basal bodies of cilia, and the contractile vacuole expels excess water.
@@ -454,18 +454,18 @@ questions:
     stem: |-
       In a mutant animal cell, vesicles that leave the ER cannot fuse with the Golgi apparatus. Which newly made proteins will fail to reach their destination?
 
-      I. A lysosomal protease
+      I. A protein encoded by mitochondrial DNA
 
       II. An enzyme of glycolysis
 
       III. A secreted glycoprotein
 
-      IV. A protein encoded by mitochondrial DNA
+      IV. A lysosomal protease
     options:
-      - 'I and III only'
+      - 'III and IV only'
       - 'III only'
       - 'I, III and IV only'
-      - 'II and IV only'
+      - 'I and II only'
     answer: 'A'
     solution: |-
       Lysosomal enzymes and secreted proteins both travel from rough ER through the Golgi apparatus. Glycolytic enzymes are made on free ribosomes and stay in the cytosol, and mitochondrial genes are translated inside the mitochondrion.

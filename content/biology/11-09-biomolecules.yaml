@@ -145,15 +145,15 @@ questions:
 
       | Metabolite | Group |
       | --- | --- |
-      | P. Codeine | 1. Pigment |
-      | Q. Abrin | 2. Polymeric substance |
-      | R. Anthocyanin | 3. Alkaloid |
-      | S. Rubber | 4. Toxin |
+      | P. Codeine | 1. Alkaloid |
+      | Q. Abrin | 2. Pigment |
+      | R. Anthocyanin | 3. Toxin |
+      | S. Rubber | 4. Polymeric substance |
     options:
-      - 'P-4, Q-3, R-1, S-2'
-      - 'P-3, Q-4, R-1, S-2'
-      - 'P-3, Q-4, R-2, S-1'
-      - 'P-4, Q-1, R-2, S-3'
+      - 'P-3, Q-1, R-2, S-4'
+      - 'P-1, Q-3, R-2, S-4'
+      - 'P-1, Q-3, R-4, S-2'
+      - 'P-3, Q-1, R-4, S-2'
     answer: 'B'
     solution: |-
       Codeine, like morphine, is an alkaloid. Abrin, like ricin, is a toxin. Anthocyanins are pigments, and rubber is a polymeric substance.

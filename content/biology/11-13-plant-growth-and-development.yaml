@@ -139,14 +139,14 @@ questions:
       | Regulator | Use |
       | --- | --- |
       | P. 2,4-D | 1. Faster malting |
-      | Q. Gibberellin | 2. More female cucumber flowers |
-      | R. Cytokinin | 3. Weed-free lawns |
-      | S. Ethylene | 4. Shoots in tissue culture |
+      | Q. Gibberellin | 2. Shoots in tissue culture |
+      | R. Cytokinin | 3. More female cucumber flowers |
+      | S. Ethylene | 4. Weed-free lawns |
     options:
-      - 'P-3, Q-2, R-4, S-1'
+      - 'P-4, Q-3, R-2, S-1'
+      - 'P-2, Q-3, R-4, S-1'
       - 'P-2, Q-1, R-4, S-3'
-      - 'P-4, Q-1, R-3, S-2'
-      - 'P-3, Q-1, R-4, S-2'
+      - 'P-4, Q-1, R-2, S-3'
     answer: 'D'
     solution: |-
       The auxin 2,4-D kills dicot weeds without harming mature grasses. Gibberellin speeds up malting, cytokinin promotes adventitious shoots, and ethylene promotes female flowers in cucumber.

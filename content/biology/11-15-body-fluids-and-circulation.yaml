@@ -175,17 +175,17 @@ questions:
 
       II. The volume of the left ventricle is increasing.
 
-      III. The most recent heart sound was the second sound.
+      III. The next valve movement on the left side will be the opening of the aortic valve.
 
-      IV. The next valve movement on the left side will be the opening of the aortic valve.
+      IV. The most recent heart sound was the second sound.
     options:
-      - 'I and IV only'
-      - 'I, II and III only'
-      - 'II and III only'
       - 'I and III only'
+      - 'I, II and IV only'
+      - 'II and IV only'
+      - 'I and IV only'
     answer: 'D'
     solution: |-
-      Ventricular pressure is above atrial pressure and below aortic pressure, so both valves are closed (I) and the volume cannot change. Falling pressure means early diastole, just after the aortic valve closed with the second sound (III). The bicuspid valve opens next, once ventricular pressure drops below atrial pressure.
+      Ventricular pressure is above atrial pressure and below aortic pressure, so both valves are closed (I) and the volume cannot change. Falling pressure means early diastole, just after the aortic valve closed with the second sound (IV). The bicuspid valve opens next, once ventricular pressure drops below atrial pressure.
   - key: platelet-source
     topic: blood-and-lymph
     type: single

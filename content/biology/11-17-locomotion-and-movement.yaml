@@ -122,15 +122,15 @@ questions:
 
       | Disorder | Cause |
       | --- | --- |
-      | P. Myasthenia gravis | 1. Low calcium in body fluid |
-      | Q. Tetany | 2. Uric acid crystals |
-      | R. Gout | 3. Reduced oestrogen |
-      | S. Osteoporosis | 4. Autoimmunity |
+      | P. Myasthenia gravis | 1. Autoimmunity |
+      | Q. Tetany | 2. Reduced oestrogen |
+      | R. Gout | 3. Low calcium in body fluid |
+      | S. Osteoporosis | 4. Uric acid crystals |
     options:
-      - 'P-3, Q-1, R-2, S-4'
-      - 'P-4, Q-3, R-2, S-1'
-      - 'P-4, Q-1, R-2, S-3'
-      - 'P-1, Q-4, R-2, S-3'
+      - 'P-4, Q-2, R-1, S-3'
+      - 'P-1, Q-2, R-4, S-3'
+      - 'P-1, Q-3, R-4, S-2'
+      - 'P-4, Q-3, R-1, S-2'
     answer: 'C'
     solution: |-
       Myasthenia gravis is an autoimmune attack on the neuromuscular junction. Low calcium causes the spasms of tetany, uric acid crystals inflame joints in gout, and reduced oestrogen promotes bone loss.

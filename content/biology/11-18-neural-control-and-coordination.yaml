@@ -150,7 +150,7 @@ questions:
       | S. Thalamus | 4. Balance and coordination |
     options:
       - 'P-3, Q-4, R-2, S-1'
-      - 'P-2, Q-4, R-1, S-3'
+      - 'P-4, Q-3, R-2, S-1'
       - 'P-4, Q-3, R-1, S-2'
       - 'P-3, Q-4, R-1, S-2'
     answer: 'D'

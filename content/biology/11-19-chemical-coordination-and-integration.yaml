@@ -130,14 +130,14 @@ questions:
       | Hormone | Action |
       | --- | --- |
       | P. Secretin | 1. Contracts the gall bladder |
-      | Q. Cholecystokinin | 2. Lowers blood pressure |
-      | R. Erythropoietin | 3. Releases pancreatic bicarbonate |
-      | S. ANF | 4. Increases red cell formation |
+      | Q. Cholecystokinin | 2. Releases pancreatic bicarbonate |
+      | R. Erythropoietin | 3. Increases red cell formation |
+      | S. ANF | 4. Lowers blood pressure |
     options:
-      - 'P-1, Q-3, R-4, S-2'
-      - 'P-1, Q-4, R-2, S-3'
-      - 'P-3, Q-1, R-4, S-2'
-      - 'P-3, Q-1, R-2, S-4'
+      - 'P-1, Q-2, R-3, S-4'
+      - 'P-1, Q-2, R-4, S-3'
+      - 'P-2, Q-1, R-3, S-4'
+      - 'P-2, Q-1, R-4, S-3'
     answer: 'C'
     solution: |-
       Secretin stimulates the secretion of water and bicarbonate, while cholecystokinin releases bile and pancreatic enzymes. Erythropoietin stimulates red cell formation, and ANF dilates blood vessels.

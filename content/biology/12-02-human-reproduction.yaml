@@ -169,21 +169,21 @@ questions:
     stem: |-
       A healthy man takes high doses of a synthetic androgen for months. It acts on the hypothalamus and pituitary as testosterone does, but cannot reproduce the very high androgen level normally present inside the testis. Which changes are expected?
 
-      I. LH secretion falls.
+      I. Leydig cells secrete more testosterone.
 
-      II. Leydig cells secrete more testosterone.
+      II. LH secretion falls.
 
       III. Sperm production falls.
 
       IV. Facial hair and other male secondary sexual characters regress.
     options:
-      - 'I, III and IV only'
-      - 'II only'
-      - 'II and IV only'
-      - 'I and III only'
+      - 'II, III and IV only'
+      - 'I only'
+      - 'I and IV only'
+      - 'II and III only'
     answer: 'D'
     solution: |-
-      Negative feedback reduces GnRH, LH and FSH (I). With less LH, Leydig cells make less testosterone, so II is false. Low testicular androgen and low FSH reduce sperm production (III). The drug still acts on the rest of the body and maintains the secondary sexual characters, so IV is false.
+      Negative feedback reduces GnRH, LH and FSH (II). With less LH, Leydig cells make less testosterone, so I is false. Low testicular androgen and low FSH reduce sperm production (III). The drug still acts on the rest of the body and maintains the secondary sexual characters, so IV is false.
   - key: androgen-secreting-cells
     topic: organs-and-gametes
     type: single

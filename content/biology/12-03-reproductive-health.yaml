@@ -144,15 +144,15 @@ questions:
 
       | Method | Action |
       | --- | --- |
-      | P. Combined pill | 1. Covers the cervix |
-      | Q. Copper IUD | 2. Keeps sperm out of semen |
-      | R. Diaphragm | 3. Inhibits ovulation |
-      | S. Vasectomy | 4. Suppresses sperm motility |
+      | P. Combined pill | 1. Keeps sperm out of semen |
+      | Q. Copper IUD | 2. Covers the cervix |
+      | R. Diaphragm | 3. Suppresses sperm motility |
+      | S. Vasectomy | 4. Inhibits ovulation |
     options:
-      - 'P-3, Q-4, R-1, S-2'
-      - 'P-3, Q-1, R-4, S-2'
-      - 'P-4, Q-3, R-1, S-2'
-      - 'P-3, Q-2, R-1, S-4'
+      - 'P-4, Q-3, R-2, S-1'
+      - 'P-4, Q-2, R-3, S-1'
+      - 'P-1, Q-3, R-2, S-4'
+      - 'P-1, Q-2, R-3, S-4'
     answer: 'A'
     solution: |-
       The combined pill inhibits ovulation, and copper ions suppress sperm motility. A diaphragm covers the cervix. Vasectomy interrupts the vasa deferentia, so the semen has no sperm.

@@ -332,15 +332,15 @@ questions:
 
       | Component | Role |
       | --- | --- |
-      | P. Rho factor | 1. Charges tRNA |
-      | Q. Release factor | 2. Removes introns |
-      | R. Aminoacyl-tRNA synthetase | 3. Ends transcription |
-      | S. Spliceosome | 4. Ends translation |
+      | P. Rho factor | 1. Ends translation |
+      | Q. Release factor | 2. Ends transcription |
+      | R. Aminoacyl-tRNA synthetase | 3. Removes introns |
+      | S. Spliceosome | 4. Charges tRNA |
     options:
-      - 'P-3, Q-4, R-2, S-1'
-      - 'P-4, Q-1, R-2, S-3'
-      - 'P-3, Q-4, R-1, S-2'
-      - 'P-4, Q-3, R-1, S-2'
+      - 'P-2, Q-1, R-3, S-4'
+      - 'P-1, Q-2, R-3, S-4'
+      - 'P-2, Q-1, R-4, S-3'
+      - 'P-1, Q-2, R-4, S-3'
     answer: 'C'
     solution: |-
       Rho terminates bacterial transcription, whereas a release factor binds a stop codon and ends translation. A synthetase attaches an amino acid to its tRNA, and the spliceosome removes introns.
@@ -436,7 +436,7 @@ questions:
     answer: 'D'
     solution: |-
       AUU has probability $\frac14\times\frac34\times\frac34=\frac9{64}$ and AUA has $\frac3{64}$, together $\frac{12}{64}$. The stop codon UAA has $\frac3{64}$, leaving $\frac{61}{64}$ for amino acids. The fraction is $\frac{12}{61}$. Keeping the stop codon in the total gives $\frac3{16}$.
-  - key: compensating-frameshifts
+  - key: insertion-with-deletion
     topic: gene-expression
     type: single
     difficulty: 5

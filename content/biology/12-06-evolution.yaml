@@ -150,15 +150,15 @@ questions:
 
       | Form | Description |
       | --- | --- |
-      | P. *Dryopithecus* | 1. Brain of about 900 cc |
-      | Q. *Homo habilis* | 2. Buried its dead |
-      | R. *Homo erectus* | 3. Ape-like, about 15 million years ago |
+      | P. *Dryopithecus* | 1. Ape-like, about 15 million years ago |
+      | Q. *Homo habilis* | 2. Brain of about 900 cc |
+      | R. *Homo erectus* | 3. Buried its dead |
       | S. Neanderthal | 4. Brain of 650 to 800 cc |
     options:
-      - 'P-4, Q-3, R-1, S-2'
       - 'P-3, Q-4, R-2, S-1'
-      - 'P-3, Q-4, R-1, S-2'
-      - 'P-3, Q-1, R-4, S-2'
+      - 'P-3, Q-2, R-4, S-1'
+      - 'P-1, Q-4, R-2, S-3'
+      - 'P-1, Q-2, R-4, S-3'
     answer: 'C'
     solution: |-
       *Dryopithecus* was an early ape-like primate. *Homo habilis* had a brain of 650 to 800 cc and *Homo erectus* one of about 900 cc. Neanderthals, with about 1400 cc, buried their dead.

@@ -133,15 +133,15 @@ questions:
 
       | Pathogen | Effect |
       | --- | --- |
-      | P. *Wuchereria* | 1. Fluid-filled alveoli |
-      | Q. *Trichophyton* | 2. Stools with blood and mucus |
+      | P. *Wuchereria* | 1. Dry, scaly skin lesions |
+      | Q. *Trichophyton* | 2. Fluid-filled alveoli |
       | R. *Entamoeba* | 3. Chronic swelling of the legs |
-      | S. *Haemophilus* | 4. Dry, scaly skin lesions |
+      | S. *Haemophilus* | 4. Stools with blood and mucus |
     options:
-      - 'P-3, Q-4, R-2, S-1'
-      - 'P-2, Q-4, R-3, S-1'
-      - 'P-4, Q-3, R-2, S-1'
-      - 'P-3, Q-4, R-1, S-2'
+      - 'P-3, Q-1, R-4, S-2'
+      - 'P-1, Q-3, R-2, S-4'
+      - 'P-1, Q-3, R-4, S-2'
+      - 'P-3, Q-1, R-2, S-4'
     answer: 'A'
     solution: |-
       *Wuchereria* inflames lymphatic vessels and causes elephantiasis. *Trichophyton* causes ringworm, *Entamoeba* causes amoebic dysentery, and *Haemophilus influenzae* causes pneumonia.
