@@ -1,0 +1,10 @@
+import { declareReply, defineRoute } from './route';
+
+export const systemRoutes = {
+  getHealth: defineRoute({
+    method: 'GET',
+    path: '/health',
+    access: 'public',
+    reply: declareReply<{ status: 'ready' }>(),
+  }),
+};

@@ -1,0 +1,25 @@
+import type { CalendarDate } from '../contract/common';
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Asia/Kolkata has no daylight saving, so a fixed offset is exact and needs no zone database. */
+export const INDIA_UTC_OFFSET_MINUTES = 330;
+
+export function toIndiaDate(time: Date): CalendarDate {
+  return new Date(time.getTime() + INDIA_UTC_OFFSET_MINUTES * MINUTE_MS).toISOString().slice(0, 10);
+}
+
+export function getIndiaDayStart(date: CalendarDate): Date {
+  return new Date(Date.parse(date) - INDIA_UTC_OFFSET_MINUTES * MINUTE_MS);
+}
+
+export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
