@@ -1,0 +1,84 @@
+import type { Batch, BatchInput, BatchSummary } from '@ankpath/core/contract/campuses';
+import type { List } from '@ankpath/core/contract/common';
+import type { Actor } from '@ankpath/core/rules/access';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { ServerContext } from '../context';
+import type { Database } from '../database/connection';
+import type { Tables } from '../database/schema';
+import { ConflictError, InvalidInputError } from '../http/errors';
+import { assertManagedCampus } from './campuses';
+
+/** Selects all batches for head office, the campus's for an admin, and their own for others. */
+export function selectAccessibleBatchIds(
+  db: Database,
+  actor: Actor,
+): SelectQueryBuilder<Tables, 'batches', { id: string }> {
+  const batchIds = db.selectFrom('batches').select('batches.id');
+  if (actor.headOffice) {
+    return batchIds;
+  }
+  if (actor.role === 'admin') {
+    return batchIds.where('batches.campusId', '=', actor.campusId);
+  }
+  const memberships = db
+    .selectFrom('batchMembers')
+    .select('batchId')
+    .where('userId', '=', actor.id);
+  return batchIds.where('batches.id', 'in', memberships);
+}
+
+export async function assertBatchesInCampus(
+  db: Database,
+  batchIds: string[],
+  campusId: string,
+): Promise<void> {
+  if (batchIds.length === 0) {
+    return;
+  }
+  const batches = await db
+    .selectFrom('batches')
+    .select('id')
+    .where('id', 'in', batchIds)
+    .where('campusId', '=', campusId)
+    .execute();
+  if (batches.length !== batchIds.length) {
+    throw new InvalidInputError('Every batch must belong to the chosen campus.', 'batchIds');
+  }
+}
+
+export async function listBatches(
+  { db }: ServerContext,
+  actor: Actor,
+): Promise<List<BatchSummary>> {
+  const studentCount = sql<number>`(
+    select count(*) from batch_members m join users u on u.id = m.user_id
+    where m.batch_id = batches.id and u.role = 'student' and u.active
+  )`;
+  const items = await db
+    .selectFrom('batches')
+    .innerJoin('campuses', 'campuses.id', 'batches.campusId')
+    .selectAll('batches')
+    .select(['campuses.name as campusName', studentCount.as('studentCount')])
+    .where('batches.id', 'in', selectAccessibleBatchIds(db, actor))
+    .orderBy('campuses.name')
+    .orderBy('batches.name')
+    .execute();
+  return { items, next: null };
+}
+
+export async function createBatch(
+  { db }: ServerContext,
+  actor: Actor,
+  input: BatchInput,
+): Promise<Batch> {
+  await assertManagedCampus(db, actor, input.campusId);
+  return db
+    .insertInto('batches')
+    .values(input)
+    .onConflict(conflict => conflict.doNothing())
+    .returningAll()
+    .executeTakeFirstOrThrow(
+      () =>
+        new ConflictError('name_taken', 'This campus already has a batch of this name.', 'name'),
+    );
+}

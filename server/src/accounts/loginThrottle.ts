@@ -1,0 +1,61 @@
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@ankpath/core/rules/time';
+import type { ServerContext } from '../context';
+import type { Database } from '../database/connection';
+
+const FAILURES_BEFORE_DELAY = 5;
+const FIRST_DELAY_MS = 15 * SECOND_MS;
+const MAX_DELAY_MS = 5 * MINUTE_MS;
+
+export interface ThrottleKey {
+  /** Lower case. */
+  collegeId: string;
+  /** Empty for a device that has never signed in with this ID. */
+  deviceHash: string;
+}
+
+/** How long `key` must still wait before its next sign-in; 0 if it need not. */
+export async function getLoginDelayMs(
+  { db, clock }: ServerContext,
+  key: ThrottleKey,
+): Promise<number> {
+  const failures = await db
+    .selectFrom('loginFailures')
+    .select(['failureCount', 'lastFailedAt'])
+    .where(eb => eb.and(key))
+    .executeTakeFirst();
+  if (!failures || failures.failureCount < FAILURES_BEFORE_DELAY) {
+    return 0;
+  }
+  const backoffMs = FIRST_DELAY_MS * 2 ** (failures.failureCount - FAILURES_BEFORE_DELAY);
+  const allowedAtMs = failures.lastFailedAt.getTime() + Math.min(backoffMs, MAX_DELAY_MS);
+  return Math.max(0, allowedAtMs - clock.now().getTime());
+}
+
+export async function recordLoginFailure(
+  { db, clock }: ServerContext,
+  key: ThrottleKey,
+): Promise<void> {
+  const lastFailedAt = clock.now();
+  await db
+    .insertInto('loginFailures')
+    .values({ ...key, failureCount: 1, lastFailedAt })
+    .onConflict(conflict =>
+      conflict.columns(['collegeId', 'deviceHash']).doUpdateSet(eb => ({
+        failureCount: eb('loginFailures.failureCount', '+', 1),
+        lastFailedAt,
+      })),
+    )
+    .execute();
+}
+
+export async function clearLoginFailures(db: Database, key: ThrottleKey): Promise<void> {
+  await db
+    .deleteFrom('loginFailures')
+    .where(eb => eb.and(key))
+    .execute();
+}
+
+export async function deleteExpiredLoginFailures({ db, clock }: ServerContext): Promise<void> {
+  const expiredAt = new Date(clock.now().getTime() - DAY_MS);
+  await db.deleteFrom('loginFailures').where('lastFailedAt', '<=', expiredAt).execute();
+}

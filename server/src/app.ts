@@ -1,0 +1,67 @@
+import { SERVER_TIME_HEADER, type Route } from '@ankpath/core/contract/route';
+import { MINUTE_MS } from '@ankpath/core/rules/time';
+import compress from '@fastify/compress';
+import multipart from '@fastify/multipart';
+import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { authenticateSession } from './accounts/sessions';
+import type { ServerContext } from './context';
+import { serveBrowserApp } from './http/browserApp';
+import { sendErrorReply } from './http/errorHandler';
+import { NotFoundError } from './http/errors';
+import { registerRateLimit, registerSecurityHeaders } from './http/protection';
+import { createRouter } from './http/router';
+import { addAllRoutes } from './routes';
+
+const MAX_JSON_BODY_BYTES = 1024 * 1024;
+/** Long enough for the largest upload on a slow connection. */
+const REQUEST_TIMEOUT_MS = 30 * MINUTE_MS;
+
+export interface AppOptions {
+  tls?: { cert: Buffer; key: Buffer };
+  /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For is believed. */
+  trustedProxies?: string;
+  browserBuildDirectory?: string;
+}
+
+export interface App {
+  http: FastifyInstance;
+  routes: Route[];
+}
+
+export async function createApp(context: ServerContext, options: AppOptions = {}): Promise<App> {
+  const loggerInstance: FastifyBaseLogger = context.log;
+  const http: FastifyInstance = fastify({
+    loggerInstance,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: options.trustedProxies,
+    https: options.tls ?? null,
+  });
+  http.setErrorHandler(sendErrorReply);
+  http.setNotFoundHandler(() => {
+    throw new NotFoundError('address');
+  });
+  await registerSecurityHeaders(http);
+
+  const routes: Route[] = [];
+  await http.register(async api => {
+    api.addHook('onSend', (_request, reply, payload, done) => {
+      reply.header(SERVER_TIME_HEADER, context.clock.now().getTime());
+      // Siblings and classmates share devices, so no reply may stay in an HTTP cache.
+      reply.header('cache-control', 'no-store');
+      done(null, payload);
+    });
+    await registerRateLimit(api);
+    await api.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+    await api.register(multipart, { limits: { files: 1, fields: 10 } });
+    const router = createRouter(api, token => authenticateSession(context, token));
+    addAllRoutes(router, context);
+    routes.push(...router.routes);
+  });
+
+  if (options.browserBuildDirectory) {
+    await serveBrowserApp(http, options.browserBuildDirectory);
+  }
+  return { http, routes };
+}

@@ -1,0 +1,1 @@
+export type AttemptTables = Record<never, never>;

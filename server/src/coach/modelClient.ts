@@ -1,0 +1,41 @@
+import { createOpenAICompatible } from '@ai-sdk/openai-compatible';
+import { generateText } from 'ai';
+
+/** Below the app's 15 s timeout, so the app always receives the server's own failure reply. */
+const MODEL_TIMEOUT_MS = 12_000;
+
+export interface ModelSettings {
+  url: string;
+  name: string;
+  key?: string;
+  timeoutMs?: number;
+}
+
+export interface ModelRequest {
+  system: string;
+  messages: { role: 'user' | 'assistant'; content: string }[];
+  maxOutputTokens: number;
+}
+
+export interface ModelClient {
+  generateReply(request: ModelRequest): Promise<string>;
+}
+
+export function createModelClient(settings: ModelSettings): ModelClient {
+  const provider = createOpenAICompatible({
+    name: 'model',
+    baseURL: settings.url,
+    apiKey: settings.key,
+  });
+  return {
+    async generateReply(request) {
+      const { text } = await generateText({
+        ...request,
+        model: provider.chatModel(settings.name),
+        maxRetries: 0,
+        abortSignal: AbortSignal.timeout(settings.timeoutMs ?? MODEL_TIMEOUT_MS),
+      });
+      return text;
+    },
+  };
+}

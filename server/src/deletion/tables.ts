@@ -1,0 +1,1 @@
+export type DeletionTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type FigureTables = Record<never, never>;

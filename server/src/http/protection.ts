@@ -1,0 +1,44 @@
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import { MINUTE_MS, SECOND_MS } from '@ankpath/core/rules/time';
+import type { FastifyInstance } from 'fastify';
+import { OverloadedError } from './errors';
+
+const USER_REQUESTS_PER_MINUTE = 6_000;
+/** Applies before sign-in only, when a whole campus shares one address. */
+const ADDRESS_REQUESTS_PER_MINUTE = 60_000;
+
+export async function registerSecurityHeaders(app: FastifyInstance): Promise<void> {
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        // Charts run CanvasKit, which is WebAssembly.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        // Cached figures and PDFs are read through object URLs.
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'blob:'],
+        fontSrc: ["'self'", 'data:'],
+        // react-native-web writes its style sheet at run time.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        // Plain HTTP is possible only on loopback, where an upgrade would break every request.
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+}
+
+export async function registerRateLimit(app: FastifyInstance): Promise<void> {
+  await app.register(rateLimit, {
+    // After authentication, which sets request.actor, and before the body is read.
+    hook: 'preParsing',
+    timeWindow: MINUTE_MS,
+    keyGenerator: request => request.actor?.id ?? request.ip,
+    max: request => (request.actor ? USER_REQUESTS_PER_MINUTE : ADDRESS_REQUESTS_PER_MINUTE),
+    errorResponseBuilder: (_request, { ttl }) => new OverloadedError(Math.ceil(ttl / SECOND_MS)),
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
+  });
+}

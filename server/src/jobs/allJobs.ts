@@ -1,0 +1,14 @@
+import { IMPORT_JOBS } from '../imports/jobs';
+import { PRACTICE_JOBS } from '../practice/jobs';
+import { RESULT_JOBS } from '../results/jobs';
+import { SCORING_JOBS } from '../scoring/jobs';
+import { SERIES_JOBS } from '../series/jobs';
+import type { Job } from './job';
+
+export const ALL_JOBS: Job[] = [
+  ...SCORING_JOBS,
+  ...RESULT_JOBS,
+  ...SERIES_JOBS,
+  ...PRACTICE_JOBS,
+  ...IMPORT_JOBS,
+];

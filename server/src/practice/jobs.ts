@@ -1,0 +1,3 @@
+import type { Job } from '../jobs/job';
+
+export const PRACTICE_JOBS: Job[] = [];

@@ -1,0 +1,1 @@
+export type PracticeTables = Record<never, never>;

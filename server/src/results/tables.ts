@@ -1,0 +1,1 @@
+export type ResultTables = Record<never, never>;

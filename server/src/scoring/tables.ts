@@ -1,0 +1,1 @@
+export type ScoringTables = Record<never, never>;

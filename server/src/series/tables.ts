@@ -1,0 +1,1 @@
+export type SeriesTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type StatTables = Record<never, never>;

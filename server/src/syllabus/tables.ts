@@ -1,0 +1,1 @@
+export type SyllabusTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type TestTables = Record<never, never>;
