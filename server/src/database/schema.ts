@@ -14,6 +14,7 @@ import type { SeriesTables } from '../series/tables';
 import type { StatTables } from '../stats/tables';
 import type { SyllabusTables } from '../syllabus/tables';
 import type { TestTables } from '../tests/tables';
+import type { TypesettingTables } from '../typesetting/tables';
 
 /** Every table, for Kysely. Each feature declares its own in its `tables.ts`. */
 export interface Tables
@@ -33,4 +34,5 @@ export interface Tables
     SeriesTables,
     StatTables,
     SyllabusTables,
-    TestTables {}
+    TestTables,
+    TypesettingTables {}

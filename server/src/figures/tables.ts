@@ -1,1 +1,5 @@
-export type FigureTables = Record<never, never>;
+import type { Generated } from 'kysely';
+
+export interface FigureTables {
+  figures: { id: Generated<string>; sourceHash: string; width: number; height: number };
+}

@@ -1,0 +1,3 @@
+export interface TypesettingTables {
+  glyphs: { id: string; path: string };
+}
