@@ -1,0 +1,72 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
+
+const resolveServerFile = (path: string): string =>
+  fileURLToPath(new URL(`../../server/${path}`, import.meta.url));
+
+/** Node's arguments for the production build, and for the same entry point run from source. */
+export const BUILT_SERVER = [resolveServerFile('dist/main.js')];
+export const SOURCE_SERVER = ['--import', 'tsx', resolveServerFile('src/main.ts')];
+
+const PINO_ERROR_LEVEL = 50;
+
+export interface ServerProcess {
+  url: string;
+  child: ChildProcess;
+  /** Every line that the server has logged. */
+  logLines: string[];
+  /** Resolves with the exit code, which is null after SIGKILL. */
+  stop(signal?: NodeJS.Signals): Promise<number | null>;
+}
+
+/** Starts the production entry point on a free port, and waits until every process listens. */
+export async function startServerProcess(
+  nodeArguments: string[],
+  settings: Record<string, string> & { DATABASE_URL: string; FILES_DIR: string },
+): Promise<ServerProcess> {
+  const { PATH, NODE_OPTIONS, PGPASSWORD, HOME, USER } = process.env;
+  const env = {
+    PATH,
+    NODE_OPTIONS,
+    PGPASSWORD,
+    HOME,
+    USER,
+    PORT: '0',
+    PROCESS_COUNT: '1',
+    ...settings,
+  };
+  const child = spawn(process.execPath, nodeArguments, {
+    env,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exited = once(child, 'close');
+  const logLines: string[] = [];
+
+  const url = await new Promise<string>((resolve, reject) => {
+    let listeningCount = 0;
+    child.once('exit', code => reject(new Error(`The server exited with code ${code}`)));
+    createInterface(child.stdout).on('line', line => {
+      logLines.push(line);
+      const { level, msg } = JSON.parse(line) as { level: number; msg: string };
+      const address = /^Server listening at (.+)/.exec(msg)?.[1];
+      if (address && ++listeningCount === Number(env.PROCESS_COUNT)) {
+        resolve(address);
+      } else if (level >= PINO_ERROR_LEVEL) {
+        console.error(line);
+      }
+    });
+  });
+
+  return {
+    url,
+    child,
+    logLines,
+    async stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      await exited;
+      return child.exitCode;
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import { expect, test } from 'vitest';
+import { readSettings } from './settings';
+
+const DATABASE_URL = 'postgres://ankpath:secret@localhost/ankpath';
+
+test('defaults to loopback and no model', () => {
+  expect(readSettings({ DATABASE_URL })).toMatchObject({ host: '127.0.0.1', model: null });
+});
+
+test('an empty variable counts as unset', () => {
+  expect(readSettings({ DATABASE_URL, PORT: '', MODEL_URL: '' }).port).toBe(3000);
+});
+
+test.for([
+  [{ DATABASE_URL: undefined }, 'DATABASE_URL is required'],
+  [{ PORT: 'http' }, 'PORT must be a number'],
+  [{ MODEL_URL: 'http://localhost:8080/v1' }, 'MODEL_URL also needs MODEL_NAME'],
+  [{ TLS_CERT_FILE: 'cert.pem' }, 'TLS_CERT_FILE also needs TLS_KEY_FILE'],
+  [{ TLS_PROXY: 'true' }, 'TLS_PROXY must be comma-separated IP addresses'],
+  [{ HOST: '0.0.0.0' }, 'HOST=0.0.0.0 would send data unencrypted'],
+  [{ HOST: '::' }, 'would send data unencrypted'],
+  [{ HOST: '127.example.org' }, 'would send data unencrypted'],
+])('rejects %o', ([variables, expectedMessage]) => {
+  expect(() => readSettings({ DATABASE_URL, ...variables })).toThrow(expectedMessage);
+});
+
+test.for([{ TLS_PROXY: '127.0.0.1, ::1' }, { TLS_CERT_FILE: 'cert.pem', TLS_KEY_FILE: 'key.pem' }])(
+  'accepts a public HOST with %o',
+  variables => {
+    expect(readSettings({ DATABASE_URL, HOST: '0.0.0.0', ...variables }).host).toBe('0.0.0.0');
+  },
+);
+
+test('the error for a malformed DATABASE_URL omits its password', () => {
+  expect(() => readSettings({ DATABASE_URL: 'mysql://root:secret@localhost' })).toThrow(
+    /^Invalid settings: DATABASE_URL must start with postgres:\/\/$/,
+  );
+});
