@@ -54,7 +54,7 @@ formulas:
     expression: 'Bulliform cells are large, empty cells in the upper epidermis of grass leaves.'
     note: 'When they become flaccid, the leaf curls inwards and loses less water.'
 questions:
-  - key: casparian-material
+  - key: casparian-strip-layer
     topic: organ-anatomy
     type: single
     difficulty: 1

@@ -97,7 +97,7 @@ questions:
     answer: 'D'
     solution: |-
       Gap junctions connect the cytoplasm of adjoining animal cells. Tight junctions stop leakage between cells, adhering junctions bind them, and plasmodesmata occur in plants.
-  - key: cockroach-grinding-organ
+  - key: cockroach-gut-plates
     topic: tissues-and-cockroach
     type: single
     difficulty: 2

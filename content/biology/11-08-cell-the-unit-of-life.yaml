@@ -602,21 +602,21 @@ questions:
     answer: 'C'
     solution: |-
       The nucleolus makes ribosomal RNA, so it is large in cells that make much protein. Histones, like other proteins, are made in the cytoplasm.
-  - key: shared-by-all-cells
+  - key: extra-bacterial-dna
     topic: cell-theory-and-prokaryotes
     type: single
     difficulty: 1
     mode: ncert
     stem: |-
-      Which structure is present in both a bacterial cell and an onion root cell?
+      A bacterium resists an antibiotic because of a gene on a small DNA circle that is separate from its chromosome. What is this circle called?
     options:
-      - 'Golgi body'
-      - 'Mitochondrion'
-      - 'Ribosome'
-      - 'Nuclear envelope'
+      - 'Mesosome'
+      - 'Nucleoid'
+      - 'Plasmid'
+      - 'Polysome'
     answer: 'C'
     solution: |-
-      Both cells make proteins on ribosomes. The other three structures are membrane-bound and occur only in eukaryotes.
+      Plasmids are small circles of DNA outside the genomic DNA, and they can confer traits such as antibiotic resistance. The nucleoid is the region that holds the main chromosome.
   - key: cement-between-cells
     topic: membrane-wall-and-nucleus
     type: single

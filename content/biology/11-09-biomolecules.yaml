@@ -77,15 +77,15 @@ questions:
     difficulty: 2
     mode: standard
     stem: |-
-      Complete hydrolysis of a compound gives only uracil and ribose. What is the compound?
+      Complete hydrolysis of a compound gives glycerol, two fatty acids, phosphate and a small nitrogen-containing molecule. What could the compound be?
     options:
-      - 'Uric acid'
-      - 'Uridylic acid'
-      - 'Thymidine'
-      - 'Uridine'
+      - 'Cholesterol'
+      - 'Adenylic acid'
+      - 'Tripalmitin'
+      - 'Lecithin'
     answer: 'D'
     solution: |-
-      A base joined to a sugar, with no phosphate, is a nucleoside: here uridine. The nucleotide uridylic acid would also release phosphate.
+      These are the parts of a phospholipid, such as the lecithin of cell membranes. A triglyceride such as tripalmitin gives three fatty acids and no phosphate. Cholesterol and the nucleotide adenylic acid contain no glycerol.
   - key: haem-in-catalase
     topic: enzymes
     type: single

@@ -201,7 +201,7 @@ questions:
     answer: 'D'
     solution: |-
       Platelets (thrombocytes) are fragments of megakaryocytes in the bone marrow. Erythroblasts give rise to red cells.
-  - key: vein-with-oxygenated-blood
+  - key: vessel-with-oxygenated-blood
     topic: heart-and-circulation
     type: single
     difficulty: 2

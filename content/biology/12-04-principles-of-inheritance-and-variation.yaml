@@ -439,7 +439,7 @@ questions:
     answer: 'D'
     solution: |-
       The $F_1$ is CcPp. Of 16 $F_2$ plants, 9 are purple and 7 are white: 3 with C but no P, 3 with P but no C, and 1 ccpp. The CCpp partner supplies C, so the white plant must supply P. Three of the seven can do so. Only one of the seven, ccPP, would give all purple offspring.
-  - key: drone-relatives
+  - key: male-honeybee
     topic: linkage-and-sex-determination
     type: single
     difficulty: 2

@@ -6,7 +6,7 @@ topics:
   - key: dna-and-replication
     name: DNA structure and replication
     remedy: |-
-      Students confuse bases with base pairs and lose track of old strands in density experiments. Write down which one the question counts before calculating. In replication, the two original strands always survive, so one starting duplex gives exactly two hybrid molecules however many rounds follow.
+      Students confuse bases with base pairs and lose track of old strands in density experiments. Write down which one the question counts before calculating. In replication, the two original strands always survive, so one heavy duplex gives exactly two hybrid molecules however many rounds follow in light medium.
   - key: gene-expression
     name: Transcription, genetic code and translation
     remedy: |-
@@ -457,21 +457,23 @@ questions:
     difficulty: 5
     mode: standard
     stem: |-
-      In a cell-free system, ribosomes can start at any base of a synthetic RNA.
+      In a cell-free system, ribosomes can start at any base of a synthetic RNA. Three repeating RNAs give chains that contain these amino acids, listed alphabetically.
 
-      RNA made of repeating AC gives one kind of chain, with threonine and histidine alternating.
+      | Repeat | Amino acids |
+      | --- | --- |
+      | GU | Cys, Val |
+      | GGU | Gly, Trp, Val |
+      | GUU | Cys, Leu, Val |
 
-      RNA made of repeating AAC gives three kinds of chain: all asparagine, all threonine and all glutamine.
-
-      Which assignments follow from these results alone?
+      If each triplet has only one meaning, what follows from these results alone?
     options:
-      - 'AAC is threonine and CAC is histidine'
-      - 'CAA is threonine and ACA is histidine'
-      - 'ACA is threonine and CAC is histidine'
-      - 'CAC is threonine and ACA is histidine'
+      - 'UGU is Val, and Cys has at least two codons'
+      - 'GUG is Val, and Cys has at least two codons'
+      - 'UGU is Cys, and Val has at least two codons'
+      - 'GUG is Cys, and Val has at least two codons'
     answer: 'C'
     solution: |-
-      Repeating AC is read as alternating ACA and CAC. Repeating AAC is read as all AAC, all ACA or all CAA, depending on the frame. The only shared codon is ACA and the only shared amino acid is threonine. CAC must then be histidine.
+      Repeating GU contains GUG and UGU, while repeating GGU contains GGU, GUG and UGG. They share only GUG and only Val, so GUG is Val and UGU is Cys. Repeating GUU contains GUU, UUG and UGU. It gives Val without containing GUG, so Val has a second codon. UGU alone accounts for all the Cys.
   - key: retained-intron
     topic: gene-expression
     type: single

@@ -22,7 +22,7 @@ note: |-
 
   Darwin stressed small heritable variations and differences in reproductive success; de Vries stressed large mutations. Selection may be **stabilising, directional or disruptive**.
 
-  In a large, randomly mating population with no selection, mutation or migration, allele frequencies stay constant:
+  In a large, randomly mating population with no selection, mutation or migration, allele frequencies $p$ and $q$ stay constant, and the genotype frequencies satisfy:
 
   $$p^2+2pq+q^2=1$$
 

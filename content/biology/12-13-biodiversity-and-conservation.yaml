@@ -32,7 +32,7 @@ formulas:
   - key: species-area-relationship
     name: Species-area relationship
     expression: '$$\log S=\log C+Z\log A$$'
-    note: '$S$ is species richness and $A$ is area. The slope $Z$ is 0.1 to 0.2 within regions and 0.6 to 1.2 across continents.'
+    note: '$S$ is species richness and $A$ is area. The slope $Z$ is 0.1 to 0.2 within regions and 0.6 to 1.2 for areas as large as whole continents.'
   - key: global-species-estimate
     name: Global species estimate
     expression: 'Robert May estimated that the Earth has about 7 million species.'

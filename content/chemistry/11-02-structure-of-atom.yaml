@@ -120,16 +120,16 @@ questions:
     answer: 'A'
     solution: |-
       Two angular nodes mean $l = 2$. Then $n - l - 1 = 2$ gives $n = 5$, so it is $5d$.
-  - key: copper-electron-count
+  - key: atom-from-subshell-count
     topic: quantum-model
     type: numeric
     difficulty: 3
     mode: standard
     stem: |-
-      How many electrons in a ground-state copper atom ($Z = 29$) have magnetic quantum number $m_l = 0$?
-    answer: '13'
+      A ground-state atom has exactly 13 electrons for which $n + l = 5$. How many of its electrons have $l = 1$?
+    answer: '15'
     solution: |-
-      Copper is $1s^2\,2s^2\,2p^6\,3s^2\,3p^6$ $3d^{10}\,4s^1$. Each subshell has one orbital with $m_l = 0$. The $s$ orbitals hold 7 electrons, the two such $p$ orbitals 4 and the one such $d$ orbital 2, making 13.
+      The subshells with $n + l = 5$ fill in the order $3d$, $4p$, $5s$. Thirteen electrons give $3d^{10}\,4p^3$, so the atom is arsenic. Its $p$ electrons are $2p^6$, $3p^6$ and $4p^3$, making 15.
   - key: spectral-line-ratio
     topic: bohr-model
     type: single
@@ -145,7 +145,7 @@ questions:
     answer: 'C'
     solution: |-
       The Lyman limit gives $1/\lambda = R$. For $\ce{He+}$, $1/\lambda' = 4R(\frac14-\frac19) = 5R/9$, so $\lambda' = 9\lambda/5$. Leaving out $Z^2$ gives $36\lambda/5$.
-  - key: wavelength-in-two-orbits
+  - key: wavelength-from-potential-energy
     topic: quantum-model
     type: single
     difficulty: 4

@@ -21,7 +21,7 @@ note: |-
   Neutralise first, then look at what remains.
 
   - **Strong acid or base:** use its concentration; include water's ions below about $10^{-6}$ M.
-  - **Weak acid alone:** $[\ce{H+}] = \sqrt{K_aC}$.
+  - **Weak acid alone:** $[\ce{H+}] \approx \sqrt{K_aC}$, if under about 5% ionises.
   - **Weak acid with its salt:** a buffer. At half neutralisation, pH equals $\mathrm pK_a$.
   - **Salt alone:** the ion of the weak partner hydrolyses. Sodium acetate is basic and ammonium chloride acidic.
 

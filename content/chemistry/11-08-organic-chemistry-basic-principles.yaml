@@ -167,22 +167,26 @@ questions:
     answer: 'A, B'
     solution: |-
       An oxygen lone pair completes the octet of the cationic carbon in $\ce{CH3OCH2+}$. The cyclopentadienyl anion is aromatic, with six pi electrons. The empty orbital of the phenyl cation cannot overlap the ring's pi system, whereas that of benzyl can. A negative charge is more stable on an $sp$ carbon than on an $sp^3$ carbon.
-  - key: chlorobutene-isomers
+  - key: count-conjugated-ketones
     topic: naming-isomerism
     type: single
     difficulty: 5
     mode: standard
     stem: |-
-      How many open-chain isomers, counting stereoisomers separately, have the formula $\ce{C4H7Cl}$?
+      How many open-chain ketones of formula $\ce{C6H10O}$ have a carbon-carbon double bond conjugated with the carbonyl group? Count stereoisomers separately.
     options:
-      - '13'
+      - '18'
       - '8'
-      - '12'
       - '11'
+      - '9'
     answer: 'C'
     solution: |-
-      From but-1-ene: 1-chloro (two geometrical isomers), 2-chloro, 3-chloro (two enantiomers) and 4-chloro, making 6.
+      The carbonyl carbon carries an alkyl group and an alkenyl group that is joined through a doubly bonded carbon.
 
-      From but-2-ene: 1-chloro and 2-chloro, each with two geometrical isomers, making 4.
+      Methyl pairs with but-1-en-1-yl (two geometrical isomers), but-2-en-2-yl (two), but-1-en-2-yl or 2-methylprop-1-en-1-yl, making 6.
 
-      From 2-methylpropene: 1-chloro and 3-chloro, with no stereoisomers, making 2. The total is 12.
+      Ethyl pairs with prop-1-en-1-yl (two) or prop-1-en-2-yl, making 3.
+
+      Propyl and isopropyl each pair with ethenyl, making 2.
+
+      None has a chiral centre, so the total is 11. Ignoring geometrical isomers gives 8.

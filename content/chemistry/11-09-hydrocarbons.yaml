@@ -146,29 +146,27 @@ questions:
     difficulty: 4
     mode: standard
     stem: |-
-      Which sequence best converts toluene into 2-bromo-4-nitrobenzoic acid? Isomers are separated where necessary, and oxidation means hot $\ce{KMnO4}$ followed by acid.
+      Toluene is to be converted into a benzoic acid with $\ce{NO2}$ on C-3 and $\ce{C(CH3)3}$ on C-4. Alkylation uses $\ce{(CH3)3CCl}$ and a Lewis acid, and oxidation uses hot $\ce{KMnO4}$ followed by acid. Which order of steps works best?
     options:
-      - 'Nitration, oxidation, ring bromination'
-      - 'Oxidation, nitration, ring bromination'
-      - 'Nitration, ring bromination, oxidation'
-      - 'Ring bromination, oxidation, nitration'
+      - 'Alkylation, nitration, oxidation'
+      - 'Oxidation, alkylation, nitration'
+      - 'Alkylation, oxidation, nitration'
+      - 'Nitration, oxidation, alkylation'
     answer: 'C'
     solution: |-
-      Nitration gives 4-nitrotoluene. Bromine then enters ortho to methyl and meta to nitro, where both groups direct it. Oxidation must come last, because $\ce{COOH}$ would direct new groups to positions 3 and 5.
-  - key: identify-chiral-hydrocarbon
+      Alkylation fails on a strongly deactivated ring, so it comes first, and the bulky group enters para to methyl. Only methyl has benzylic hydrogens, so only it is oxidised. Nitration then occurs meta to $\ce{COOH}$ and ortho to the alkyl group, where both direct it. Nitrating before oxidation would put $\ce{NO2}$ beside the smaller methyl group, on C-2.
+  - key: fragment-of-unknown-hydrocarbon
     topic: aliphatic
     type: single
     difficulty: 5
     mode: standard
     stem: |-
-      An optically active open-chain hydrocarbon X, $\ce{C8H12}$, gives no precipitate with ammoniacal silver nitrate. Hydrogen over Lindlar's catalyst turns it into optically active $\ce{C8H14}$, but sodium in liquid ammonia turns it into achiral $\ce{C8H14}$. What is X?
+      A hydrocarbon X, $\ce{C7H10}$, has no chiral centre and gives a precipitate with ammoniacal silver nitrate. Excess hydrogen over nickel converts it into 3-methylhexane. When X is instead reduced over Lindlar's catalyst and then treated with ozone followed by zinc and water, it gives methanal, ethanal and Y. What is Y?
     options:
-      - 'The *cis* isomer of 3-methylhept-2-en-5-yne'
-      - 'The *trans* isomer of 4-methylhept-2-en-5-yne'
-      - 'The *cis* isomer of 4-methylhept-2-en-5-yne'
-      - 'The *trans* isomer of 3-methylhept-4-en-1-yne'
+      - '2-Methylpropanedial'
+      - '3-Oxobutanal'
+      - '2-Oxobutanal'
+      - 'Butanedial'
     answer: 'B'
     solution: |-
-      The silver test rules out a terminal alkyne, and 3-methylhept-2-en-5-yne has no chiral centre. In 4-methylhept-2-en-5-yne, C-4 carries H, methyl, propenyl and propynyl groups.
-
-      Sodium in ammonia turns propynyl into *trans* propenyl. Chirality is lost only if the existing propenyl group is also *trans*. Lindlar's catalyst then gives one *cis* and one *trans* group, so C-4 stays chiral.
+      X has three degrees of unsaturation: a terminal triple bond and one double bond, which must carry $\ce{CH3CH}$ to give ethanal. The 3-methylhexane skeleton allows two such structures. 3-Methylhex-4-en-1-yne has a chiral centre, so X is 4-methylhex-4-en-1-yne. It is reduced to 4-methylhexa-1,4-diene, whose middle fragment is $\ce{OHCCH2COCH3}$. The chiral isomer would give 2-methylpropanedial.

@@ -44,7 +44,7 @@ formulas:
   - key: elevation-of-boiling-point
     name: Elevation of boiling point
     expression: '$$\Delta T_b = iK_bm$$'
-    note: '$i$ is the van''t Hoff factor and $m$ molality. For water, $K_b = 0.52\,\mathrm{K\,kg\,mol^{-1}}$.'
+    note: '$i$ is the van''t Hoff factor and $m$ the molality of a non-volatile solute in dilute solution. For water, $K_b = 0.52\,\mathrm{K\,kg\,mol^{-1}}$.'
   - key: depression-of-freezing-point
     name: Depression of freezing point
     expression: '$$\Delta T_f = iK_fm$$'
@@ -73,7 +73,7 @@ questions:
     answer: 'B'
     solution: |-
       Solubility rises with pressure, by Henry's law. Dissolving the gas is exothermic, so the lower temperature also favours it.
-  - key: warm-on-mixing
+  - key: azeotrope-type
     topic: vapour-pressure
     type: single
     difficulty: 2

@@ -300,36 +300,36 @@ questions:
     answer: 'A'
     solution: |-
       Protonation does activate the carbonyl group, but that would speed the reaction up. It slows in strong acid because hydroxylamine is protonated and loses its nucleophilic lone pair.
-  - key: intramolecular-aldol
+  - key: precursor-of-cyclic-enone
     topic: carbonyl-reactions
     type: single
     difficulty: 4
     mode: standard
     stem: |-
-      What is the major product when heptane-2,6-dione is heated with dilute $\ce{NaOH}$?
+      Which compound gives 4,4-dimethylcyclohex-2-en-1-one when heated with dilute $\ce{NaOH}$?
     options:
-      - '3-Methylcyclohex-2-en-1-one'
-      - '2-Methylcyclohex-2-en-1-one'
-      - '5-Methylcyclohex-2-en-1-one'
-      - '2,3-Dimethylcyclopent-2-en-1-one'
+      - '2,2-Dimethyl-5-oxohexanal'
+      - '4,4-Dimethyl-5-oxohexanal'
+      - '3,3-Dimethyl-5-oxohexanal'
+      - '2,2-Dimethyl-4-oxohexanal'
     answer: 'A'
     solution: |-
-      The enolate at C-1 attacks the carbonyl at C-6, closing a six-membered ring. Loss of water gives the conjugated ketone, with the old C-7 as a methyl group on its beta carbon. The enolate at C-3 could only form a strained four-membered ring.
-  - key: reduce-ester-keep-ketone
+      Undo the aldol condensation at the double bond: C-3 of the ring becomes $\ce{CHO}$ and C-2 becomes the methyl group of a ketone. The carbon with two methyl groups is then next to $\ce{CHO}$, giving 2,2-dimethyl-5-oxohexanal. Its 4,4-dimethyl isomer would put both methyl groups on C-6 of the ring.
+  - key: two-carbonyl-sequence
     topic: carbonyl-reactions
     type: single
     difficulty: 4
     mode: standard
     stem: |-
-      Which sequence converts $\ce{CH3CO(CH2)2COOC2H5}$ into $\ce{CH3CO(CH2)3OH}$?
+      4-Acetylbenzaldehyde is treated with one equivalent of ethane-1,2-diol and dry acid. The main product is heated with hydrazine and $\ce{KOH}$, and then warmed with aqueous acid. What is the final product?
     options:
-      - '$\ce{LiAlH4}$; ethane-1,2-diol with dry acid; aqueous acid'
-      - '$\ce{NaBH4}$ in ethanol; aqueous acid; PCC in dichloromethane'
-      - 'Ethane-1,2-diol with dry acid; $\ce{LiAlH4}$; aqueous acid'
-      - 'Ethane-1,2-diol with dry acid; aqueous acid; $\ce{LiAlH4}$'
+      - '4-Methylacetophenone'
+      - '1-Ethyl-4-methylbenzene'
+      - '4-Ethylbenzaldehyde'
+      - '4-(1-Hydroxyethyl)benzaldehyde'
     answer: 'C'
     solution: |-
-      A ketone is reduced more easily than an ester, so it must first be protected as a cyclic ketal. The ketal survives $\ce{LiAlH4}$, which reduces the ester, and aqueous acid then restores the ketone.
+      The aldehyde group is more reactive than the ketone, so it forms the cyclic acetal. This survives the alkaline Wolff-Kishner reduction, which turns $\ce{COCH3}$ into $\ce{CH2CH3}$. Aqueous acid then restores the aldehyde. Protecting the ketone instead would lead to 4-methylacetophenone.
   - key: deuterium-exchange
     topic: carbonyl-reactions
     type: numeric
@@ -401,15 +401,15 @@ questions:
     difficulty: 5
     mode: standard
     stem: |-
-      A hydrocarbon X, $\ce{C7H12}$, gives a single compound Y on reductive ozonolysis. Y gives both the Tollens' and the iodoform test. Hot dilute alkali converts Y into Z, $\ce{C7H10O}$, which gives the iodoform test but not the Tollens' test. Which pair can be X and Z?
+      Reductive ozonolysis of a hydrocarbon X gives only Y, $\ce{C9H16O2}$, which takes up no deuterium from dilute $\ce{NaOD}$ in $\ce{D2O}$. Y is treated with concentrated $\ce{NaOH}$ and then warmed with acid to give Z, a cyclic isomer of Y that reacts with neither 2,4-DNP nor $\ce{NaHCO3}$. What can X be, and how many atoms form the ring of Z?
     options:
-      - '1-Methylcyclohexene and cyclohept-2-en-1-one'
-      - '1,2-Dimethylcyclopentene and 3-methylcyclohex-2-en-1-one'
-      - '3-Methylcyclohexene and 1-acetylcyclopentene'
-      - '1-Methylcyclohexene and 1-acetylcyclopentene'
+      - '3,3,4,4-Tetramethylcyclopentene; six'
+      - '3,3,5,5-Tetramethylcyclopentene; five'
+      - '3,3,4,4-Tetramethylcyclopentene; five'
+      - '3,3,5,5-Tetramethylcyclopentene; six'
     answer: 'D'
     solution: |-
-      Y has both an aldehyde and a methyl ketone group, so the ring double bond carries one H and one methyl. 1-Methylcyclohexene gives 6-oxoheptanal. Its C-5 enolate attacks the aldehyde to close a five-membered ring, and loss of water gives 1-acetylcyclopentene, still a methyl ketone. Cycloheptenone has no $\ce{CH3CO}$ group.
+      No exchange means that Y has no alpha hydrogen, so both carbons beside the double bond of X carry two methyl groups. Y is 2,2,4,4-tetramethylpentanedial. An internal Cannizzaro reaction turns one end into carboxylate and the other into $\ce{CH2OH}$. In warm acid these form a cyclic ester, whose ring has five carbon atoms and one oxygen atom. Forgetting the oxygen gives five.
   - key: labelled-cannizzaro
     topic: carbonyl-reactions
     type: single

@@ -43,7 +43,7 @@ formulas:
   - key: inversion-of-sucrose
     name: Inversion of sucrose
     expression: '$$\text{sucrose} \to \text{glucose} + \text{fructose}$$'
-    note: 'On hydrolysis the rotation changes from positive to negative, because fructose rotates light more strongly than glucose.'
+    note: 'On hydrolysis the rotation changes from positive to negative, because the laevorotation of fructose outweighs the dextrorotation of glucose.'
   - key: number-of-stereoisomers
     name: Number of stereoisomers
     expression: '$$N = 2^n$$'
@@ -153,7 +153,7 @@ questions:
     answer: 'A'
     solution: |-
       At pH 1 the terminal amino group and both lysine side chains are protonated, and both carboxyl groups are neutral. The peptide nitrogens are not basic. The charge would be $+1$ near pH 7.
-  - key: glycine-units-in-peptide
+  - key: count-peptide-sequences
     topic: proteins
     type: single
     difficulty: 4

@@ -99,21 +99,21 @@ questions:
     answer: 'B'
     solution: |-
       The bond to hydrogen weakens down the group, so a proton is lost more easily. Stability and bond angle fall, and the boiling point drops after water before rising again.
-  - key: ion-that-cannot-form
+  - key: fluoride-ions-accepted
     topic: groups-13-14
     type: single
     difficulty: 2
     mode: standard
     stem: |-
-      Which ion cannot exist?
+      What is the greatest number of fluoride ions that one molecule of $\ce{BF3}$ and one of $\ce{SiF4}$ can accept, respectively?
     options:
-      - '$\ce{[SiF6]^2-}$'
-      - '$\ce{[SnCl6]^2-}$'
-      - '$\ce{[BF6]^3-}$'
-      - '$\ce{[AlF6]^3-}$'
+      - 'Three and two'
+      - 'One and none'
+      - 'One and two'
+      - 'Three and none'
     answer: 'C'
     solution: |-
-      Boron is small and has only four valence orbitals, so its covalence cannot exceed four. The heavier atoms can all bond to six halogens.
+      Boron has only four valence orbitals, so it stops at $\ce{[BF4]-}$. The larger silicon atom can reach a covalence of six, in $\ce{[SiF6]^2-}$, even though $\ce{SiF4}$ already has an octet.
   - key: neutralise-phosphorus-acids
     topic: groups-15-16
     type: numeric
