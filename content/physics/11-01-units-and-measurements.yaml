@@ -70,21 +70,21 @@ questions:
     answer: 'A'
     solution: |-
       The zeros before the 4 only fix the decimal point. The digits 4, 0, 5, 0, 0 all count, so there are five. Dropping the trailing zeros gives three, but after a decimal point they are significant.
-  - key: ratio-of-force-constants
+  - key: decaying-pressure-constants
     topic: dimensions
     type: single
     difficulty: 2
     mode: standard
     stem: |-
-      A force depends on position $x$ and time $t$ as $F = a\sqrt{x} + bt^2$. The dimensions of $a/b$ are
+      The excess pressure in a pipe varies with distance $x$ and time $t$ as $P = \alpha x\,e^{-\beta t}$. The dimensions of $\alpha/\beta$ are
     options:
-      - '$[\mathrm{ML^{-1/2}T^{2}}]$'
-      - '$[\mathrm{L^{-1/2}T^{-2}}]$'
-      - '$[\mathrm{L^{-1/2}T^{2}}]$'
-      - '$[\mathrm{L^{1/2}T^{-2}}]$'
+      - '$[\mathrm{ML^{-2}T^{-3}}]$'
+      - '$[\mathrm{ML^{-1}T^{-1}}]$'
+      - '$[\mathrm{ML^{-2}T^{-1}}]$'
+      - '$[\mathrm{ML^{-2}T^{-2}}]$'
     answer: 'C'
     solution: |-
-      The two terms have the same dimensions, so $[a]\,\mathrm{L^{1/2}} = [b]\,\mathrm{T^2}$. Hence $[a/b] = [\mathrm{L^{-1/2}T^2}]$. Mass cancels in the ratio.
+      The exponent is dimensionless, so $[\beta] = \mathrm{T^{-1}}$. The constant $\alpha$ is a pressure per length, $\mathrm{ML^{-2}T^{-2}}$. Their ratio is $\mathrm{ML^{-2}T^{-1}}$. It is $\beta t$, not $\beta$, that has no dimensions.
   - key: wire-density-error
     topic: errors
     type: numeric

@@ -119,15 +119,15 @@ questions:
     difficulty: 3
     mode: standard
     stem: |-
-      A drone rises vertically from rest on the ground with an acceleration of $1.25\,\mathrm{m\,s^{-2}}$. After $16\,\mathrm{s}$ it releases a parcel. How long after release does the parcel reach the ground? Neglect air resistance and take $g = 10\,\mathrm{m\,s^{-2}}$.
+      A drone is descending vertically at $4\,\mathrm{m\,s^{-1}}$ when it releases a parcel. From then on the drone has a constant upward acceleration of $2\,\mathrm{m\,s^{-2}}$. The parcel reaches the ground $3\,\mathrm{s}$ after release. How high is the drone at that moment? Neglect air resistance on the parcel and take $g = 10\,\mathrm{m\,s^{-2}}$.
     options:
-      - '$4\sqrt2\,\mathrm{s}$'
-      - '$4\,\mathrm{s}$'
-      - '$6\,\mathrm{s}$'
-      - '$8\,\mathrm{s}$'
+      - '$42\,\mathrm{m}$'
+      - '$57\,\mathrm{m}$'
+      - '$45\,\mathrm{m}$'
+      - '$54\,\mathrm{m}$'
     answer: 'D'
     solution: |-
-      At release the parcel is $160\,\mathrm{m}$ high and moves up at $20\,\mathrm{m\,s^{-1}}$. With up positive, $-160 = 20t - 5t^2$, so $t^2 - 4t - 32 = 0$ and $t = 8\,\mathrm{s}$. Taking the parcel to start from rest gives $4\sqrt2\,\mathrm{s}$.
+      The parcel starts with the velocity of the drone, so it falls $4(3) + 5(3)^2 = 57\,\mathrm{m}$. In that time the drone descends $4(3) - 3^2 = 3\,\mathrm{m}$, so it is $54\,\mathrm{m}$ high. Taking the parcel to start from rest gives $42\,\mathrm{m}$.
   - key: train-passing-pole
     topic: uniform-acceleration
     type: single

@@ -16,7 +16,7 @@ note: |-
 
   - Add vectors by components. The resultant of magnitudes $A$ and $B$ lies between $\lvert A - B\rvert$ and $A + B$.
   - Two non-zero vectors are perpendicular when their dot product is zero.
-  - To cross a river in the **least time**, head straight across. To land directly opposite, head upstream so as to cancel the current; this needs a boat faster than the river.
+  - To cross a river in the **least time**, head straight across. To land directly opposite, head at an angle upstream so that one component cancels the current; this needs a boat faster than the river.
 
   ### Projectiles
 

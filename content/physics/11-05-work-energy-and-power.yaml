@@ -14,7 +14,7 @@ topics:
   - key: collisions
     name: Collisions
     remedy: |-
-      Kinetic energy is often conserved by habit in a collision that is not elastic. Start with momentum, with signs, and take speed of separation $= e \times$ speed of approach as the second equation. Apply energy conservation only to the motion before or after the impact.
+      Students equate the kinetic energies before and after a collision that is not elastic. Start with momentum, with signs, and take speed of separation $= e \times$ speed of approach as the second equation. Apply energy conservation only to the motion before or after the impact.
 note: |-
   ### Work and power
 

@@ -37,9 +37,9 @@ note: |-
   ### Rolling without slipping
 
   - On a fixed surface $v = \omega R$. The contact point is at rest and the top moves at $2v$.
-  - Static friction does no work, so mechanical energy is conserved.
+  - Static friction from a fixed surface does no work, so mechanical energy is conserved.
   - The body with the smallest $k^2/R^2$ rolls down fastest, whatever its mass or radius.
-  - While a body slips on a level floor, its angular momentum about a point on its line of contact is conserved.
+  - While a body slips on a level floor, friction cannot change its angular momentum about a fixed point on its track along the floor.
 formulas:
   - key: centre-of-mass
     name: Centre of mass
@@ -400,23 +400,25 @@ questions:
       For a shell $a = \tfrac35 g\sin\theta$, so the friction needed is $\tfrac25 mg\sin\theta$. This cannot exceed $0.3mg\cos\theta$, so $\tan\theta \le 3/4$.
 
       At that angle $a = \tfrac35 \times 10 \times 0.6 = 3.6\,\mathrm{m\,s^{-2}}$. Using $\tan\theta = \mu$, the rule for a block, gives $1.7\,\mathrm{m\,s^{-2}}$.
-  - key: cylinder-pulled-at-top
+  - key: linked-rollers
     topic: rolling
     type: multi
     difficulty: 4
     mode: standard
     stem: |-
-      A tape wound on a uniform solid cylinder of mass $M$ leaves it at the top and is pulled horizontally with a force $F$. The cylinder rolls from rest without slipping on a level floor. Which statements are correct?
+      A uniform solid cylinder and a thin-walled pipe, each of mass $2\,\mathrm{kg}$ and of the same radius, lie one behind the other on a level floor. They turn freely on axles held by a light frame. The frame is pulled horizontally at axle height with $14\,\mathrm{N}$, and both roll from rest without slipping. Which statements are correct?
     options:
-      - 'The centre accelerates at $4F/(3M)$'
-      - 'The friction is $F/3$, opposite to the direction of the pull'
-      - 'The kinetic energy is $Fs$ when the centre has moved by $s$'
-      - 'The friction is $F/3$, in the direction of the pull'
+      - 'The frame accelerates at $2\,\mathrm{m\,s^{-2}}$'
+      - 'The friction on the cylinder is $2\,\mathrm{N}$, along the pull'
+      - 'Half of the work done becomes energy of rotation'
+      - 'The friction on the pipe is $4\,\mathrm{N}$, against the pull'
     answer: 'A, D'
     solution: |-
-      Take friction $f$ forwards. Then $F + f = Ma$ and $(F - f)R = \tfrac12 MRa$. So $a = 4F/(3M)$ and $f = F/3$, which is positive and hence forwards.
+      Only friction can spin each body up, so it acts against the pull, with $f = Ia/R^2$. In SI units this is $a$ for the cylinder and $2a$ for the pipe.
 
-      The end of the tape moves by $2s$, so the kinetic energy is $2Fs$.
+      For the whole system $14 - 3a = 4a$, so $a = 2\,\mathrm{m\,s^{-2}}$ and the frictions are $2\,\mathrm{N}$ and $4\,\mathrm{N}$.
+
+      At speed $v$, rotation holds $1.5v^2$ and translation $2v^2$, so rotation takes $3/7$ of the work.
   - key: ball-struck-above-centre
     topic: rolling
     type: numeric
@@ -426,7 +428,7 @@ questions:
       A uniform solid ball of radius $5\,\mathrm{cm}$ rests on a rough level table. A sharp horizontal blow, $6\,\mathrm{cm}$ above the table and in the vertical plane through its centre, starts it off at $2.8\,\mathrm{m\,s^{-1}}$. Find its speed once it rolls without slipping, in $\mathrm{m\,s^{-1}}$, to one decimal place.
     answer: '2.4'
     solution: |-
-      The blow at height $h$ gives angular momentum $Mv_0h$ about a point on the line of contact. Friction has no torque about that point.
+      The blow at height $h$ gives angular momentum $Mv_0h$ about the point of the table where the ball rested. Friction has no torque about that point.
 
       In pure rolling this angular momentum is $\tfrac75 MvR$. So $v = 5v_0h/(7R) = 2.4\,\mathrm{m\,s^{-1}}$.
   - key: spinning-disc-set-down
@@ -478,23 +480,25 @@ questions:
       About the contact point, $I = 0.04 + 2(0.2)^2 = 0.12\,\mathrm{kg\,m^{2}}$ and the torque is $6 \times 0.1 = 0.6\,\mathrm{N\,m}$ clockwise. So $\alpha = 5\,\mathrm{rad\,s^{-2}}$ and $a = 1\,\mathrm{m\,s^{-2}}$ to the right.
 
       From $6 - f = 2 \times 1$, $f = 4\,\mathrm{N}$ and $\mu \ge 4/20 = 0.20$. Taking only the torque of the thread about the centre wrongly suggests rolling to the left.
-  - key: pipe-on-truck
+  - key: roller-on-free-plank
     topic: rolling
     type: single
     difficulty: 5
     mode: standard
     stem: |-
-      A uniform solid cylinder lies across the flat bed of a stationary truck, with its axis $4\,\mathrm{m}$ from the open rear edge. The truck moves off with constant acceleration and the cylinder rolls without slipping on the bed. How far has the truck moved when the cylinder reaches the edge?
+      A uniform solid $3\,\mathrm{kg}$ cylinder rests across a long $2\,\mathrm{kg}$ plank, which is at rest on a smooth floor. A constant horizontal force of $27\,\mathrm{N}$, along the plank, acts at the axis of the cylinder, which rolls without slipping on the plank. When it has moved $2\,\mathrm{m}$ relative to the plank, the total kinetic energy of the cylinder in the frame of the floor is
     options:
-      - '$4\,\mathrm{m}$'
-      - '$8\,\mathrm{m}$'
-      - '$6\,\mathrm{m}$'
-      - '$12\,\mathrm{m}$'
+      - '$54.0\,\mathrm{J}$'
+      - '$73.5\,\mathrm{J}$'
+      - '$85.5\,\mathrm{J}$'
+      - '$94.5\,\mathrm{J}$'
     answer: 'C'
     solution: |-
-      Let the truck accelerate at $A$ and the cylinder at $a$, both relative to the ground. Friction gives $f = Ma$ and $fR = \tfrac12 MR^2\alpha$, so $\alpha R = 2a$.
+      Friction $f$ acts backwards on the cylinder and forwards on the plank. The plank has acceleration $A = f/2$, and the torque on the cylinder gives $\alpha R = 2f/3$.
 
-      No slipping means $a + \alpha R = A$, so $a = A/3$. The cylinder moves back along the bed at $2A/3$, and the truck covers $\tfrac32 \times 4 = 6\,\mathrm{m}$. Using $A/3$ as the relative acceleration gives $12\,\mathrm{m}$.
+      With no slipping, $a = A + \alpha R = 7f/6$. Then $27 - f = 3a$ gives $f = 6\,\mathrm{N}$, so $a = 7$ and $A = 3$ in SI units.
+
+      The relative acceleration of 4 covers $2\,\mathrm{m}$ in $1\,\mathrm{s}$. Then $v = 7$ and $\omega R = 4$, so $K = 73.5 + 12 = 85.5\,\mathrm{J}$. The work done, $94.5\,\mathrm{J}$, also includes the energy of the plank.
   - key: marble-in-loop
     topic: rolling
     type: single

@@ -10,7 +10,7 @@ topics:
   - key: orbits
     name: Orbits and escape speed
     remedy: |-
-      The usual errors are putting the altitude in place of the orbital radius and forgetting that a satellite has kinetic energy. Write $r = R + h$ first. For any change of orbit, subtract the total energies, each equal to $-GMm/(2r)$.
+      The usual errors are putting the altitude in place of the orbital radius and forgetting that a satellite has kinetic energy. Write $r = R + h$ first. For a change from one circular orbit to another, subtract the total energies, each equal to $-GMm/(2r)$.
 note: |-
   ### Field and potential
 
@@ -115,21 +115,23 @@ questions:
     answer: 'D'
     solution: |-
       The orbital radii are $2R$ and $8R$. By Kepler's third law, $T = 3 \times 4^{3/2} = 24\,\mathrm{h}$. Using the heights as radii gives $56\,\mathrm{h}$.
-  - key: potential-at-null-point
+  - key: sphere-inside-shell
     topic: field
     type: single
     difficulty: 3
     mode: standard
     stem: |-
-      Point masses $4m$ and $9m$ are a distance $d$ apart. At the point between them where the gravitational field is zero, the potential is
+      A uniform sphere of mass $M$ and radius $R$ is fixed at the centre of a fixed, thin, uniform shell of mass $2M$ and radius $3R$. A particle of mass $m$ is moved slowly from the surface of the sphere, through a tiny hole in the shell, to $6R$ from the centre. The work needed is
     options:
-      - 'zero'
-      - '$-13Gm/d$'
-      - '$-25Gm/d$'
-      - '$-26Gm/d$'
+      - '$\dfrac{GMm}{2R}$'
+      - '$\dfrac{5GMm}{6R}$'
+      - '$\dfrac{7GMm}{6R}$'
+      - '$\dfrac{5GMm}{2R}$'
     answer: 'C'
     solution: |-
-      The fields cancel where the distances are as $\sqrt4 : \sqrt9$, that is at $2d/5$ and $3d/5$. Then $V = -(10 + 15)Gm/d$. Potentials are scalars of the same sign here, so they do not cancel.
+      In units of $GM/R$, the shell gives a potential of $-2/3$ everywhere inside it, so the starting potential is $-1 - 2/3 = -5/3$. At $6R$ both bodies act as point masses and give $-1/2$.
+
+      The work is $m\,\Delta V = 7GMm/(6R)$. Taking the potential of the shell to be zero inside it, like its field, gives $GMm/(2R)$.
   - key: launch-energy
     topic: orbits
     type: single

@@ -142,25 +142,23 @@ questions:
     answer: 'A'
     solution: |-
       They carry the same tension, and $U = F^2L/(2AY) \propto L/d^2$. The ratio is $2 \times 4 = 8$. The ratio $16 : 1$ is that of energy per unit volume.
-  - key: bar-on-two-wires
+  - key: hinged-bar-on-two-wires
     topic: young
     type: single
     difficulty: 4
     mode: standard
     stem: |-
-      A light rigid bar $1.2\,\mathrm{m}$ long hangs horizontally from two vertical wires of equal length at its ends. One is steel, of area $1\,\mathrm{mm^{2}}$ and $Y = 200\,\mathrm{GPa}$. The other is brass, of area $3\,\mathrm{mm^{2}}$ and $Y = 100\,\mathrm{GPa}$. A load is hung first where it gives equal stresses in the wires, then where it keeps the bar horizontal. How far apart are the two positions?
+      A light rigid bar $1.2\,\mathrm{m}$ long is smoothly hinged at one end. It is held horizontal by two identical vertical wires, just taut, attached $0.4\,\mathrm{m}$ and $1.2\,\mathrm{m}$ from the hinge. Each wire has length $2\,\mathrm{m}$, area $1\,\mathrm{mm^{2}}$ and $Y = 200\,\mathrm{GPa}$. With a $200\,\mathrm{N}$ load hanging at rest from the far end, that end is lower by
     options:
-      - '$30\,\mathrm{cm}$'
-      - '$42\,\mathrm{cm}$'
-      - '$18\,\mathrm{cm}$'
-      - '$12\,\mathrm{cm}$'
+      - '$1.5\,\mathrm{mm}$'
+      - '$2.0\,\mathrm{mm}$'
+      - '$1.8\,\mathrm{mm}$'
+      - '$0.6\,\mathrm{mm}$'
     answer: 'C'
     solution: |-
-      By moments, the distance of the load from the steel wire is $1.2\,T_b/(T_s + T_b)$.
+      The bar stays straight, so the extensions, and hence the tensions, are as $1 : 3$. Moments about the hinge give $0.4T + 1.2(3T) = 240$, so $T = 60\,\mathrm{N}$.
 
-      Equal stresses need $T \propto A$, so $T_s : T_b = 1 : 3$ and the distance is $0.90\,\mathrm{m}$.
-
-      Equal extensions need $T \propto AY$, so $T_s : T_b = 2 : 3$ and the distance is $0.72\,\mathrm{m}$. The positions are $18\,\mathrm{cm}$ apart.
+      The outer wire carries $180\,\mathrm{N}$ and extends by $FL/(AY) = 1.8\,\mathrm{mm}$. Assuming equal tensions gives $1.5\,\mathrm{mm}$.
   - key: energy-in-spinning-rod
     topic: moduli
     type: single

@@ -67,7 +67,7 @@ formulas:
   - key: balanced-wheatstone-bridge
     name: Balanced Wheatstone bridge
     expression: '$$\frac PQ = \frac RS$$'
-    note: '$P$, $Q$ form one path and $R$, $S$ the other, in the same order. No current then flows between their midpoints.'
+    note: '$P$, $Q$ form one path and $R$, $S$ the other, in the same order. A galvanometer from the junction of $P$ and $Q$ to that of $R$ and $S$ then carries no current.'
   - key: cells-in-parallel
     name: Cells in parallel
     expression: '$$\varepsilon = \frac{\varepsilon_1r_2 + \varepsilon_2r_1}{r_1 + r_2}$$'
@@ -472,23 +472,25 @@ questions:
       For a total current $I$, the pair carries $2I/3$ and $I/3$. The three powers are $I^2$, $4I^2/3$ and $2I^2/3$.
 
       The $3\,\Omega$ resistor reaches its limit first, at $I = 3\,\mathrm{A}$, when the total is $27\,\mathrm{W}$. Assuming that the series resistor is the hottest gives $36\,\mathrm{W}$.
-  - key: cube-with-missing-edge
+  - key: prism-of-resistors
     topic: networks
     type: single
     difficulty: 5
     mode: standard
     stem: |-
-      Twelve $10\,\Omega$ resistors form the edges of a cube. The resistor between the neighbouring corners A and B is removed. The resistance between A and B is now
+      Two triangles, ABC and DEF, have a $6\,\Omega$ resistor on each side. Three $12\,\Omega$ resistors join A to D, B to E and C to F. The resistance between A and E is
     options:
-      - '$15\,\Omega$'
-      - '$14\,\Omega$'
-      - '$5.8\,\Omega$'
-      - '$8.3\,\Omega$'
+      - '$8.0\,\Omega$'
+      - '$6.5\,\Omega$'
+      - '$9.0\,\Omega$'
+      - '$4.0\,\Omega$'
     answer: 'B'
     solution: |-
-      By symmetry the two remaining neighbours of A are at one potential and can be merged as P; those of B merge as Q. Then AP, PQ and QB are each $5\,\Omega$.
+      Put A at $V$ and E at $-V$. Swapping A with E, B with D and C with F leaves the network unchanged. So if B and C are at $x$ and $y$, then D and F are at $-x$ and $-y$.
 
-      P and Q are also joined through the far edge, by $5 + 10 + 5 = 20\,\Omega$. In parallel with $5\,\Omega$ this is $4\,\Omega$, so the total is $5 + 4 + 5 = 14\,\Omega$. Ignoring the far edge gives $15\,\Omega$.
+      The junction rule gives $V + 2y = 5x$ at B and $V + x = 3y$ at C, so $x = 5V/13$ and $y = 6V/13$.
+
+      The three currents leaving A add to $4V/13$. Dividing $2V$ by this gives $6.5\,\Omega$. Assuming that CF carries no current gives $8.0\,\Omega$.
   - key: grid-with-changed-link
     topic: networks
     type: single
@@ -553,7 +555,7 @@ questions:
     solution: |-
       Let the part across the load be $x$. For half the voltage, $80x/(80 + x) = 120 - x$. So $x^2 + 40x - 9600 = 0$ and $x = 80\,\Omega$.
 
-      The supply sees $40 + 40 = 80\,\Omega$ and gives $7.2\,\mathrm{W}$. The load takes $12^2/80 = 1.8\,\mathrm{W}$, or one quarter. Assuming that the slider is at the midpoint leads to $3/14$.
+      The supply sees $40 + 40 = 80\,\Omega$ and gives $7.2\,\mathrm{W}$. The load takes $12^2/80 = 1.8\,\mathrm{W}$, or one quarter. Assuming that $x = 60\,\Omega$ has $12\,\mathrm{V}$ across it leads to $3/14$.
   - key: charge-through-torch
     topic: conduction
     type: single

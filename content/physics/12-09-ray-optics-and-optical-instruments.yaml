@@ -120,36 +120,36 @@ questions:
     answer: 'A'
     solution: |-
       For $u = -16\,\mathrm{cm}$, $v = -48\,\mathrm{cm}$. Differentiating the mirror equation gives $\dot v = -(v/u)^2\dot u = -18\,\mathrm{cm\,s^{-1}}$. So $v$ becomes more negative and the real image recedes. The factor 3, rather than 9, applies to motion across the axis.
-  - key: light-enters-glass
+  - key: ray-through-window-pane
     topic: refraction-and-lenses
     type: single
     difficulty: 1
     mode: standard
     stem: |-
-      When a beam of yellow light passes from air into glass, which quantity is unchanged?
+      A ray passes obliquely through a thick window pane with parallel faces and air on both sides. Compared with the incident ray, the emerging ray is
     options:
-      - 'Its frequency'
-      - 'Its field amplitude'
-      - 'Its wavelength'
-      - 'Its speed'
+      - 'parallel, but shifted sideways'
+      - 'on exactly the same straight line'
+      - 'turned towards the normal'
+      - 'turned away from the normal'
     answer: 'A'
     solution: |-
-      The fields on both sides of the boundary oscillate together, so the frequency is unchanged. Speed and wavelength both fall by the factor $n$, and the transmitted amplitude is smaller.
-  - key: spectacle-lens-power
+      The ray bends towards the normal on entering and away from it by the same angle on leaving. Its direction is restored, but its slanting path in the glass has shifted it sideways.
+  - key: thin-glass-wedge
     topic: refraction-and-lenses
     type: single
     difficulty: 1
     mode: standard
     stem: |-
-      A spectacle lens has power $-2.5\,\mathrm{D}$. It is a
+      A thin glass prism of angle $5^\circ$ and refractive index $1.6$ is in air. It deviates a ray at near-normal incidence through
     options:
-      - 'converging lens of focal length $25\,\mathrm{cm}$'
-      - 'diverging lens of focal length $40\,\mathrm{cm}$'
-      - 'converging lens of focal length $40\,\mathrm{cm}$'
-      - 'diverging lens of focal length $25\,\mathrm{cm}$'
+      - '$8^\circ$'
+      - '$3^\circ$'
+      - '$6^\circ$'
+      - '$13^\circ$'
     answer: 'B'
     solution: |-
-      $f = 1/P = -0.40\,\mathrm{m}$. The negative sign shows that the lens is diverging.
+      For a thin prism $\delta = (n - 1)A$, which is $0.6 \times 5^\circ = 3^\circ$. Using $nA$ gives $8^\circ$.
   - key: fibre-core-condition
     topic: refraction-and-lenses
     type: single
@@ -368,32 +368,36 @@ questions:
     difficulty: 4
     mode: standard
     stem: |-
-      A ray enters face PQ of a glass prism ($n = 1.6$) normally, as shown. The angle at Q is $90^\circ$ and the angle at P is $60^\circ$. Face PR is covered by a liquid. The ray is totally reflected at PR if and only if the refractive index of the liquid is less than
+      A ray enters face PQ of a glass prism ($n = 1.6$) normally, as shown. The angle at Q is $90^\circ$ and the angle at P is $60^\circ$. Face PR is covered by a liquid of refractive index $1.3$, and the other faces are in air. Taking $\sin 53^\circ = 0.8$, the angle between the incident direction and the ray that first leaves the glass is
 
       ![A right-angled prism PQR with a layer of liquid on its hypotenuse PR and a ray entering PQ at right angles](../figures/physics-prism-with-liquid-layer.svg)
     options:
-      - '$0.8\sqrt3$'
-      - '$0.8$'
-      - '$0.8\sqrt2$'
-      - '$3.2/\sqrt3$'
+      - '$37^\circ$'
+      - '$53^\circ$'
+      - '$60^\circ$'
+      - '$83^\circ$'
     answer: 'A'
     solution: |-
-      The ray is undeviated at PQ. The normals to PQ and PR are inclined at the angle P, so the ray meets PR at $60^\circ$. Total reflection needs $n < 1.6\sin60^\circ = 0.8\sqrt3$. Using the $30^\circ$ angle between the ray and the face gives $0.8$.
-  - key: silvered-curved-face
+      The ray meets PR at an angle of incidence of $60^\circ$. As $1.6\sin 60^\circ \approx 1.39$ exceeds $1.3$, it is totally reflected and turns through $60^\circ$.
+
+      It then meets QR at $30^\circ$, so $\sin r = 0.8$ and $r = 53^\circ$. This turns it back by $23^\circ$, leaving a deviation of $37^\circ$. Adding the two turns, which are in opposite senses, gives $83^\circ$.
+  - key: silvered-equiconvex-lens
     topic: refraction-and-lenses
     type: single
     difficulty: 4
     mode: standard
     stem: |-
-      A thin plano-convex lens ($n = 1.5$) has a curved face of radius $30\,\mathrm{cm}$. The curved face is silvered and light enters through the plane face. The system acts as a concave mirror of focal length
+      A thin equiconvex lens has a focal length of $20\,\mathrm{cm}$ in air. After its back face is silvered, a pin on the axis $12\,\mathrm{cm}$ in front of it coincides with its own inverted image. The refractive index of the glass is
     options:
-      - '$30\,\mathrm{cm}$'
-      - '$15\,\mathrm{cm}$'
-      - '$12\,\mathrm{cm}$'
-      - '$10\,\mathrm{cm}$'
+      - '$1.30$'
+      - '$1.43$'
+      - '$1.60$'
+      - '$1.75$'
     answer: 'D'
     solution: |-
-      The lens has $f = 30/0.5 = 60\,\mathrm{cm}$ and the silvered face is a concave mirror of focal length $15\,\mathrm{cm}$. Light crosses the lens twice, so the converging powers add as $1/F = 2/60 + 1/15 = 1/10$. Counting the lens once gives $12\,\mathrm{cm}$.
+      The system acts as a concave mirror with the pin at its centre of curvature, so $F = 6\,\mathrm{cm}$. Light crosses the lens twice, so $1/6 = 2/20 + 2/R$ and $R = 30\,\mathrm{cm}$.
+
+      Then $1/20 = 2(n - 1)/30$ gives $n = 1.75$. Counting the lens once gives $1.43$.
   - key: slab-behind-lens
     topic: refraction-and-lenses
     type: single
@@ -409,23 +413,23 @@ questions:
     answer: 'B'
     solution: |-
       The slab moves the image away from the lens by $9(1 - 1/1.5) = 3\,\mathrm{cm}$. The lens alone must therefore focus at $30\,\mathrm{cm}$. Then $1/u = 1/30 - 1/20$ and $u = -60\,\mathrm{cm}$. Applying the shift in the wrong direction gives $45\,\mathrm{cm}$.
-  - key: liquid-under-lens
+  - key: lens-above-submerged-mirror
     topic: refraction-and-lenses
     type: single
     difficulty: 5
     mode: standard
     stem: |-
-      A thin equiconvex lens ($n = 1.6$) rests on a horizontal plane mirror. A pin on its axis coincides with its own inverted image at a height of $20\,\mathrm{cm}$. When a liquid fills the gap between the lens and the mirror, this height becomes $30\,\mathrm{cm}$. The refractive index of the liquid is
+      A concave mirror of radius of curvature $40\,\mathrm{cm}$ lies face up in a tank, with its pole under $16\,\mathrm{cm}$ of a liquid. A thin converging lens of focal length $20\,\mathrm{cm}$ is held on the same vertical axis, $45\,\mathrm{cm}$ above the surface. A pin $60\,\mathrm{cm}$ above the lens coincides with the image formed by light that returns from the mirror. The refractive index of the liquid is
     options:
+      - '$1.29$'
       - '$1.50$'
-      - '$1.33$'
-      - '$1.40$'
-      - '$1.20$'
+      - '$1.60$'
+      - '$2.67$'
     answer: 'C'
     solution: |-
-      The pin coincides with its image at the focus of the lens system, since the rays then strike the mirror normally. For the glass lens $1/20 = 0.6 \times 2/R$, so $R = 24\,\mathrm{cm}$.
+      For the lens $1/v = 1/20 - 1/60$, so the rays cross $30\,\mathrm{cm}$ below it, which is $15\,\mathrm{cm}$ above the liquid. After entering the liquid they seem to come from a height of $15n$.
 
-      The liquid is a plano-concave lens with $1/f = 1/30 - 1/20 = -1/60$. Hence $(n - 1)/24 = 1/60$ and $n = 1.40$. Assuming $R = f$, true only for glass of index 1.5, gives $1.33$.
+      They retrace their paths if this point is the centre of curvature, $40 - 16 = 24\,\mathrm{cm}$ above the surface. So $n = 24/15 = 1.60$. Multiplying the whole $31\,\mathrm{cm}$ to the mirror by $n$ gives $1.29$.
   - key: half-silvered-sphere
     topic: refraction-and-lenses
     type: single

@@ -78,16 +78,16 @@ questions:
     answer: 'D'
     solution: |-
       The pitch is $2/4 = 0.5\,\mathrm{mm}$, so the least count is $0.5/100 = 0.005\,\mathrm{mm}$. Taking $2\,\mathrm{mm}$ as the pitch gives $0.020\,\mathrm{mm}$.
-  - key: resonance-tube-speed
+  - key: metre-scale-balance
     topic: mechanics-and-heat
     type: numeric
     difficulty: 2
     mode: standard
     stem: |-
-      With a $500\,\mathrm{Hz}$ tuning fork, the first two resonances of a resonance tube occur at air-column lengths of $16.1\,\mathrm{cm}$ and $50.5\,\mathrm{cm}$. Find the speed of sound in metres per second.
-    answer: '344'
+      An unloaded metre scale balances on a knife edge at its $49.0\,\mathrm{cm}$ mark. With the knife edge unmoved, a stone hung at the $17.0\,\mathrm{cm}$ mark is balanced by an $80\,\mathrm{g}$ mass at the $73.0\,\mathrm{cm}$ mark. Find the mass of the stone in grams.
+    answer: '60'
     solution: |-
-      The lengths differ by half a wavelength, so $\lambda = 68.8\,\mathrm{cm}$ and $v = 500 \times 0.688 = 344\,\mathrm{m\,s^{-1}}$. Using $\lambda = 4l_1$ neglects the end correction and gives 322.
+      The weight of the scale acts at the knife edge and has no moment. The arms are $32\,\mathrm{cm}$ and $24\,\mathrm{cm}$, so $32m = 80 \times 24$ and $m = 60\,\mathrm{g}$. Measure the arms from the knife edge, not from the $50\,\mathrm{cm}$ mark.
   - key: travelling-microscope-readings
     topic: electricity-and-optics
     type: single
