@@ -153,7 +153,7 @@ questions:
       - '5 and 32'
     answer: 'D'
     solution: |-
-      Let $d$ students be in exactly two clubs and $t$ in all three. Counting memberships gives $d + 2t = 125 - 60 = 65$, so $t \le 32$. Also $d + t \le 60$ gives $t \ge 5$. Both extremes can be drawn with no negative region. The value 38 would leave some students in no club.
+      Let $d$ students be in exactly two clubs and $t$ in all three. Counting memberships gives $d + 2t = 125 - 60 = 65$, so $t \le 32$. Also $d + t \le 60$ gives $t \ge 5$. Both occur: $t = 5$ with 22, 18 and 15 students in exactly two clubs, and $t = 32$ with just one such student. The value 38 would leave some students in no club.
   - key: pairs-of-incomparable-subsets
     topic: subsets
     type: single

@@ -30,7 +30,7 @@ note: |-
 
   ### Finding a range
 
-  Complete the square for a quadratic. For a ratio of quadratics, set it equal to $y$ and require a real solution for $x$, checking separately the value of $y$ that removes the square term.
+  Complete the square for a quadratic. For a ratio of quadratics, set it equal to $y$ and require a real solution for $x$, checking separately the value of $y$ that removes the square term. Reject any $y$ that comes only from a zero of the denominator.
 
   ### Standard functions
 

@@ -79,21 +79,21 @@ questions:
     answer: 'C'
     solution: |-
       The angle is $\pi + \pi/6$, in the third quadrant, where cosine is negative. So the value is $-\cos(\pi/6) = -\sqrt3/2$.
-  - key: secant-plus-tangent
+  - key: ratios-from-squared-relation
     topic: angles-and-ratios
     type: single
     difficulty: 2
     mode: standard
     stem: |-
-      If $\sec\theta + \tan\theta = 4$, then $\sin\theta$ equals
+      An angle $\theta$ in the third quadrant satisfies $2\sec^2\theta + 3\tan^2\theta = 22$. Then $\sin\theta - \cos\theta$ equals
     options:
-      - '$8/15$'
-      - '$-15/17$'
-      - '$8/17$'
-      - '$15/17$'
+      - '$1/\sqrt5$'
+      - '$-3/\sqrt5$'
+      - '$3/\sqrt5$'
+      - '$-1/\sqrt5$'
     answer: 'D'
     solution: |-
-      As $\sec^2\theta - \tan^2\theta = 1$, $\sec\theta - \tan\theta = 1/4$. So $\sec\theta = 17/8$ and $\tan\theta = 15/8$, and $\sin\theta = 15/17$. The value $8/17$ is the cosine.
+      Using $\sec^2\theta = 1 + \tan^2\theta$ gives $\tan^2\theta = 4$. In the third quadrant $\tan\theta = 2$, $\sin\theta = -2/\sqrt5$ and $\cos\theta = -1/\sqrt5$, so the difference is $-1/\sqrt5$. Ignoring the quadrant gives $1/\sqrt5$.
   - key: tangent-of-double-from-sums
     topic: identities
     type: single
@@ -149,21 +149,25 @@ questions:
     answer: 'A'
     solution: |-
       Turning both sums into products and dividing gives $t = \tan\frac{x + y}{2} = \frac13$. So $\sin(x + y) = \frac{2t}{1 + t^2} = \frac35$. Squaring and adding gives $1/4$, but that is $\cos(x - y)$.
-  - key: parameter-for-solvability
+  - key: parameter-for-solution-count
     topic: ranges-and-equations
     type: single
     difficulty: 4
     mode: standard
     stem: |-
-      The equation $\cos2x + 2\sin x = k$ has a real solution if and only if $k$ lies in
+      The equation $\cos2x + 3\sin x = k$ has exactly four solutions in $[0, \pi]$ if and only if $k$ lies in
     options:
-      - '$[-3, \frac32]$'
-      - '$[-3, 1]$'
-      - '$[1, \frac32]$'
-      - '$[-\sqrt5, \sqrt5]$'
+      - '$(2, \frac{17}8)$'
+      - '$[2, \frac{17}8)$'
+      - '$(1, \frac{17}8)$'
+      - '$(-4, \frac{17}8)$'
     answer: 'A'
     solution: |-
-      With $s = \sin x$, the left side is $1 - 2s^2 + 2s = \frac32 - 2(s - \frac12)^2$. On $[-1, 1]$ it is greatest at $s = 1/2$ and least at $s = -1$, giving $[-3, \frac32]$. Checking only $s = \pm1$ misses the vertex.
+      Put $s = \sin x$. Each $s$ in $[0, 1)$ gives two values of $x$ and $s = 1$ gives one, so $1 + 3s - 2s^2 = k$ needs two distinct roots in $[0, 1)$.
+
+      The left side rises from 1 at $s = 0$ to $17/8$ at $s = 3/4$, then falls to 2 at $s = 1$. So $2 < k < 17/8$.
+
+      At $k = 2$ the roots are $1/2$ and 1, which give only three solutions.
   - key: sum-of-squared-tangents
     topic: identities
     type: single

@@ -30,7 +30,7 @@ note: |-
 
   For **real** coefficients, the roots are real and distinct, equal, or a conjugate pair according as $D = b^2 - 4ac$ is positive, zero or negative. Symmetric expressions in the roots follow from their sum and product, without solving.
 
-  For $a > 0$, a number $k$ lies between the roots exactly when $f(k) < 0$. Both roots exceed $k$ when $D \ge 0$, $f(k) > 0$ and the vertex is to the right of $k$.
+  For $f(x) = ax^2 + bx + c$ with $a > 0$, a number $k$ lies between the roots exactly when $f(k) < 0$. Both roots exceed $k$ when $D \ge 0$, $f(k) > 0$ and the vertex is to the right of $k$.
 formulas:
   - key: modulus-and-conjugate
     name: Modulus and conjugate

@@ -161,7 +161,7 @@ questions:
     answer: 'C'
     solution: |-
       Split the sum into $\frac x2, \frac x2, y, y, y$, whose mean is 2. By AM-GM, $x^2y^3/4 \le 2^5$, so $x^2y^3 \le 128$, with equality at $x = 4$ and $y = 2$. Setting $x = 3y$ gives only $3125/27$.
-  - key: quartic-denominator-series
+  - key: series-with-powers-of-two
     topic: means-and-series
     type: single
     difficulty: 5
@@ -169,16 +169,16 @@ questions:
     stem: |-
       Evaluate this sum.
 
-      $$\sum_{k=1}^{10}\frac{k^2 - \frac12}{k^4 + \frac14}$$
+      $$\sum_{k=1}^{9}\frac{2^k(k^2 - 2k - 1)}{(k^2 + k)^2}$$
     options:
-      - '$100/221$'
-      - '$200/221$'
-      - '$162/181$'
-      - '$220/221$'
+      - '$256/25$'
+      - '$206/25$'
+      - '$350/81$'
+      - '$231/25$'
     answer: 'B'
     solution: |-
-      The denominator factorises as $(k^2 - k + \frac12)(k^2 + k + \frac12)$. Let
+      Since $k^2 - 2k - 1 = 2k^2 - (k + 1)^2$ and the denominator is $k^2(k + 1)^2$, the general term is
 
-      $$f(k) = \frac{k - \frac12}{k^2 - k + \frac12}$$
+      $$\frac{2^{k+1}}{(k + 1)^2} - \frac{2^k}{k^2}$$
 
-      Combining the fractions shows that the general term is $f(k) - f(k + 1)$. So the sum is $f(1) - f(11) = 1 - \frac{21}{221} = \frac{200}{221}$. Stopping at $f(10)$ gives $162/181$.
+      Only the ends survive, so the sum is $\frac{1024}{100} - 2 = \frac{206}{25}$. Ending at $2^9/9^2$ instead gives $350/81$.

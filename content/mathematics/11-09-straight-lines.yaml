@@ -14,7 +14,7 @@ topics:
 note: |-
   ### Slope
 
-  The slope is $\tan\theta$, where $\theta$ is measured anticlockwise from the positive $x$-axis. A vertical line has no slope. Parallel lines have equal slopes; the slopes of perpendicular lines multiply to $-1$.
+  The slope is $\tan\theta$, where $\theta$ is measured anticlockwise from the positive $x$-axis. A vertical line has no slope. For non-vertical lines, parallel means equal slopes and perpendicular means slopes with product $-1$.
 
   ### Writing a line quickly
 
@@ -25,7 +25,7 @@ note: |-
 
   ### Distance and reflection
 
-  The foot of the perpendicular is the midpoint of a point and its image. For a reflected ray, or the shortest path that touches a line, reflect one endpoint in the line and join it to the other.
+  The foot of the perpendicular is the midpoint of a point and its image. For a reflected ray or shortest path that touches a line, with both endpoints on the same side, reflect one endpoint in the line and join it to the other.
 
   ### Centres of a triangle
 

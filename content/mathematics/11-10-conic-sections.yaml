@@ -347,21 +347,23 @@ questions:
     answer: 'D'
     solution: |-
       Subtract the equations for the two ends and divide by $x_1 - x_2$ to get $3(x_1 + x_2) = 2m(y_1 + y_2)$. With sums 8 and 6, the slope is $m = 2$. The line through $(4, 3)$ is $2x - y = 5$.
-  - key: latus-rectum-subtends-right-angle
+  - key: segment-across-conjugate-axis
     topic: parabola-ellipse-and-hyperbola
     type: single
     difficulty: 4
     mode: standard
     stem: |-
-      A latus rectum of a hyperbola subtends a right angle at the vertex of the other branch. The eccentricity of the hyperbola is
+      The segment joining one end of a latus rectum of a hyperbola to the vertex of the other branch divides the conjugate axis in the ratio $3 : 1$. The eccentricity of the hyperbola is
     options:
-      - '$\sqrt3$'
-      - '$1 + \sqrt2$'
-      - '$2$'
-      - '$\sqrt2$'
+      - '$5/4$'
+      - '$25/7$'
+      - '$5/3$'
+      - '$\sqrt5/2$'
     answer: 'C'
     solution: |-
-      By symmetry each half subtends $45^\circ$, so $b^2/a = ae + a$. With $b^2 = a^2(e^2 - 1)$, this is $e^2 - 1 = e + 1$, giving $e = 2$. A right angle at the other focus would give $1 + \sqrt2$.
+      The segment from $(-a, 0)$ to $(c, b^2/a)$ crosses the $y$-axis at height $b^2/(c + a) = c - a$. The conjugate axis runs from $-b$ to $b$, so the ratio $3 : 1$ puts this point at height $b/2$.
+
+      Squaring gives $4(c - a)^2 = c^2 - a^2$, so $4(c - a) = c + a$ and $e = 5/3$. Dividing only the upper half of the axis in this ratio gives $25/7$.
   - key: ellipse-nearest-to-line
     topic: parabola-ellipse-and-hyperbola
     type: single

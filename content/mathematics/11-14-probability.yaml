@@ -14,7 +14,7 @@ topics:
 note: |-
   ### Events
 
-  The **sample space** lists all the outcomes, and an event is a subset of it. Events are **mutually exclusive** if no two can occur together, and **exhaustive** if at least one must occur. The probabilities of events that are both add to 1.
+  The **sample space** lists all the outcomes, and an event is a subset of it. Events are **mutually exclusive** if no two can occur together, and **exhaustive** if at least one must occur. If events have both properties, their probabilities add to 1.
 
   ### From words to sets
 
@@ -138,22 +138,26 @@ questions:
       - '$1/7$'
     answer: 'B'
     solution: |-
-      Their two positions form one of $\binom82 = 28$ equally likely pairs. The positions must differ by 3, which happens for the 5 pairs from $(1, 4)$ to $(5, 8)$.
-  - key: valid-probability-parameter
+      Their two positions form one of $\binom82 = 28$ equally likely pairs. The positions must differ by 3, which happens for the 5 pairs from $(1, 4)$ to $(5, 8)$. The probability is $5/28$.
+  - key: possible-values-of-probability
     topic: events
     type: single
     difficulty: 4
     mode: standard
     stem: |-
-      Three mutually exclusive events have probabilities $\frac{1 + 4p}{6}$, $\frac{1 - p}{3}$ and $\frac{1 + 2p}{4}$. The set of all possible values of $p$ is
+      Events $E$ and $F$ satisfy $P(E) = 2P(F)$, and the probability that exactly one of them occurs is $\frac35$. The set of all possible values of $P(F)$ is
     options:
-      - '$[-\frac14, \frac3{10}]$'
-      - '$[-\frac12, \frac3{10}]$'
-      - '$[0, \frac3{10}]$'
-      - '$[-\frac14, 1]$'
+      - '$[\frac15, \frac7{15}]$'
+      - '$[\frac15, \frac12]$'
+      - '$[\frac3{10}, \frac7{15}]$'
+      - '$[\frac15, \frac35]$'
     answer: 'A'
     solution: |-
-      Each probability must be non-negative, so $-\frac14 \le p \le 1$. Their sum, $(9 + 10p)/12$, must not exceed 1, so $p \le \frac3{10}$. The number $p$ is not itself a probability and may be negative.
+      Let $p = P(F)$ and $q = P(E \cap F)$. Exactly one occurs with probability $3p - 2q = \frac35$.
+
+      No region of the Venn diagram can be negative. The overlap needs $q \ge 0$, so $p \ge \frac15$. The outside needs $\frac35 + q \le 1$, so $p \le \frac7{15}$. The condition $q \le p$ gives only $p \le \frac35$, which then holds.
+
+      Checking $P(E) \le 1$ instead of the union gives the wrong upper bound $\frac12$.
   - key: obtuse-triangle-in-polygon
     topic: equally-likely-outcomes
     type: single

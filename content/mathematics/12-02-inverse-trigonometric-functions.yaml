@@ -6,7 +6,7 @@ topics:
   - key: principal-values
     name: Domains and principal values
     remedy: |-
-      Students cancel $\sin^{-1}(\sin x)$ to $x$ even when $x$ is outside the principal range. Write the range first, then find the angle in it that has the same ratio. A negative input gives an obtuse angle for $\cos^{-1}$ and $\cot^{-1}$, never a negative one.
+      Students cancel $\sin^{-1}(\sin x)$ to $x$ even when $x$ is outside the principal range. Write the range first, then find the angle in it that has the same ratio. A negative input gives an angle greater than $\pi/2$ for $\cos^{-1}$ and $\cot^{-1}$, never a negative one.
   - key: identities
     name: Identities and equations
     remedy: |-

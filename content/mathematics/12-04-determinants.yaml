@@ -275,7 +275,7 @@ questions:
     solution: |-
       Add the other columns to the first and take out the factor $x+7$. Subtracting the first row from the other two then leaves a triangular determinant with diagonal $1$, $x-2$, $x-5$.
 
-      So $(x+7)(x-2)(x-5)=0$.
+      So $(x+7)(x-2)(x-5)=0$, and the roots are $-7$, 2 and 5.
   - key: derivative-of-determinant
     topic: linear-systems
     type: single
@@ -364,25 +364,27 @@ questions:
       Split each column of $Q$ into its two terms. Only the choices $(u,v,w)$ and $(2v,2w,2u)$ have no repeated column, and a cyclic change of three columns keeps the sign. So $\det Q=(1+8)4=36$.
 
       $P+Q$ has columns $2(u+v)$, $2(v+w)$, $2(w+u)$. In the same way its determinant is $8(1+1)4=64$. The sum is 100.
-  - key: parameter-in-constants
+  - key: three-equations-two-unknowns
     topic: linear-systems
     type: single
     difficulty: 4
     mode: standard
     stem: |-
-      Find all real values of $t$ for which this system is consistent.
+      Find all real values of $t$ for which this system in $x$ and $y$ is consistent.
 
-      $$\begin{aligned}x+y+z&=1\\x+2y+3z&=t\\3x+5y+7z&=t^2-2\end{aligned}$$
+      $$\begin{aligned}x+y&=1\\tx+2y&=3\\2x+ty&=4\end{aligned}$$
     options:
-      - '$1\pm\sqrt2$'
-      - 'Every real number'
-      - '$-1$ and $3$'
-      - '$-3$ and $1$'
+      - '$2$ and $5$'
+      - '$2$ only'
+      - '$5$ only'
+      - 'All except $2$ and $5$'
     answer: 'C'
     solution: |-
-      The third left side is the first plus twice the second, and the first two are independent. So the system is consistent exactly when the right sides obey the same relation.
+      A common solution needs the determinant of the coefficients and constants to be zero.
 
-      $t^2-2=1+2t$ gives $(t-3)(t+1)=0$.
+      $$\begin{vmatrix}1&1&1\\t&2&3\\2&t&4\end{vmatrix}=(t-2)(t-5)$$
+
+      At $t=5$, the pair $x=1/3$, $y=2/3$ satisfies all three equations. At $t=2$ the lines are parallel and distinct, so a zero determinant alone is not enough.
   - key: sum-of-determinants
     topic: linear-systems
     type: single

@@ -74,21 +74,23 @@ questions:
     answer: 'C'
     solution: |-
       By the chain rule, multiply $e^{\sin2x}$ by the derivative of $\sin2x$, which is $2\cos2x$.
-  - key: value-for-continuity
+  - key: constant-for-continuity
     topic: continuity
     type: single
     difficulty: 2
     mode: standard
     stem: |-
-      For $x\ne0$, $f(x)=\dfrac{1-\cos6x}{x(e^x-1)}$. If $f$ is continuous at 0, then $f(0)$ equals
+      Let $[t]$ be the greatest integer not exceeding $t$. If $f(x)=k[x]+x[2x]$ is continuous at $x=3$, then $k$ equals
     options:
+      - '$-6$'
       - '$3$'
-      - '$9$'
-      - '$18$'
-      - '$36$'
+      - '$-3$'
+      - '$0$'
     answer: 'C'
     solution: |-
-      Divide the numerator and denominator by $x^2$. Then $2\sin^23x/x^2\to18$ and $(e^x-1)/x\to1$. So $f(0)=18$.
+      Just below 3, $[x]=2$ and $[2x]=5$, so the left limit is $2k+15$. The value and the right limit are both $3k+18$. Equating them gives $k=-3$.
+
+      Replacing $[2x]$ by $2[x]$ wrongly gives $-6$.
   - key: read-piecewise-graph
     topic: continuity
     type: single
@@ -204,7 +206,7 @@ questions:
       - '$\dfrac1{1+9x^2}$'
     answer: 'A'
     solution: |-
-      $y=\tan^{-1}2+\tan^{-1}3x$. The first term is constant, so the derivative is $3/(1+9x^2)$.
+      Since $2\cdot3x<1$, the addition formula gives $y=\tan^{-1}2+\tan^{-1}3x$. The first term is constant, so the derivative is $3/(1+9x^2)$.
   - key: derivative-with-respect-to-function
     topic: differentiation
     type: single
@@ -239,22 +241,22 @@ questions:
       $$\frac{y'}{y}=2\ln(x+1)+\frac{2x}{x+1}$$
 
       At $x=1$, $y=4$, so $y'=4(2\ln2+1)$.
-  - key: exponential-quotient
+  - key: exponential-and-cosine-quotient
     topic: continuity
     type: single
     difficulty: 4
     mode: mhtcet
     stem: |-
-      The function below, given for $x\ne0$, is continuous at 0. Find $f(0)$.
+      A function is continuous at 0 and is given for $x\ne0$ by the formula below. Find $f(0)$.
 
-      $$f(x)=\frac{21^x-7^x-3^x+1}{\sqrt{4+x^2}-2}$$
+      $$f(x)=\frac{5^{x^2}-\cos2x}{\sqrt{4+x^2}-2}$$
     options:
-      - '$2\ln3\ln7$'
-      - '$4\ln3\ln7$'
-      - '$\frac14\ln3\ln7$'
-      - '$4\ln21$'
+      - '$2\ln5+4$'
+      - '$4\ln5+8$'
+      - '$4\ln5-8$'
+      - '$4\ln5$'
     answer: 'B'
     solution: |-
-      The numerator is $(3^x-1)(7^x-1)$, and its ratio to $x^2$ tends to $\ln3\ln7$.
+      The numerator is $(5^{x^2}-1)+(1-\cos2x)$, and its ratio to $x^2$ tends to $\ln5+2$.
 
-      The denominator is $x^2/(\sqrt{4+x^2}+2)$, and its ratio to $x^2$ tends to $1/4$. So $f(0)=4\ln3\ln7$.
+      The denominator is $x^2/(\sqrt{4+x^2}+2)$, and its ratio to $x^2$ tends to $1/4$. So $f(0)=4\ln5+8$. Replacing $\cos2x$ by 1 too early gives $4\ln5$.

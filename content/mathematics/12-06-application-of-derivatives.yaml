@@ -18,13 +18,13 @@ note: |-
 
   ### Increasing and decreasing
 
-  Factorise the derivative and draw its sign chart. A function increases strictly on an interval where its derivative is positive, even if the derivative is zero at isolated points.
+  Factorise the derivative and draw its sign chart. A function increases strictly on an interval where its derivative is positive apart from isolated zeros.
 
   ### Extrema
 
   - A **critical point** is a point of the domain where the derivative is zero or undefined.
   - For a continuous function, a change in the derivative from positive to negative gives a **local maximum**; the reverse gives a **local minimum**.
-  - If the second derivative is also zero, return to the sign chart.
+  - Where $f'=0$, a negative $f''$ gives a local maximum and a positive $f''$ a local minimum. If $f''=0$ too, return to the sign chart.
   - For **absolute** extrema on a closed interval, compare critical values with both end values.
 
   To count the roots of $f(x)=k$, sketch the graph and slide a horizontal line across it.
@@ -134,23 +134,23 @@ questions:
       We need $3x^2+2kx+12\ge0$ for all $x$, so $4k^2\le144$ and $-6\le k\le6$. That gives 13 integers.
 
       At $k=\pm6$ the derivative is zero at one point only, so the function still increases strictly.
-  - key: rectangle-under-arch
+  - key: juice-stall-profit
     topic: extrema
     type: single
     difficulty: 3
     mode: standard
     stem: |-
-      A rectangle has its base on the $x$-axis and its upper corners on $y=27-x^2$, above the axis. Its greatest possible area is
+      A stall sells $288-p^2$ glasses of juice a day when it charges $p$ rupees a glass, for $6\le p\le16$. Each glass costs 6 rupees to make. The greatest daily profit, in rupees, is
     options:
-      - '$54$'
-      - '$81$'
-      - '$108$'
-      - '$162$'
+      - '$752$'
+      - '$1728$'
+      - '$864$'
+      - '$320$'
     answer: 'C'
     solution: |-
-      With corners at $\pm x$, the area is $2x(27-x^2)$. Its derivative $54-6x^2$ changes from positive to negative at $x=3$, where the area is $6\times18=108$.
+      The profit is $(p-6)(288-p^2)$. Its derivative, $-3(p-12)(p+8)$, changes from positive to negative at $p=12$, where the profit is $6\times144=864$.
 
-      Taking the width as $x$ gives 54.
+      The value 1728 is the revenue at that price, before costs.
   - key: three-roots-condition
     topic: extrema
     type: single

@@ -25,9 +25,9 @@ note: |-
 
   Try the properties before any long calculation:
 
-  1. On an interval symmetric about zero, odd terms vanish and even terms double.
+  1. On $[-a,a]$, odd terms give zero and even terms give twice their integral over $[0,a]$.
   2. Replace $x$ by $a+b-x$ and add the two forms.
-  3. For a periodic function, integrate over one period and multiply.
+  3. Over a whole number of periods, integrate over one period and multiply.
   4. Split the interval wherever a modulus or greatest-integer function changes its formula.
 
   An integral with constant limits is just a number. If a limit is variable, differentiating often turns the problem into a simpler equation.
@@ -535,7 +535,7 @@ questions:
       - '$\ln|3+2\tan x|$'
     answer: 'C'
     solution: |-
-      Put $u=3+2\tan x$, so $\sec^2x\,dx=\frac12du$. The integral is $\frac12\ln|u|$.
+      Put $u=3+2\tan x$, so $\sec^2x\,dx=\frac12du$. The integral is $\frac12\ln|u|$, that is, $\frac12\ln|3+2\tan x|$.
   - key: reciprocal-quadratic
     topic: indefinite-integrals
     type: single
@@ -569,4 +569,4 @@ questions:
       - '$\frac13(x^3+1)e^{x^3}$'
     answer: 'C'
     solution: |-
-      With $u=x^3$, the integral is $\frac13\int ue^u\,du$. By parts this is $\frac13(u-1)e^u$.
+      With $u=x^3$, the integral is $\frac13\int ue^u\,du$. By parts this is $\frac13(u-1)e^u$, or $\frac13(x^3-1)e^{x^3}$.

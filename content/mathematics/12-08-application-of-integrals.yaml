@@ -90,21 +90,21 @@ questions:
     difficulty: 2
     mode: standard
     stem: |-
-      Find the area of the shaded region.
+      The line $x=1$ cuts the shaded region into two parts. Find the area of the larger part.
 
       ![The shaded region enclosed by the parabola y = 4x minus x squared and the line y = x](../figures/mathematics-parabola-and-line.svg)
     options:
+      - '$\dfrac{10}3$'
+      - '$\dfrac{22}3$'
       - '$\dfrac92$'
-      - '$\dfrac{32}3$'
-      - '$9$'
-      - '$\dfrac83$'
+      - '$\dfrac76$'
     answer: 'A'
     solution: |-
-      The graphs meet where $4x-x^2=x$, at $x=0$ and $x=3$.
+      The graphs meet where $4x-x^2=x$, at $x=0$ and $x=3$. The part to the right of $x=1$ has area
 
-      $$\int_0^3(3x-x^2)\,dx=\frac92$$
+      $$\int_1^3(3x-x^2)\,dx=\frac{10}3$$
 
-      Using the parabola's intercept 4 as the upper limit gives $8/3$.
+      The part to the left is only $7/6$. Forgetting to subtract the lower boundary $y=x$ gives $22/3$.
   - key: ellipse-quadrant
     topic: under-curve
     type: single
@@ -139,16 +139,16 @@ questions:
       $$\int_{-2}^3(y+6-y^2)\,dy=\frac{125}6$$
 
       The part above the $x$-axis alone is $27/2$.
-  - key: bisecting-line
+  - key: ratio-of-adjacent-areas
     topic: under-curve
     type: numeric
     difficulty: 3
     mode: standard
     stem: |-
-      The line $x=a$ bisects the area between $y=1/x^2$ and the $x$-axis from $x=1$ to $x=9$. Find $a$ as a decimal.
-    answer: '1.8'
+      For a positive constant $k$, the area between $y=x^2+k$ and the $x$-axis from $x=3$ to $x=6$ is three times the area from $x=0$ to $x=3$. Find $k$.
+    answer: '6'
     solution: |-
-      The area from 1 to $a$ is $1-1/a$, and the whole area is $8/9$. So $1-1/a=4/9$ and $a=9/5=1.8$.
+      An antiderivative is $x^3/3+kx$, so the areas are $63+3k$ and $9+3k$. Then $63+3k=27+9k$ gives $k=6$.
   - key: exponential-and-tangent
     topic: between-curves
     type: single

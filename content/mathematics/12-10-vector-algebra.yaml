@@ -105,21 +105,21 @@ questions:
     answer: 'B'
     solution: |-
       The cross product is $-8\hat i+4\hat j+8\hat k$, of length 12. For diagonals, the area is half of this, or 6.
-  - key: dividing-point
+  - key: parameter-for-obtuse-angle
     topic: dot-product
     type: single
     difficulty: 2
     mode: standard
     stem: |-
-      $P$ lies on the segment from $A(1,-2,4)$ to $B(6,3,-1)$, with $AP:PB=2:3$. The position vector of $P$ is
+      The angle between $t\hat i+2\hat j-3\hat k$ and $t\hat i+t\hat j+5\hat k$ is obtuse exactly when
     options:
-      - '$-9\hat i-12\hat j+14\hat k$'
-      - '$2\hat i+2\hat j-2\hat k$'
-      - '$4\hat i+\hat j+\hat k$'
-      - '$3\hat i+2\hat k$'
+      - '$t<-5$ or $t>3$'
+      - '$-3<t<5$'
+      - '$-5\le t\le3$'
+      - '$-5<t<3$'
     answer: 'D'
     solution: |-
-      The displacement from $A$ to $B$ is $(5,5,-5)$. Adding two-fifths of it to $A$ gives $(3,0,2)$. Reversing the ratio gives $(4,1,1)$.
+      The vectors are never parallel, so the angle is obtuse exactly when the dot product $t^2+2t-15$ is negative. This gives $-5<t<3$. At either end value the angle is a right angle.
   - key: cross-product-of-combinations
     topic: cross-product
     type: numeric

@@ -180,7 +180,7 @@ questions:
       - '$\dfrac25$'
     answer: 'D'
     solution: |-
-      The probability of stopping at throw $n$ with no one is $\frac16\left(\frac23\right)^{n-1}$.
+      To stop at throw $n$ without showing a 1, every earlier throw must be 2, 3, 4 or 5. This has probability $\frac16\left(\frac23\right)^{n-1}$.
 
       Summing over all $n$ gives $1/2$. Summing over even $n$ gives $\frac{1/9}{1-4/9}=\frac15$. The ratio is $2/5$.
 
