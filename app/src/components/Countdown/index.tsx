@@ -1,0 +1,62 @@
+import { SECOND_MS } from '@ankpath/core/rules/time';
+import { useEffect, useEffectEvent, useSyncExternalStore, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { serverClock } from '../../services/serverClock';
+import { typography } from '../../theme';
+import { formatCountdown } from '../../utils/formatTime';
+import { Row } from '../Layout';
+import { Text, type TextProps } from '../Text';
+
+const POLL_INTERVAL_MS = 200;
+/** The width of Metropolis's widest digit, in ems. The font has no fixed-width digits. */
+const DIGIT_WIDTH_EM = 0.68;
+
+interface CountdownProps extends Pick<TextProps, 'variant' | 'color' | 'weight'> {
+  /** A timestamp or epoch milliseconds, on the server's clock. */
+  endsAt: string | number;
+  /** Called when the countdown reaches zero, or at once if it mounts at zero. */
+  onEnd?: () => void;
+}
+
+function subscribeToClock(onTick: () => void): () => void {
+  const timer = setInterval(onTick, POLL_INTERVAL_MS);
+  return () => clearInterval(timer);
+}
+
+export function Countdown({
+  endsAt,
+  onEnd,
+  variant = 'label',
+  ...textProps
+}: CountdownProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const endMs = new Date(endsAt).getTime();
+  const remainingSeconds = useSyncExternalStore(subscribeToClock, () =>
+    Math.max(0, Math.ceil((endMs - serverClock.getTimeMs()) / SECOND_MS)),
+  );
+  const hasEnded = remainingSeconds === 0;
+  const notifyEnd = useEffectEvent(() => onEnd?.());
+  useEffect(() => {
+    if (hasEnded) {
+      notifyEnd();
+    }
+  }, [hasEnded, endMs]);
+
+  const text = formatCountdown(remainingSeconds * SECOND_MS);
+  const digitCell = { minWidth: typography[variant].fontSize * fontScale * DIGIT_WIDTH_EM };
+  return (
+    <Row accessible role="timer" aria-label={text} gap="none">
+      {text.match(/\d|\D+/g)?.map((part, index) => (
+        <Text
+          {...textProps}
+          key={index}
+          variant={variant}
+          align="center"
+          style={/\d/.test(part) && digitCell}
+        >
+          {part}
+        </Text>
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,82 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import type { ListQuery } from '../../types/pagedQuery';
+import { EmptyState, type EmptyStateProps } from '../EmptyState';
+import { ErrorState } from '../ErrorState';
+import { PageFrame, type PageFrameProps } from '../Page/PageFrame';
+import { useRefreshControl } from '../Page/useRefreshControl';
+import { QueryState } from '../QueryState';
+import { Spinner } from '../Spinner';
+
+interface ListPageProps<Item> extends PageFrameProps {
+  /** The result of `usePagedQuery`, or of any query whose data is an array. */
+  query: ListQuery<Item>;
+  renderItem: (item: Item, index: number) => ReactElement | null;
+  getKey: (item: Item) => string;
+  empty: EmptyStateProps;
+  /** Scrolls with the items, above the first. */
+  listHeader?: ReactNode;
+  /** Defaults to refetching `query`. */
+  onRefresh?: () => unknown;
+}
+
+function ItemSeparator(): ReactElement {
+  return <View style={styles.separator} />;
+}
+
+/** A Page whose content is a virtualised list that loads its next page near the end. */
+export function ListPage<Item>({
+  query,
+  renderItem,
+  getKey,
+  empty,
+  listHeader,
+  onRefresh = query.refetch,
+  ...frameProps
+}: ListPageProps<Item>): ReactElement {
+  const refreshControl = useRefreshControl(onRefresh);
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetching) {
+      query.fetchNextPage?.();
+    }
+  }
+
+  const nextPageState = query.isFetchNextPageError ? (
+    <ErrorState error={query.error} onRetry={loadNextPage} />
+  ) : (
+    <Spinner />
+  );
+  return (
+    <PageFrame {...frameProps}>
+      {contentStyle => (
+        <FlatList
+          data={query.data}
+          keyExtractor={getKey}
+          renderItem={({ item, index }) => renderItem(item, index)}
+          ItemSeparatorComponent={ItemSeparator}
+          ListHeaderComponent={
+            listHeader ? <View style={styles.listHeader}>{listHeader}</View> : null
+          }
+          ListEmptyComponent={
+            <View>
+              <QueryState query={query}>{() => <EmptyState {...empty} />}</QueryState>
+            </View>
+          }
+          ListFooterComponent={query.hasNextPage ? nextPageState : null}
+          onEndReached={query.isFetchNextPageError || query.isFetching ? undefined : loadNextPage}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          contentContainerStyle={contentStyle}
+        />
+      )}
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  separator: { height: spacing.gap },
+  listHeader: { gap: spacing.gap, marginBottom: spacing.gap },
+});

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Switch } from 'react-native';
+import { useTheme } from '../../theme';
+import { ListRow } from '../ListRow';
+
+export interface SwitchRowProps {
+  label: string;
+  description?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+export function SwitchRow({
+  label,
+  description,
+  value,
+  onChange,
+  disabled,
+}: SwitchRowProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <ListRow
+      title={label}
+      subtitle={description}
+      trailing={
+        <Switch
+          aria-label={label}
+          value={value}
+          onValueChange={onChange}
+          disabled={disabled}
+          trackColor={{ false: colors.tones.neutral.fill, true: colors.tones.right.fill }}
+          thumbColor={colors.onFill}
+          style={styles.switch}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ switch: { height: 28 } });

@@ -1,0 +1,34 @@
+import type { List } from '@ankpath/core/contract/common';
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
+
+interface PagedQueryOptions<Item> {
+  queryKey: QueryKey;
+  fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<List<Item>>;
+  enabled?: boolean;
+  refetchInterval?: number | false;
+}
+
+function flattenPages<Item>(data: InfiniteData<List<Item>>): Item[] {
+  return data.pages.flatMap(page => page.items);
+}
+
+/** Queries a route that replies with `{items, next}`. `data` holds the items of all loaded pages. */
+export function usePagedQuery<Item>({
+  fetchPage,
+  ...options
+}: PagedQueryOptions<Item>): PagedQuery<Item> {
+  return useInfiniteQuery({
+    ...options,
+    queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: page => page.next,
+    select: flattenPages<Item>,
+  });
+}

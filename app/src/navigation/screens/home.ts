@@ -1,0 +1,3 @@
+import type { StackScreen } from '../../types/navigation';
+
+export const homeScreens: StackScreen[] = [];

@@ -1,0 +1,36 @@
+import type { StackScreen } from '../../types/navigation';
+import { builderScreens } from './builder';
+import { challengesScreens } from './challenges';
+import { homeScreens } from './home';
+import { importsScreens } from './imports';
+import { peopleScreens } from './people';
+import { playerScreens } from './player';
+import { practiceScreens } from './practice';
+import { profileScreens } from './profile';
+import { progressScreens } from './progress';
+import { questionsScreens } from './questions';
+import { requestsScreens } from './requests';
+import { resultsScreens } from './results';
+import { seriesScreens } from './series';
+import { studyScreens } from './study';
+import { testResultsScreens } from './testResults';
+import { testsScreens } from './tests';
+
+export const STACK_SCREENS: StackScreen[] = [
+  ...builderScreens,
+  ...challengesScreens,
+  ...homeScreens,
+  ...importsScreens,
+  ...peopleScreens,
+  ...playerScreens,
+  ...practiceScreens,
+  ...profileScreens,
+  ...progressScreens,
+  ...questionsScreens,
+  ...requestsScreens,
+  ...resultsScreens,
+  ...seriesScreens,
+  ...studyScreens,
+  ...testResultsScreens,
+  ...testsScreens,
+];

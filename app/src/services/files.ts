@@ -1,0 +1,73 @@
+import {
+  buildPath,
+  type FileReply,
+  type Route,
+  type RouteArguments,
+} from '@ankpath/core/contract/route';
+import axios from 'axios';
+import type { Download } from '../types/adapters';
+import { getAdapters } from './adapters';
+import { getSessionToken, reportUnauthorized } from './api';
+import { ApiError } from './api/apiError';
+
+const pendingLoads = new Map<string, Promise<string>>();
+
+/** Returns the path and query string of a route that replies with a file. */
+export function getFilePath<Path extends string, Input>(
+  route: Route<Path, Input, FileReply>,
+  args?: RouteArguments<Path, NoInfer<Input>>,
+): string {
+  return axios.getUri({ url: buildPath(route.path, args?.params), params: args?.input });
+}
+
+function toCacheKey(path: string): string {
+  return path.replace(/[^\w-]/g, '_');
+}
+
+async function runDownload<Result>(
+  path: string,
+  transferFile: (download: Download) => Promise<Result>,
+): Promise<Result> {
+  const token = getSessionToken();
+  try {
+    return await transferFile({
+      url: getAdapters().settings.apiUrl + path,
+      headers: token === null ? {} : { Authorization: `Bearer ${token}` },
+    });
+  } catch (error) {
+    if (token !== null && error instanceof ApiError && error.status === 401) {
+      reportUnauthorized(token);
+    }
+    throw error;
+  }
+}
+
+/** Returns the local URI of the file at `path` if it is cached, and null otherwise. */
+export function findCachedFile(path: string): Promise<string | null> {
+  return getAdapters().fileCache.findFile(toCacheKey(path));
+}
+
+/** Returns a local URI for the file at `path`, and downloads it first unless it is cached. */
+export function loadCachedFile(path: string, onProgress?: Download['onProgress']): Promise<string> {
+  const storeFile = (download: Download): Promise<string> =>
+    getAdapters().fileCache.downloadFile(toCacheKey(path), { ...download, onProgress });
+  const load =
+    pendingLoads.get(path) ??
+    findCachedFile(path)
+      .then(uri => uri ?? runDownload(path, storeFile))
+      .finally(() => pendingLoads.delete(path));
+  pendingLoads.set(path, load);
+  return load;
+}
+
+export function removeCachedFile(path: string): Promise<void> {
+  return getAdapters().fileCache.removeFile(toCacheKey(path));
+}
+
+/** Downloads the file at `path` to a location that the user chooses. False if they cancel. */
+export function saveExport(path: string, fileName: string): Promise<boolean> {
+  const safeFileName = fileName.replace(/[\\/:*?"<>|]/g, '-');
+  return runDownload(path, download =>
+    getAdapters().fileSaver.saveDownload(safeFileName, download),
+  );
+}

@@ -1,0 +1,16 @@
+import { onlineManager } from '@tanstack/react-query';
+import { create } from 'zustand';
+
+interface ConnectionState {
+  /** The latest evidence from NetInfo or from a request. For display, never to block a request. */
+  isOnline: boolean;
+}
+
+export const useConnectionStore = create<ConnectionState>(() => ({ isOnline: true }));
+
+export function setOnline(isOnline: boolean): void {
+  if (useConnectionStore.getState().isOnline !== isOnline) {
+    useConnectionStore.setState({ isOnline });
+    onlineManager.setOnline(isOnline);
+  }
+}

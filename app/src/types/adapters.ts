@@ -1,0 +1,93 @@
+import type { ComponentType } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+export interface Settings {
+  /** The server's origin, without a trailing slash. */
+  apiUrl: string;
+  /** The device's preferred language, as an ISO 639 code. */
+  deviceLanguage: string;
+}
+
+export interface PdfViewProps {
+  /** A local URI from the file cache. */
+  uri: string;
+  /** Counted from 1. */
+  initialPage?: number;
+  onPageChange?: (page: number, pageCount: number) => void;
+  onError: (error: unknown) => void;
+}
+
+export interface DatePickerProps {
+  mode: 'date' | 'datetime';
+  label: string;
+  value: Date | null;
+  minimum?: Date;
+  /** The user enters the time as it is in Asia/Kolkata, whatever the device's zone. */
+  onChange: (value: Date | null) => void;
+}
+
+export interface GradientProps {
+  colors: string[];
+  /** One position from 0 to 1 for each colour. Evenly spaced by default. */
+  locations?: number[];
+  direction?: 'vertical' | 'horizontal';
+  style?: StyleProp<ViewStyle>;
+}
+
+export interface Download {
+  url: string;
+  headers: Record<string, string>;
+  /** `fraction` runs from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
+
+export interface FileCache {
+  /** Returns the local URI of the file stored under `key`, or null. */
+  findFile(key: string): Promise<string | null>;
+  /** Stores the file only once it is complete, and returns its local URI. Throws ApiError. */
+  downloadFile(key: string, download: Download): Promise<string>;
+  removeFile(key: string): Promise<void>;
+  clearFiles(): Promise<void>;
+}
+
+/** Both methods resolve to false if the user cancels. */
+export interface FileSaver {
+  saveDownload(fileName: string, download: Download): Promise<boolean>;
+  saveText(fileName: string, text: string): Promise<boolean>;
+}
+
+export type FileKind = 'image' | 'pdf' | 'spreadsheet';
+
+export interface PickedFile {
+  name: string;
+  /** Null if the system does not report it. */
+  sizeBytes: number | null;
+  /** The value that this platform's FormData accepts as a file. */
+  formPart: Blob;
+}
+
+export interface CrashReporter {
+  setUserId(userId: string | null): void;
+  reportError(error: Error): void;
+}
+
+export interface Adapters {
+  settings: Settings;
+  PdfView: ComponentType<PdfViewProps>;
+  DatePicker: ComponentType<DatePickerProps>;
+  Gradient: ComponentType<GradientProps>;
+  fileCache: FileCache;
+  fileSaver: FileSaver;
+  crashReporter: CrashReporter;
+  /** Resolves to null if the user cancels. */
+  pickFile(kind: FileKind): Promise<PickedFile | null>;
+  /** Returns the function that lets the screen sleep again. */
+  keepScreenAwake(): () => void;
+  /**
+   * `listener` receives a `KeyboardEvent.key` value and returns whether it handled the key.
+   * Returns the function that unsubscribes. Absent on platforms that report no key events.
+   */
+  subscribeToKeys?(listener: (key: string) => boolean): () => void;
+  /** Absent on platforms where Skia is linked into the app. */
+  loadChartEngine?(): Promise<void>;
+}

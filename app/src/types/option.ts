@@ -1,0 +1,5 @@
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+}

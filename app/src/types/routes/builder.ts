@@ -1,0 +1,3 @@
+export type BuilderRoutes = {
+  TestBuilder: { testId?: string; scope: 'college' | 'national' };
+};

@@ -1,0 +1,3 @@
+export type ChallengesRoutes = {
+  Challenges: { testId?: string } | undefined;
+};

@@ -1,0 +1,3 @@
+export type ImportsRoutes = {
+  Import: { kind: 'users' | 'questions' };
+};

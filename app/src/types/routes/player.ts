@@ -1,0 +1,4 @@
+export type PlayerRoutes = {
+  TestBriefing: { testId: string };
+  TestPlayer: { attemptId: string };
+};

@@ -1,0 +1,1 @@
+export type ProgressRoutes = Record<never, never>;

@@ -1,0 +1,3 @@
+export type QuestionsRoutes = {
+  QuestionEditor: { questionId?: string } | undefined;
+};

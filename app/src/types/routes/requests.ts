@@ -1,0 +1,1 @@
+export type RequestsRoutes = Record<never, never>;

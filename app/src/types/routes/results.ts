@@ -1,0 +1,5 @@
+export type ResultsRoutes = {
+  Result: { attemptId: string };
+  Review: { attemptId: string; questionIds?: string[] };
+  MissedTestSolutions: { testId: string };
+};

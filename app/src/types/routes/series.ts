@@ -1,0 +1,4 @@
+export type SeriesRoutes = {
+  Series: { seriesId: string };
+  Leaderboard: { testId: string };
+};

@@ -1,0 +1,3 @@
+export type TestResultsRoutes = {
+  TestResults: { testId: string };
+};

@@ -1,0 +1,1 @@
+export type TestsRoutes = Record<never, never>;
