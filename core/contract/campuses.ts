@@ -17,6 +17,9 @@ export interface BatchInput {
   campusId: string;
 }
 
+/** A batch never changes campus, because its members and tests belong to that campus. */
+export type BatchChanges = Partial<Omit<BatchInput, 'campusId'>>;
+
 export interface Batch extends BatchInput {
   id: string;
 }
@@ -30,12 +33,21 @@ const nameSchema = Joi.string().trim().normalize().max(80).required().label('Nam
 
 export const campusSchema = Joi.object<CampusInput>({ name: nameSchema });
 
-export const batchSchema = Joi.object<BatchInput>({
+const batchKeys = {
   name: nameSchema,
   stream: streamSchema.required().label('Stream'),
   year: Joi.number().integer().min(2000).max(2100).required().label('Year'),
+};
+
+export const batchSchema = Joi.object<BatchInput>({
+  ...batchKeys,
   campusId: idSchema.required().label('Campus'),
 });
+
+const batchChangesSchema = Joi.object<BatchChanges>(batchKeys)
+  .fork(Object.keys(batchKeys), field => field.optional())
+  .min(1)
+  .messages({ 'object.min': 'Only the name, stream and year of a batch can be changed' });
 
 export const campusRoutes = {
   listCampuses: defineRoute({
@@ -51,6 +63,13 @@ export const campusRoutes = {
     input: campusSchema,
     reply: declareReply<Campus>(),
   }),
+  updateCampus: defineRoute({
+    method: 'PATCH',
+    path: '/campuses/:id',
+    access: ADMINS,
+    input: campusSchema,
+    reply: declareReply<Campus>(),
+  }),
   listBatches: defineRoute({
     method: 'GET',
     path: '/batches',
@@ -62,6 +81,13 @@ export const campusRoutes = {
     path: '/batches',
     access: ADMINS,
     input: batchSchema,
+    reply: declareReply<Batch>(),
+  }),
+  updateBatch: defineRoute({
+    method: 'PATCH',
+    path: '/batches/:id',
+    access: ADMINS,
+    input: batchChangesSchema,
     reply: declareReply<Batch>(),
   }),
 };

@@ -97,3 +97,16 @@ export async function createTestCollege(server: TestServer): Promise<TestCollege
   ]);
   return { ...own, headOffice, other };
 }
+
+/** Makes `admin` the last head-office admin of a database that earlier tests have used. */
+export async function deactivateOtherHeadOfficeAdmins(
+  server: TestServer,
+  admin: User,
+): Promise<void> {
+  await server.context.db
+    .updateTable('users')
+    .set({ active: false })
+    .where('headOffice', '=', true)
+    .where('id', '!=', admin.id)
+    .execute();
+}

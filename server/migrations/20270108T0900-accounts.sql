@@ -1,3 +1,5 @@
+create extension if not exists pg_trgm;
+
 create table campuses (
   id uuid primary key default gen_random_uuid(),
   name text not null
@@ -28,12 +30,15 @@ create table users (
   show_name_on_leaderboard boolean not null default false,
   created_at timestamptz not null,
   erased_at timestamptz,
+  -- Searched, and the sort key of the user list.
+  search_text text not null generated always as (lower(name || ' ' || college_id)) stored,
   check (head_office = (campus_id is null)),
   check (role = 'admin' or not head_office),
   check (erased_at is null or not active)
 );
 create unique index users_college_id_key on users (lower(college_id)) where erased_at is null;
 create index users_campus_index on users (campus_id, role);
+create index users_search_index on users using gin (search_text gin_trgm_ops);
 
 create table batch_members (
   user_id uuid not null references users,

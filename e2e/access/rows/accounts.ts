@@ -3,7 +3,7 @@ import { campusRoutes } from '@ankpath/core/contract/campuses';
 import { systemRoutes } from '@ankpath/core/contract/system';
 import { userRoutes } from '@ankpath/core/contract/users';
 import { generateSuffix, TEST_PASSWORD } from '@ankpath/dev/testing/accounts';
-import { ALL_CALLERS, ALL_STAFF, ALL_USERS, type AccessRow } from '../accessRow';
+import { ALL_ADMINS, ALL_CALLERS, ALL_STAFF, ALL_USERS, type AccessRow } from '../accessRow';
 
 export const rows: AccessRow[] = [
   { route: systemRoutes.getHealth, allowed: ALL_CALLERS },
@@ -44,5 +44,46 @@ export const rows: AccessRow[] = [
         password: TEST_PASSWORD,
       },
     }),
+  },
+  {
+    route: campusRoutes.updateCampus,
+    allowed: ['headOffice'],
+    prepare: ({ college }) => ({
+      params: { id: college.campus.id },
+      input: { name: `Satara ${generateSuffix()}` },
+    }),
+  },
+  {
+    route: campusRoutes.updateBatch,
+    allowed: ['admin', 'headOffice'],
+    prepare: ({ college }) => ({ params: { id: college.batch.id }, input: { year: 2028 } }),
+  },
+  { route: userRoutes.listUsers, allowed: ALL_ADMINS },
+  ...[userRoutes.getUser, userRoutes.resetPassword].map((route): AccessRow => ({
+    route,
+    allowed: ['admin', 'headOffice'],
+    prepare: ({ college }) => ({ params: { id: college.student.id } }),
+  })),
+  {
+    route: userRoutes.updateUser,
+    allowed: ['admin', 'headOffice'],
+    prepare: ({ college }) => ({ params: { id: college.student.id }, input: { name: 'Asha Rao' } }),
+  },
+  {
+    route: userRoutes.assignBatches,
+    allowed: ['admin', 'headOffice'],
+    prepare: ({ college }) => ({
+      input: { userIds: [college.student.id], batchIds: [college.batch.id], action: 'remove' },
+    }),
+  },
+  {
+    route: userRoutes.updatePreferences,
+    allowed: ALL_USERS,
+    prepare: () => ({ input: { showNameOnLeaderboard: true } }),
+  },
+  {
+    route: userRoutes.changePassword,
+    allowed: ALL_USERS,
+    prepare: () => ({ input: { currentPassword: TEST_PASSWORD, newPassword: 'my-own-password' } }),
   },
 ];

@@ -1,12 +1,24 @@
-import type { Batch, BatchInput, BatchSummary } from '@ankpath/core/contract/campuses';
+import type {
+  Batch,
+  BatchChanges,
+  BatchInput,
+  BatchSummary,
+} from '@ankpath/core/contract/campuses';
 import type { List } from '@ankpath/core/contract/common';
 import type { Actor } from '@ankpath/core/rules/access';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import type { Tables } from '../database/schema';
-import { ConflictError, InvalidInputError } from '../http/errors';
+import { isConstraintViolation } from '../database/errors';
+import { ConflictError, InvalidInputError, NotFoundError } from '../http/errors';
 import { assertManagedCampus } from './campuses';
+
+class BatchNameTakenError extends ConflictError {
+  constructor() {
+    super('name_taken', 'This campus already has a batch of this name.', 'name');
+  }
+}
 
 /** Selects all batches for head office, the campus's for an admin, and their own for others. */
 export function selectAccessibleBatchIds(
@@ -77,8 +89,24 @@ export async function createBatch(
     .values(input)
     .onConflict(conflict => conflict.doNothing())
     .returningAll()
-    .executeTakeFirstOrThrow(
-      () =>
-        new ConflictError('name_taken', 'This campus already has a batch of this name.', 'name'),
-    );
+    .executeTakeFirstOrThrow(() => new BatchNameTakenError());
+}
+
+export async function updateBatch(
+  { db }: ServerContext,
+  actor: Actor,
+  batchId: string,
+  changes: BatchChanges,
+): Promise<Batch> {
+  try {
+    return await db
+      .updateTable('batches')
+      .set(changes)
+      .where('id', '=', batchId)
+      .where('id', 'in', selectAccessibleBatchIds(db, actor))
+      .returningAll()
+      .executeTakeFirstOrThrow(() => new NotFoundError('batch'));
+  } catch (error) {
+    throw isConstraintViolation(error, 'batches_name_key') ? new BatchNameTakenError() : error;
+  }
 }

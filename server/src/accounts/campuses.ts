@@ -3,7 +3,14 @@ import type { List } from '@ankpath/core/contract/common';
 import { canManageCampus, type Actor } from '@ankpath/core/rules/access';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
+import { isConstraintViolation } from '../database/errors';
 import { ConflictError, ForbiddenError, NotFoundError } from '../http/errors';
+
+class CampusNameTakenError extends ConflictError {
+  constructor() {
+    super('name_taken', 'A campus with this name already exists.', 'name');
+  }
+}
 
 export async function assertManagedCampus(
   db: Database,
@@ -43,7 +50,26 @@ export async function createCampus(
     .values(input)
     .onConflict(conflict => conflict.doNothing())
     .returningAll()
-    .executeTakeFirstOrThrow(
-      () => new ConflictError('name_taken', 'A campus with this name already exists.', 'name'),
-    );
+    .executeTakeFirstOrThrow(() => new CampusNameTakenError());
+}
+
+export async function updateCampus(
+  { db }: ServerContext,
+  actor: Actor,
+  campusId: string,
+  input: CampusInput,
+): Promise<Campus> {
+  if (!actor.headOffice) {
+    throw new ForbiddenError('Only head office can rename a campus.');
+  }
+  try {
+    return await db
+      .updateTable('campuses')
+      .set(input)
+      .where('id', '=', campusId)
+      .returningAll()
+      .executeTakeFirstOrThrow(() => new NotFoundError('campus'));
+  } catch (error) {
+    throw isConstraintViolation(error, 'campuses_name_key') ? new CampusNameTakenError() : error;
+  }
 }

@@ -1,16 +1,9 @@
 import { credentialsSchema, type LoginInput, type LoginReply } from '@ankpath/core/contract/auth';
-import { SECOND_MS } from '@ankpath/core/rules/time';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { HttpError } from '../http/errors';
-import {
-  clearLoginFailures,
-  getLoginDelayMs,
-  recordLoginFailure,
-  type ThrottleKey,
-} from './loginThrottle';
-import { verifyPassword } from './passwords';
+import { clearLoginFailures, verifyThrottledPassword } from './loginThrottle';
 import { createSession } from './sessions';
 import { generateToken, hashToken } from './tokens';
 import { getUser } from './userQueries';
@@ -46,14 +39,6 @@ function findActiveAccount(
     .executeTakeFirst();
 }
 
-async function assertNotThrottled(context: ServerContext, key: ThrottleKey): Promise<void> {
-  const delayMs = await getLoginDelayMs(context, key);
-  if (delayMs > 0) {
-    const retryAfterSeconds = Math.ceil(delayMs / SECOND_MS);
-    throw new HttpError(429, 'login_throttled', LOGIN_FAILED_MESSAGE, { retryAfterSeconds });
-  }
-}
-
 /** Fails if a password reset or a deactivation committed while the password was being verified. */
 async function lockUnchangedAccount(db: Database, account: Account): Promise<void> {
   await db
@@ -74,12 +59,13 @@ export async function loginUser(context: ServerContext, input: LoginInput): Prom
   const account = await findActiveAccount(context.db, collegeId, deviceHash);
   const throttleKey = { collegeId, deviceHash: account?.knownDeviceHash ?? '' };
 
-  await assertNotThrottled(context, throttleKey);
-  const isPasswordCorrect = await verifyPassword(account?.passwordHash, credentials.password);
-  // Guesses sent together all pass the first check, before any of them has failed.
-  await assertNotThrottled(context, throttleKey);
+  const isPasswordCorrect = await verifyThrottledPassword(context, {
+    key: throttleKey,
+    passwordHash: account?.passwordHash,
+    password: credentials.password,
+    throttledMessage: LOGIN_FAILED_MESSAGE,
+  });
   if (!account || !isPasswordCorrect) {
-    await recordLoginFailure(context, throttleKey);
     throw new LoginFailedError();
   }
 

@@ -1,12 +1,14 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@ankpath/core/rules/time';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
+import { HttpError } from '../http/errors';
+import { verifyPassword } from './passwords';
 
 const FAILURES_BEFORE_DELAY = 5;
 const FIRST_DELAY_MS = 15 * SECOND_MS;
 const MAX_DELAY_MS = 5 * MINUTE_MS;
 
-export interface ThrottleKey {
+interface ThrottleKey {
   /** Lower case. */
   collegeId: string;
   /** Empty for a device that has never signed in with this ID. */
@@ -14,10 +16,7 @@ export interface ThrottleKey {
 }
 
 /** How long `key` must still wait before its next sign-in; 0 if it need not. */
-export async function getLoginDelayMs(
-  { db, clock }: ServerContext,
-  key: ThrottleKey,
-): Promise<number> {
+async function getLoginDelayMs({ db, clock }: ServerContext, key: ThrottleKey): Promise<number> {
   const failures = await db
     .selectFrom('loginFailures')
     .select(['failureCount', 'lastFailedAt'])
@@ -31,10 +30,7 @@ export async function getLoginDelayMs(
   return Math.max(0, allowedAtMs - clock.now().getTime());
 }
 
-export async function recordLoginFailure(
-  { db, clock }: ServerContext,
-  key: ThrottleKey,
-): Promise<void> {
+async function recordLoginFailure({ db, clock }: ServerContext, key: ThrottleKey): Promise<void> {
   const lastFailedAt = clock.now();
   await db
     .insertInto('loginFailures')
@@ -48,11 +44,47 @@ export async function recordLoginFailure(
     .execute();
 }
 
+interface PasswordCheck {
+  key: ThrottleKey;
+  /** Undefined when no account has the college ID. */
+  passwordHash: string | undefined;
+  password: string;
+  throttledMessage: string;
+}
+
+/** Counts a wrong password against `key`, and throws a 429 while `key` must wait. */
+export async function verifyThrottledPassword(
+  context: ServerContext,
+  { key, passwordHash, password, throttledMessage }: PasswordCheck,
+): Promise<boolean> {
+  async function assertNotThrottled(): Promise<void> {
+    const delayMs = await getLoginDelayMs(context, key);
+    if (delayMs > 0) {
+      const retryAfterSeconds = Math.ceil(delayMs / SECOND_MS);
+      throw new HttpError(429, 'login_throttled', throttledMessage, { retryAfterSeconds });
+    }
+  }
+
+  await assertNotThrottled();
+  const isPasswordCorrect = await verifyPassword(passwordHash, password);
+  // Guesses sent together all pass the first check, before any of them has failed.
+  await assertNotThrottled();
+  if (!isPasswordCorrect) {
+    await recordLoginFailure(context, key);
+  }
+  return isPasswordCorrect;
+}
+
 export async function clearLoginFailures(db: Database, key: ThrottleKey): Promise<void> {
   await db
     .deleteFrom('loginFailures')
     .where(eb => eb.and(key))
     .execute();
+}
+
+/** Clears the failures of `collegeId` on every device. */
+export async function clearAllLoginFailures(db: Database, collegeId: string): Promise<void> {
+  await db.deleteFrom('loginFailures').where('collegeId', '=', collegeId.toLowerCase()).execute();
 }
 
 export async function deleteExpiredLoginFailures({ db, clock }: ServerContext): Promise<void> {

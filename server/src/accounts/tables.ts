@@ -1,5 +1,5 @@
 import type { Role, Stream } from '@ankpath/core/contract/common';
-import type { Generated } from 'kysely';
+import type { Generated, GeneratedAlways } from 'kysely';
 
 export interface AccountTables {
   campuses: { id: Generated<string>; name: string };
@@ -18,6 +18,7 @@ export interface AccountTables {
     showNameOnLeaderboard: Generated<boolean>;
     createdAt: Date;
     erasedAt: Date | null;
+    searchText: GeneratedAlways<string>;
   };
   batchMembers: { userId: string; batchId: string };
   sessions: { tokenHash: string; userId: string; lastUsedAt: Date };

@@ -1,17 +1,26 @@
-import type { User, UserInput } from '@ankpath/core/contract/users';
+import type { User, UserFields, UserInput } from '@ankpath/core/contract/users';
 import { canManageCampus, type Actor } from '@ankpath/core/rules/access';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { isConstraintViolation } from '../database/errors';
 import { ConflictError, ForbiddenError, InvalidInputError } from '../http/errors';
+import { addBatchMembers } from './assignBatches';
 import { assertBatchesInCampus } from './batches';
 import { assertManagedCampus } from './campuses';
 import { hashPassword } from './passwords';
 import { getUser } from './userQueries';
 
-type UserFields = Omit<UserInput, 'password'>;
+export function assertStudentHasStream({ role, stream }: UserFields): void {
+  if (role === 'student' && !stream) {
+    throw new InvalidInputError('Choose a stream for a student.', 'stream');
+  }
+}
 
-async function assertValidAssignment(db: Database, actor: Actor, user: UserFields): Promise<void> {
+export async function assertValidAssignment(
+  db: Database,
+  actor: Actor,
+  user: UserFields,
+): Promise<void> {
   if (user.headOffice) {
     if (!canManageCampus(actor, null)) {
       throw new ForbiddenError('Only head office can make a head-office admin.');
@@ -25,10 +34,16 @@ async function assertValidAssignment(db: Database, actor: Actor, user: UserField
     throw new InvalidInputError('Choose a campus.', 'campusId');
   }
   await assertManagedCampus(db, actor, user.campusId);
-  if (user.role === 'student' && !user.stream) {
-    throw new InvalidInputError('Choose a stream for a student.', 'stream');
-  }
+  assertStudentHasStream(user);
   await assertBatchesInCampus(db, user.batchIds ?? [], user.campusId);
+}
+
+/** Rethrows `error`, as a ConflictError if its cause is a duplicate college ID. */
+export function rethrowUserWriteError(error: unknown): never {
+  if (isConstraintViolation(error, 'users_college_id_key')) {
+    throw new ConflictError('college_id_taken', 'This college ID is already in use.', 'collegeId');
+  }
+  throw error;
 }
 
 /** Stores a user without access checks. `db` must be a transaction when there are `batchIds`. */
@@ -36,24 +51,14 @@ export async function insertUser(
   db: Database,
   { batchIds = [], ...columns }: UserFields & { passwordHash: string; createdAt: Date },
 ): Promise<User> {
-  try {
-    const { id } = await db
-      .insertInto('users')
-      .values(columns)
-      .returning('id')
-      .executeTakeFirstOrThrow();
-    if (batchIds.length > 0) {
-      const memberships = batchIds.map(batchId => ({ userId: id, batchId }));
-      await db.insertInto('batchMembers').values(memberships).execute();
-    }
-    return await getUser(db, id);
-  } catch (error) {
-    if (isConstraintViolation(error, 'users_college_id_key')) {
-      const message = `The college ID ${columns.collegeId} is already in use.`;
-      throw new ConflictError('college_id_taken', message, 'collegeId');
-    }
-    throw error;
-  }
+  const { id } = await db
+    .insertInto('users')
+    .values(columns)
+    .returning('id')
+    .executeTakeFirstOrThrow()
+    .catch(rethrowUserWriteError);
+  await addBatchMembers(db, [id], batchIds);
+  return getUser(db, id);
 }
 
 export async function createUser(
