@@ -73,7 +73,7 @@ export interface QuestionInput extends QuestionSource {
   openForPractice?: boolean;
 }
 
-interface QuestionMetadata {
+export interface QuestionMetadata {
   id: string;
   type: QuestionType;
   topicId: string;

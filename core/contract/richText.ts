@@ -43,7 +43,8 @@ export interface TextNode {
   italic?: true;
 }
 
-export type InlineNode = TextNode | FormulaNode | { kind: 'lineBreak' };
+/** `brokenFormula` stands for invalid TeX in previews and mentor replies. Saved text has none. */
+export type InlineNode = TextNode | FormulaNode | { kind: 'lineBreak' } | { kind: 'brokenFormula' };
 
 export interface FigureNode {
   kind: 'figure';

@@ -1,6 +1,7 @@
 import type { ServerContext } from './context';
 import { migrateDatabase } from './database/migrate';
 import { migrateJobQueue } from './jobs/worker';
+import { loadSyllabus } from './starter/loadSyllabus';
 
 export async function migrateAllSchemas(context: ServerContext): Promise<void> {
   await migrateDatabase(context.db);
@@ -10,4 +11,5 @@ export async function migrateAllSchemas(context: ServerContext): Promise<void> {
 /** Brings an empty or older database to the state that this release serves. Safe to repeat. */
 export async function prepareDatabase(context: ServerContext): Promise<void> {
   await migrateAllSchemas(context);
+  await loadSyllabus(context);
 }

@@ -1,0 +1,81 @@
+import { parseAnswerKey } from '@ankpath/core/rules/answerKeyText';
+import type { ServerContext } from '../context';
+import type { Database } from '../database/connection';
+import { prepareQuestion, type PreparedQuestion } from '../questions/prepareQuestion';
+import { insertQuestions } from '../questions/storeQuestions';
+import { getStarterKey, type StarterChapter, type StarterQuestion } from './readContent';
+import { storeStarterFigures } from './starterFigures';
+
+async function findLoadedKeys(db: Database, chapter: StarterChapter): Promise<Set<unknown>> {
+  const starterKeys = chapter.questions.map(question => getStarterKey(chapter, question.key));
+  const rows = await db
+    .selectFrom('questionContents')
+    .select('starterKey')
+    .where('starterKey', 'in', starterKeys)
+    .execute();
+  return new Set(rows.map(row => row.starterKey));
+}
+
+async function prepareStarterQuestion(
+  context: ServerContext,
+  chapter: StarterChapter,
+  question: StarterQuestion,
+  topicId: string | undefined,
+): Promise<PreparedQuestion> {
+  const starterKey = getStarterKey(chapter, question.key);
+  try {
+    const prepared = await prepareQuestion(context, {
+      ...question,
+      topicId,
+      stem: await storeStarterFigures(context, question.stem),
+      options: await Promise.all(question.options.map(text => storeStarterFigures(context, text))),
+      solution: await storeStarterFigures(context, question.solution),
+      answer: parseAnswerKey(question.answer, question.type),
+      openForPractice: true,
+    });
+    return { ...prepared, starterKey };
+  } catch (error) {
+    throw new Error(`Starter question ${starterKey}: ${(error as Error).message}`, {
+      cause: error,
+    });
+  }
+}
+
+/** Adds the questions of `chapter` that the database lacks, and returns how many those were. */
+export async function loadChapterQuestions(
+  context: ServerContext,
+  chapter: StarterChapter,
+  chapterId: string,
+): Promise<number> {
+  const { db, clock } = context;
+  const topics = await db
+    .selectFrom('topics')
+    .select(['id', 'starterKey'])
+    .where('chapterId', '=', chapterId)
+    .execute();
+  const loadedKeys = await findLoadedKeys(db, chapter);
+  const prepared: PreparedQuestion[] = [];
+  for (const question of chapter.questions) {
+    if (!loadedKeys.has(getStarterKey(chapter, question.key))) {
+      const topic = topics.find(row => row.starterKey === getStarterKey(chapter, question.topic));
+      prepared.push(await prepareStarterQuestion(context, chapter, question, topic?.id));
+    }
+  }
+  return db.transaction().execute(async transaction => {
+    // A second loader may have added some of them meanwhile. The chapter's row lock orders the two.
+    await transaction
+      .selectFrom('chapters')
+      .select('id')
+      .where('id', '=', chapterId)
+      .forNoKeyUpdate()
+      .execute();
+    const currentKeys = await findLoadedKeys(transaction, chapter);
+    const missing = prepared.filter(question => !currentKeys.has(question.starterKey));
+    await insertQuestions(
+      transaction,
+      { authorId: null, campusId: null, createdAt: clock.now() },
+      missing,
+    );
+    return missing.length;
+  });
+}

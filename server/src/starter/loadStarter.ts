@@ -1,0 +1,47 @@
+import type { ServerContext } from '../context';
+import { loadChapterQuestions } from './loadQuestions';
+import { loadSyllabus } from './loadSyllabus';
+import { readStarterChapters } from './readContent';
+
+export interface StarterProgress {
+  chapterName: string;
+  doneChapterCount: number;
+  chapterCount: number;
+}
+
+export interface StarterOptions {
+  /** Loads only these chapters' content. The syllabus is always loaded whole. */
+  chapterNames?: readonly string[];
+  onProgress?(progress: StarterProgress): void;
+}
+
+export interface StarterSummary {
+  addedQuestionCount: number;
+}
+
+/** Adds the starter content that the database lacks. It never changes an existing record. */
+export async function loadStarter(
+  context: ServerContext,
+  { chapterNames, onProgress }: StarterOptions = {},
+): Promise<StarterSummary> {
+  await loadSyllabus(context);
+  const allChapters = await readStarterChapters();
+  const chapters = allChapters.filter(chapter => chapterNames?.includes(chapter.name) ?? true);
+  const summary: StarterSummary = { addedQuestionCount: 0 };
+  for (const [index, chapter] of chapters.entries()) {
+    const { id: chapterId } = await context.db
+      .selectFrom('chapters')
+      .select('id')
+      .where('starterKey', '=', chapter.starterKey)
+      .executeTakeFirstOrThrow(
+        () => new Error(`The syllabus has no chapter ${chapter.starterKey}`),
+      );
+    summary.addedQuestionCount += await loadChapterQuestions(context, chapter, chapterId);
+    onProgress?.({
+      chapterName: chapter.name,
+      doneChapterCount: index + 1,
+      chapterCount: chapters.length,
+    });
+  }
+  return summary;
+}

@@ -1,0 +1,11 @@
+export const MAX_TEXT_LENGTH = 100_000;
+export const MAX_FORMULA_COUNT = 2_000;
+export const MAX_FORMULA_LENGTH = 4_000;
+export const MAX_BRACE_DEPTH = 20;
+export const MAX_FORMULA_SIZE_EM = 150;
+export const MAX_TABLE_CELL_COUNT = 600;
+export const MAX_LIST_DEPTH = 5;
+
+/** A usual formula takes about a millisecond. */
+export const FORMULA_TIMEOUT_MS = 2_000;
+export const TEXT_TIMEOUT_MS = 30_000;
