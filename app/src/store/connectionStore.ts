@@ -1,4 +1,3 @@
-import { onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 
 interface ConnectionState {
@@ -8,9 +7,9 @@ interface ConnectionState {
 
 export const useConnectionStore = create<ConnectionState>(() => ({ isOnline: true }));
 
+/** Notifies subscribers only if `isOnline` differs from the current value. */
 export function setOnline(isOnline: boolean): void {
   if (useConnectionStore.getState().isOnline !== isOnline) {
     useConnectionStore.setState({ isOnline });
-    onlineManager.setOnline(isOnline);
   }
 }

@@ -1,3 +1,5 @@
+import { Platform, type TextStyle } from 'react-native';
+
 export const spacing = { xs: 4, sm: 8, gap: 12, md: 16, lg: 24, xl: 32 } as const;
 export type SpacingName = keyof typeof spacing;
 
@@ -14,21 +16,31 @@ export const COLUMN_MAX_WIDTH = 680;
 export const WIDE_MAX_WIDTH = 1240;
 export const WIDE_BREAKPOINT = 900;
 
+type FontStyle = Pick<TextStyle, 'fontFamily' | 'fontWeight'>;
+
+/** Metropolis has no Devanagari or Greek. Phones fall back to their system font, but browsers to a serif. */
+function defineFont(fontFamily: string, fontWeight: TextStyle['fontWeight']): FontStyle {
+  return Platform.select<FontStyle>({
+    web: { fontFamily: `${fontFamily}, system-ui, sans-serif`, fontWeight },
+    default: { fontFamily },
+  });
+}
+
 export const fonts = {
-  regular: 'Metropolis-Regular',
-  semibold: 'Metropolis-SemiBold',
-  bold: 'Metropolis-Bold',
-} as const;
+  regular: defineFont('Metropolis-Regular', '400'),
+  semibold: defineFont('Metropolis-SemiBold', '600'),
+  bold: defineFont('Metropolis-Bold', '700'),
+};
 export type FontWeight = keyof typeof fonts;
 
 export const typography = {
-  display: { fontFamily: fonts.bold, fontSize: 44, lineHeight: 54 },
-  title: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 32 },
-  heading: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 26 },
-  subheading: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 24 },
-  reading: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 24 },
-  body: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 21 },
-  label: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 21 },
-  caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 18 },
+  display: { ...fonts.bold, fontSize: 44, lineHeight: 54 },
+  title: { ...fonts.bold, fontSize: 22, lineHeight: 32 },
+  heading: { ...fonts.bold, fontSize: 18, lineHeight: 26 },
+  subheading: { ...fonts.bold, fontSize: 16, lineHeight: 24 },
+  reading: { ...fonts.regular, fontSize: 16, lineHeight: 24 },
+  body: { ...fonts.regular, fontSize: 14, lineHeight: 21 },
+  label: { ...fonts.semibold, fontSize: 14, lineHeight: 21 },
+  caption: { ...fonts.regular, fontSize: 12, lineHeight: 18 },
 } as const;
 export type TextVariant = keyof typeof typography;

@@ -6,6 +6,8 @@ export interface Settings {
   apiUrl: string;
   /** The device's preferred language, as an ISO 639 code. */
   deviceLanguage: string;
+  /** The path that the app is served under. Absent where there is no address bar. */
+  basePath?: string;
 }
 
 export interface PdfViewProps {

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
-import type { ListQuery } from '../../types/pagedQuery';
+import type { ListQuery } from '../../types/listQuery';
 import { EmptyState, type EmptyStateProps } from '../EmptyState';
 import { ErrorState } from '../ErrorState';
 import { PageFrame, type PageFrameProps } from '../Page/PageFrame';

@@ -53,7 +53,7 @@ export function PageFrame({
           style={StyleSheet.absoluteFill}
         />
       )}
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Column style={[bounds, styles.header]}>
           {title !== undefined && (
             <PageHeader
@@ -77,7 +77,7 @@ const useStyles = createStylesHook(colors => ({
   centred: { width: '100%', alignSelf: 'center', paddingHorizontal: spacing.md },
   column: { maxWidth: COLUMN_MAX_WIDTH },
   wide: { maxWidth: WIDE_MAX_WIDTH },
-  header: { paddingTop: spacing.gap, paddingBottom: spacing.sm },
+  header: { paddingTop: spacing.md, paddingBottom: spacing.sm },
   content: { flexGrow: 1, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   footer: { paddingTop: spacing.sm },
 }));

@@ -35,7 +35,7 @@ export function Text({
       style={[
         styles[variant],
         { color: resolveColor(colors, color), textAlign: align },
-        weight && { fontFamily: fonts[weight] },
+        weight && fonts[weight],
         grow && styles.grow,
         style,
       ]}

@@ -42,6 +42,15 @@ export function createReplyError(status: number, body?: unknown, retryAfter?: un
   return new ApiError(getErrorKind(status), { status, code, message, field, retryAfterMs });
 }
 
+/** `bodyText` is JSON if the API replied, and may be anything if a proxy did. */
+export function createDownloadError(status: number, bodyText: string): ApiError {
+  try {
+    return createReplyError(status, JSON.parse(bodyText));
+  } catch {
+    return new ApiError('failed', { status });
+  }
+}
+
 /** Whether no reply arrived. */
 export function isConnectionError(error: unknown): boolean {
   return error instanceof ApiError && (error.kind === 'offline' || error.kind === 'timeout');

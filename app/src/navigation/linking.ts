@@ -1,0 +1,35 @@
+import { findFocusedRoute, type LinkingOptions } from '@react-navigation/native';
+import type { StackRoutes } from '../types/navigation';
+import { TABS } from './tabs';
+
+/**
+ * Keeps the focused screen in the query string after `basePath`, so that Back, Forward and
+ * Reload work in a browser. Params are JSON, which preserves numbers and arrays.
+ */
+export function createLinking(basePath: string): LinkingOptions<StackRoutes> {
+  return {
+    prefixes: [],
+    getPathFromState(state) {
+      const route = findFocusedRoute(state);
+      const query = new URLSearchParams({ screen: route?.name ?? 'Tabs' });
+      if (route?.params) {
+        query.set('params', JSON.stringify(route.params));
+      }
+      return `${basePath}?${query}`;
+    },
+    getStateFromPath(path) {
+      const query = new URLSearchParams(path.split('?')[1]);
+      const paramsJson = query.get('params');
+      const route = {
+        name: query.get('screen') ?? 'Tabs',
+        params: paramsJson ? (JSON.parse(paramsJson) as object) : undefined,
+      };
+      if (route.name in TABS) {
+        return { routes: [{ name: 'Tabs', state: { routes: [route] } }] };
+      }
+      // The navigator drops whichever root the current session does not have.
+      const roots = [{ name: 'SignIn' }, { name: 'Tabs' }];
+      return { routes: [...roots.filter(root => root.name !== route.name), route] };
+    },
+  };
+}

@@ -1,0 +1,51 @@
+import { TEST_PASSWORD } from '@ankpath/dev/testing/accounts';
+import { expect, type Locator, type Page } from '@playwright/test';
+
+export async function submitSignIn(page: Page, collegeId: string, password: string): Promise<void> {
+  await page.getByLabel('College ID').fill(collegeId);
+  await page.getByLabel('Password').fill(password);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+}
+
+/** Opens the app, signs in through the form, and waits for the user's first screen. */
+export async function signIn(
+  page: Page,
+  user: { collegeId: string },
+  password = TEST_PASSWORD,
+): Promise<void> {
+  await page.goto('/app/');
+  await submitSignIn(page, user.collegeId, password);
+  await expect(page.getByRole('navigation', { includeHidden: true })).toBeAttached();
+}
+
+export async function openTab(page: Page, name: string): Promise<void> {
+  await page.getByRole('navigation').getByRole('tab', { name }).click();
+}
+
+/** Reloads the app at the route `name`, with the tabs beneath it. */
+export async function openScreen(page: Page, name: string, params?: object): Promise<void> {
+  const query = new URLSearchParams({ screen: name, params: JSON.stringify(params) ?? '' });
+  await page.goto(`/app/?${query}`);
+}
+
+/** Like `getByText`, but ignores the screens that stay mounted beneath the current one. */
+export function getVisibleText(
+  page: Page,
+  text: string | RegExp,
+  options?: { exact: boolean },
+): Locator {
+  return page.getByText(text, options).filter({ visible: true });
+}
+
+/** Chooses `option` in the select field named `label`. */
+export async function chooseOption(page: Page, label: string, option: string): Promise<void> {
+  await page.getByRole('button', { name: `${label}: ` }).click();
+  await page.getByRole('dialog', { name: label }).getByRole('radio', { name: option }).click();
+}
+
+/** Waits until the app can reload offline. Needs `test.use({ serviceWorkers: 'allow' })`. */
+export async function waitForOfflineSupport(page: Page): Promise<void> {
+  await expect
+    .poll(() => page.evaluate(() => navigator.serviceWorker.controller !== null))
+    .toBe(true);
+}

@@ -1,0 +1,25 @@
+import { findChromium } from '@ankpath/dev/testing/chromium';
+import { defineConfig } from '@playwright/test';
+
+export default defineConfig({
+  testDir: 'browser',
+  testMatch: '*.spec.ts',
+  globalSetup: ['./browser/support/buildApp.ts', '../dev/testing/globalSetup.ts'],
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: true,
+  reporter: 'list',
+  use: {
+    launchOptions: { executablePath: findChromium() },
+    viewport: { width: 360, height: 780 },
+    actionTimeout: 20_000,
+    locale: 'en-IN',
+    // Far from Asia/Kolkata, so that a date shown in the device's zone fails its test.
+    timezoneId: 'America/Los_Angeles',
+    // Tests that reload while offline allow it.
+    serviceWorkers: 'block',
+    contextOptions: { reducedMotion: 'reduce' },
+    screenshot: 'only-on-failure',
+  },
+});
