@@ -57,12 +57,12 @@ export async function insertQuestions(
   return rows.map(row => row.id);
 }
 
-/** `editedAt` is null when the starter loader replaces its own text. Call it inside a transaction. */
+/** Call it inside a transaction. */
 export async function replaceQuestion(
   db: Database,
   questionId: string,
   question: PreparedQuestion,
-  editedAt: Date | null,
+  editedAt: Date,
 ): Promise<void> {
   await db
     .updateTable('questions')

@@ -21,6 +21,7 @@ export const PLACEHOLDER_END = '\uFDD1';
 export const PLACEHOLDER_PATTERN = /\uFDD0(\d+)\uFDD1/g;
 
 const QUOTE_CONTEXT_LENGTH = 60;
+const PARAGRAPH_BREAK = /\n *\n/;
 
 const CLOSING_DELIMITERS = new Map([
   ['$', '$'],
@@ -57,7 +58,7 @@ function readDelimitedFormula(opener: string, rest: string): FormulaSource | nul
   const display = opener !== '$' && opener !== '\\(';
   const length = findDelimiter(rest, closer);
   const body = rest.slice(0, length);
-  if (length < 0 || (!display && /\n\s*\n/.test(body))) {
+  if (length < 0 || (!display && PARAGRAPH_BREAK.test(body))) {
     return null;
   }
   const source = opener + body + closer;
@@ -94,8 +95,16 @@ export function extractFormulas(text: string): ExtractedText {
       if (formula) {
         return formula;
       }
+      if (isOpener && rest.length === MAX_FORMULA_LENGTH && !PARAGRAPH_BREAK.test(rest)) {
+        const quote = quoteSurroundings(text, index);
+        result.problems.push(
+          `The formula in ${quote} is unclosed or longer than ${MAX_FORMULA_LENGTH} characters.`,
+        );
+      }
       const hint = token === '$' ? ' For a dollar sign, write \\$.' : '';
-      result.problems.push(`${token} is unmatched in ${quoteSurroundings(text, index)}.${hint}`);
+      result.problems.push(
+        `There is an unmatched ${token} in ${quoteSurroundings(text, index)}.${hint}`,
+      );
       return token.endsWith('}') ? readBareCommand(token, rest) : null;
     }
     if (token !== '\\ce') {

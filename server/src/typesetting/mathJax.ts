@@ -69,7 +69,17 @@ let convertTex = createConverter();
 const taskContext = createContext();
 const taskScript = new Script('task()');
 
+/** Work grows with length, with nesting, and with the repeat counts that environments accept. */
+function isCheapToConvert(tex: string): boolean {
+  const braceCount = tex.split('{').length - 1;
+  return tex.length <= 200 && braceCount <= 6 && !tex.includes('\\begin');
+}
+
 function convertWithTimeout(tex: string, display: boolean): RenderedTex {
+  // The timeout's watchdog thread would double the cost of a usual formula.
+  if (isCheapToConvert(tex)) {
+    return convertTex(tex, display);
+  }
   taskContext.task = () => convertTex(tex, display);
   return taskScript.runInContext(taskContext, {
     timeout: FORMULA_TIMEOUT_MS,
