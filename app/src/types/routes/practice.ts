@@ -1,7 +1,9 @@
-type PracticeMode = 'standard' | 'ncert' | 'mhtcet' | 'foundation' | 'speed';
+import type { PracticeSessionInput, SetupMode } from '@ankpath/core/contract/practice';
 
 export type PracticeRoutes = {
   DangerAreas: undefined;
-  PracticeSetup: { mode?: PracticeMode } | undefined;
-  PracticeSession: { mode: PracticeMode; chapterId: string; topicId?: string };
+  PracticeSetup: { mode?: SetupMode } | undefined;
+  PracticeSession: PracticeSessionInput;
+  Mistakes: undefined;
+  MasteryMap: undefined;
 };
