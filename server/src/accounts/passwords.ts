@@ -41,3 +41,14 @@ export function generatePassword(): string {
     GENERATED_PASSWORD_ALPHABET.charAt(randomInt(GENERATED_PASSWORD_ALPHABET.length)),
   ).join('');
 }
+
+export interface IssuedPassword {
+  password: string;
+  passwordHash: string;
+}
+
+/** Await each call before the next: a sign-in then waits in the queue for at most one of them. */
+export async function issuePassword(): Promise<IssuedPassword> {
+  const password = generatePassword();
+  return { password, passwordHash: await hashPassword(password) };
+}

@@ -1,0 +1,96 @@
+import { setImmediate } from 'node:timers/promises';
+import {
+  MAX_IMPORT_ROWS,
+  type ImportPreview,
+  type ImportProblem,
+} from '@ankpath/core/contract/imports';
+import type { Actor } from '@ankpath/core/rules/access';
+import type { ServerContext } from '../context';
+import { InvalidInputError } from '../http/errors';
+import { splitIntoChunks, type Importer, type ImportRow } from './importer';
+import { getExpiryTime } from './importRecords';
+import { createCellReader, readTable, type Table } from './spreadsheets/readTable';
+
+const ROWS_BETWEEN_YIELDS = 50;
+
+async function parseRows<Input extends object>(
+  context: ServerContext,
+  actor: Actor,
+  importer: Importer<Input>,
+  table: Table,
+): Promise<{ rows: ImportRow<Input>[]; problems: ImportProblem[] }> {
+  const parseRow = await importer.createRowParser(context, actor);
+  const rowsByKey = new Map<string, ImportRow<Input>>();
+  const problems: ImportProblem[] = [];
+  for (const [index, sheetRow] of table.rows.entries()) {
+    if (index % ROWS_BETWEEN_YIELDS === 0) {
+      await setImmediate();
+    }
+    try {
+      const input = await parseRow(createCellReader(table.header, sheetRow));
+      const rowKey = importer.getRowKey(input);
+      const earlierRow = rowsByKey.get(rowKey);
+      if (earlierRow) {
+        throw new InvalidInputError(
+          `Row ${earlierRow.rowNumber} has the same ${importer.rowKeyLabel}.`,
+        );
+      }
+      rowsByKey.set(rowKey, { rowNumber: sheetRow.rowNumber, rowKey, input });
+    } catch (error) {
+      if (!(error instanceof InvalidInputError)) {
+        throw error;
+      }
+      problems.push({ row: sheetRow.rowNumber, message: error.message });
+    }
+  }
+  return { rows: [...rowsByKey.values()], problems };
+}
+
+/** Checks every row of a file. If none has a problem, it stores the new ones for `applyImport`. */
+export async function previewImport<Input extends object>(
+  context: ServerContext,
+  actor: Actor,
+  importer: Importer<Input>,
+  content: Buffer,
+): Promise<ImportPreview<Input>> {
+  const table = await readTable(content, importer.columns, MAX_IMPORT_ROWS[importer.kind]);
+  const { rows, problems: parseProblems } = await parseRows(context, actor, importer, table);
+  const now = context.clock.now();
+  const { newRows, conflicts } = await importer.compareWithStored(
+    { db: context.db, actor, now },
+    rows,
+  );
+  const problems = [...parseProblems, ...conflicts].sort((first, second) => first.row - second.row);
+
+  const importId = await context.db.transaction().execute(async db => {
+    const { id } = await db
+      .insertInto('imports')
+      .values({
+        kind: importer.kind,
+        status: 'preview',
+        createdBy: actor.id,
+        createdAt: now,
+        expiresAt: getExpiryTime(now),
+        rowCount: table.rows.length,
+        problemCount: problems.length,
+      })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    for (const chunk of splitIntoChunks(problems.length === 0 ? newRows : [])) {
+      await db
+        .insertInto('importRows')
+        .values(chunk.map(row => ({ ...row, importId: id, input: JSON.stringify(row.input) })))
+        .execute();
+    }
+    return id;
+  });
+
+  const conflictRowNumbers = new Set(conflicts.map(conflict => conflict.row));
+  return {
+    id: importId,
+    rows: rows.filter(row => !conflictRowNumbers.has(row.rowNumber)).map(row => row.input),
+    problems,
+    newCount: newRows.length,
+    ignoredColumns: table.ignoredColumns,
+  };
+}
