@@ -6,6 +6,7 @@ import { installAdapters } from './services/adapters';
 import { bindApiToSession } from './services/api';
 import { reportError } from './services/crashReports';
 import { serverClock } from './services/serverClock';
+import { bindAttemptsToSession } from './store/attemptStore';
 import { setOnline, useConnectionStore } from './store/connectionStore';
 import { usePreferencesStore } from './store/preferencesStore';
 import { handleRefusedToken, restoreSession, useSessionStore } from './store/sessionStore';
@@ -41,6 +42,7 @@ export async function startServices(adapters: Adapters): Promise<void> {
     adapters.crashReporter.setUserId(session?.user.id ?? null),
   );
   subscribeToDeviceState();
+  bindAttemptsToSession();
   subscribeToLanguage(adapters.settings.deviceLanguage);
   await Promise.all([
     usePreferencesStore.persist.rehydrate(),

@@ -2,7 +2,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import type { ComponentType, ReactElement } from 'react';
 import { useSessionRefresh } from '../hooks/queries/useSessionRefresh';
 import { useCurrentUser } from '../hooks/useCurrentUser';
-import { useStudentSession } from '../hooks/useStudentSession';
+import { useAttemptRecovery } from '../hooks/useAttemptRecovery';
 import type { TabRoutes } from '../types/navigation';
 import { FloatingTabBar } from './FloatingTabBar';
 import { TABS, TABS_BY_ROLE } from './tabs';
@@ -13,8 +13,8 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
   return <FloatingTabBar {...props} />;
 }
 
-function StudentSession(): null {
-  useStudentSession();
+function AttemptRecovery(): null {
+  useAttemptRecovery();
   return null;
 }
 
@@ -24,7 +24,7 @@ export function RoleTabs(): ReactElement {
   useSessionRefresh();
   return (
     <>
-      {role === 'student' && <StudentSession />}
+      {role === 'student' && <AttemptRecovery />}
       <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
         {TABS_BY_ROLE[role].map(name => (
           <Tab.Screen key={name} name={name} component={TABS[name].component as ComponentType} />

@@ -10,10 +10,12 @@ interface Preferences {
   appearance: Appearance;
   /** Null follows the device's language. */
   language: Language | null;
+  /** Multiplies the size of a question's text in the test player. */
+  questionTextScale: number;
 }
 
 export const usePreferencesStore = create<Preferences>()(
-  persist((): Preferences => ({ appearance: 'system', language: null }), {
+  persist((): Preferences => ({ appearance: 'system', language: null, questionTextScale: 1 }), {
     name: 'preferences',
     storage: createJSONStorage(() => durableStorage),
     skipHydration: true,
@@ -26,4 +28,8 @@ export function setAppearance(appearance: Appearance): void {
 
 export function setLanguage(language: Language): void {
   usePreferencesStore.setState({ language });
+}
+
+export function setQuestionTextScale(questionTextScale: number): void {
+  usePreferencesStore.setState({ questionTextScale });
 }

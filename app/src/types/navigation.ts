@@ -21,7 +21,6 @@ import type { ResultsRoutes } from './routes/results';
 import type { SeriesRoutes } from './routes/series';
 import type { StudyRoutes } from './routes/study';
 import type { TestResultsRoutes } from './routes/testResults';
-import type { TestsRoutes } from './routes/tests';
 
 export type TabRoutes = {
   HomeTab: undefined;
@@ -62,8 +61,7 @@ export type StackRoutes = ShellRoutes &
   ResultsRoutes &
   SeriesRoutes &
   StudyRoutes &
-  TestResultsRoutes &
-  TestsRoutes;
+  TestResultsRoutes;
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
 

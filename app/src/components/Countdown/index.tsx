@@ -1,13 +1,12 @@
 import { SECOND_MS } from '@ankpath/core/rules/time';
-import { useEffect, useEffectEvent, useSyncExternalStore, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { serverClock } from '../../services/serverClock';
+import { useClockValue } from '../../hooks/useClockValue';
 import { typography } from '../../theme';
 import { formatCountdown } from '../../utils/formatTime';
 import { Row } from '../Layout';
 import { Text, type TextProps } from '../Text';
 
-const POLL_INTERVAL_MS = 200;
 /** The width of Metropolis's widest digit, in ems. The font has no fixed-width digits. */
 const DIGIT_WIDTH_EM = 0.68;
 
@@ -18,11 +17,6 @@ interface CountdownProps extends Pick<TextProps, 'variant' | 'color' | 'weight'>
   onEnd?: () => void;
 }
 
-function subscribeToClock(onTick: () => void): () => void {
-  const timer = setInterval(onTick, POLL_INTERVAL_MS);
-  return () => clearInterval(timer);
-}
-
 export function Countdown({
   endsAt,
   onEnd,
@@ -31,8 +25,8 @@ export function Countdown({
 }: CountdownProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const endMs = new Date(endsAt).getTime();
-  const remainingSeconds = useSyncExternalStore(subscribeToClock, () =>
-    Math.max(0, Math.ceil((endMs - serverClock.getTimeMs()) / SECOND_MS)),
+  const remainingSeconds = useClockValue(nowMs =>
+    Math.max(0, Math.ceil((endMs - nowMs) / SECOND_MS)),
   );
   const hasEnded = remainingSeconds === 0;
   const notifyEnd = useEffectEvent(() => onEnd?.());

@@ -14,7 +14,6 @@ import { resultsScreens } from './results';
 import { seriesScreens } from './series';
 import { studyScreens } from './study';
 import { testResultsScreens } from './testResults';
-import { testsScreens } from './tests';
 
 export const STACK_SCREENS: StackScreen[] = [
   ...builderScreens,
@@ -32,5 +31,4 @@ export const STACK_SCREENS: StackScreen[] = [
   ...seriesScreens,
   ...studyScreens,
   ...testResultsScreens,
-  ...testsScreens,
 ];

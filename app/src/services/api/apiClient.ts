@@ -71,8 +71,8 @@ function buildRequest(route: Route, args: CallArguments): AxiosRequestConfig {
 }
 
 /** Between one and two times `delayMs`, so that refused phones do not all return together. */
-export function addJitter(delayMs: number): number {
-  return delayMs * (1 + Math.random());
+export function addJitter(delayMs: number, random: number = Math.random()): number {
+  return delayMs * (1 + random);
 }
 
 export function createApiClient(options: ApiClientOptions): ApiClient {

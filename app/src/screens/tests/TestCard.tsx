@@ -1,0 +1,74 @@
+import type { TestSummary } from '@ankpath/core/contract/tests';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { IconText } from '../../components/IconText';
+import { Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useOpenTest } from '../../hooks/useOpenTest';
+import { useTestAvailability } from '../../hooks/useTestAvailability';
+import { spacing } from '../../theme';
+import { formatMarkingScheme } from '../../utils/formatNumber';
+import { formatMinutes, formatWindow } from '../../utils/formatTime';
+import { AttemptFigures } from './AttemptFigures';
+import { AvailabilityBadge } from './AvailabilityBadge';
+import { OpeningCountdown } from './OpeningCountdown';
+
+interface TestCardProps {
+  test: TestSummary;
+  /** Further rows, above the card's button. */
+  children?: ReactNode;
+}
+
+export function TestCard({ test, children }: TestCardProps): ReactElement {
+  const { t } = useTranslation();
+  const openTest = useOpenTest();
+  const availability = useTestAvailability(test);
+  const canAnswer = availability === 'open' || availability === 'inProgress';
+  const facts = [
+    formatMinutes(test.durationMin),
+    t('tests.questionCount', { count: test.questionCount }),
+    formatMarkingScheme(test.correctMarks, test.wrongMarks),
+  ];
+  return (
+    <Card accessibilityLabel={test.title}>
+      {/* A larger touch target for the button below, so not a control of its own. */}
+      <Touchable
+        role="none"
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => openTest(test)}
+        style={styles.details}
+      >
+        <Row align="flex-start">
+          <Text role="heading" variant="subheading" grow>
+            {test.title}
+          </Text>
+          <AvailabilityBadge availability={availability} />
+        </Row>
+        <IconText icon={Calendar}>{formatWindow(test.startAt, test.endAt)}</IconText>
+        <IconText icon={Clock}>{facts.join(' · ')}</IconText>
+        {test.attempt && <AttemptFigures attempt={test.attempt} maxScore={test.maxScore} />}
+      </Touchable>
+      {children}
+      {availability === 'locked' ? (
+        <Touchable onPress={() => openTest(test)}>
+          <OpeningCountdown startAt={test.startAt} />
+        </Touchable>
+      ) : (
+        <Button
+          label={t(`tests.actions.${availability}`)}
+          variant={canAnswer ? 'primary' : 'outline'}
+          onPress={() => openTest(test)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ details: { gap: spacing.sm } });

@@ -1,1 +1,0 @@
-export type TestsRoutes = Record<never, never>;
