@@ -18,8 +18,11 @@ export interface ExamClockOptions {
 export interface ExamClock {
   /** The estimate of the server's time, in whole epoch milliseconds. */
   getTimeMs(): number;
-  /** Corrects the clock, forwards or backwards, from a reply. */
-  setServerTime(serverMs: number): void;
+  /**
+   * Call before a request. Returns the function that corrects the clock, forwards or backwards,
+   * from its reply. A reply that waited through a sleep carries an old time, and is ignored.
+   */
+  prepareCorrection(): (serverMs: number) => void;
   /** In the foreground only the monotonic clock counts, so changing the device's time has no effect. */
   setForeground(isForeground: boolean): void;
   /** Continues from the stored checkpoint. Call it once, before the first reading. */
@@ -38,6 +41,7 @@ export function createExamClock(options: ExamClockOptions): ExamClock {
   let examMs = wallMs;
   let isInForeground = true;
   let hasServerTime = false;
+  let sleepCount = 0;
   let checkpoint: Checkpoint | null = null;
 
   function setExamTime(timeMs: number): void {
@@ -72,6 +76,7 @@ export function createExamClock(options: ExamClockOptions): ExamClock {
     const wallElapsedMs = readWallMs() - wallMs;
     const hasSlept = !isInForeground && wallElapsedMs > monotonicElapsedMs + CLOCK_NOISE_MS;
     examMs += hasSlept ? wallElapsedMs : monotonicElapsedMs;
+    sleepCount += hasSlept ? 1 : 0;
     monotonicMs += monotonicElapsedMs;
     wallMs += wallElapsedMs;
     refreshCheckpoint();
@@ -82,9 +87,16 @@ export function createExamClock(options: ExamClockOptions): ExamClock {
       advanceTime();
       return Math.floor(examMs);
     },
-    setServerTime(serverMs) {
-      setExamTime(serverMs);
-      refreshCheckpoint();
+    prepareCorrection() {
+      advanceTime();
+      const sleepCountAtRequest = sleepCount;
+      return serverMs => {
+        advanceTime();
+        if (sleepCount === sleepCountAtRequest) {
+          setExamTime(serverMs);
+          refreshCheckpoint();
+        }
+      };
     },
     setForeground(isForeground) {
       advanceTime();

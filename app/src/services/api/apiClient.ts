@@ -7,6 +7,7 @@ import {
 } from '@ankpath/core/contract/route';
 import { MINUTE_MS, SECOND_MS } from '@ankpath/core/rules/time';
 import axios, { AxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import type { ExamClock } from '../examClock';
 import { ApiError, createReplyError } from './apiError';
 
 export const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
@@ -16,7 +17,7 @@ const MAX_OVERLOAD_WAIT_MS = 30 * SECOND_MS;
 export interface ApiClientOptions {
   getBaseUrl(): string;
   getToken(): string | null;
-  onServerTime?(serverMs: number): void;
+  prepareClockCorrection?: ExamClock['prepareCorrection'];
   /** Receives the token that was refused, which may no longer be the current one. */
   onUnauthorized?(token: string): void;
   onReachability?(isReachable: boolean): void;
@@ -99,6 +100,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
   function inspectResponse(
     response: AxiosResponse<unknown>,
     token: string | null,
+    correctClock?: (serverMs: number) => void,
   ): ApiError | null {
     const { status, headers, data } = response;
     const serverMs = Number(headers[SERVER_TIME_HEADER]);
@@ -107,7 +109,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       return new ApiError('failed', { status });
     }
     options.onReachability?.(true);
-    options.onServerTime?.(serverMs);
+    correctClock?.(serverMs);
     if (status === 401 && token !== null) {
       options.onUnauthorized?.(token);
     }
@@ -120,8 +122,9 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       const token = route.access === 'public' ? null : options.getToken();
       let remainingWaitMs = args.maxOverloadWaitMs ?? MAX_OVERLOAD_WAIT_MS;
       while (true) {
+        const correctClock = options.prepareClockCorrection?.();
         const response = await sendRequest(buildRequest(route, args), token);
-        const error = inspectResponse(response, token);
+        const error = inspectResponse(response, token, correctClock);
         if (error === null) {
           return response.data as Reply;
         }

@@ -28,7 +28,7 @@ export function createAppApiClient(getToken: () => string | null): ApiClient {
   return createApiClient({
     getBaseUrl: () => getAdapters().settings.apiUrl,
     getToken,
-    onServerTime: serverClock.setServerTime,
+    prepareClockCorrection: serverClock.prepareCorrection,
     onUnauthorized: reportUnauthorized,
     onReachability: isReachable => sessionBinding?.onReachability(isReachable),
   });
