@@ -128,8 +128,7 @@ export interface HeldAnswerChange {
   questionNumber: number;
   storedValue: AnswerValue;
   heldValue: AnswerValue;
-  /** Null for staff who may not read the paper yet. */
-  marksChange: number | null;
+  marksChange: number;
 }
 
 /** An attempt with held answers, or whose submit came over 5 minutes after its deadline. */
@@ -143,7 +142,7 @@ export interface LateSubmit {
   /** The score that ranks use. */
   score: number;
   heldAnswers: HeldAnswers | null;
-  /** Null, and `changes` empty, unless held answers are pending. */
+  /** Null, and `changes` empty, unless held answers are pending and the caller may read the paper. */
   scoreIfAccepted: number | null;
   changes: HeldAnswerChange[];
 }

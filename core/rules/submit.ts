@@ -15,17 +15,20 @@ export function getDeadline(startedAt: Date, test: { durationMin: number; endAt:
   return getEarlierTime(new Date(startedAt.getTime() + test.durationMin * MINUTE_MS), test.endAt);
 }
 
+/** A submit is judged by its stamp, whenever it arrives. */
+export function isSubmitTooLate(stamp: Date, endAt: Date): boolean {
+  return stamp > addGracePeriod(endAt);
+}
+
 export interface SubmitState {
   startedAt: Date;
   deadline: Date;
-  endAt: Date;
   solutionsAt: Date;
   /** The stamp of the submit that was accepted before, if any. An auto-submit is not one. */
   firstSubmittedAt: Date | null;
 }
 
 export type SubmitOutcome =
-  | { kind: 'refuse' }
   /** A time-out from a fast clock: the answers are saved and the attempt stays in progress. */
   | { kind: 'save' }
   | {
@@ -38,9 +41,6 @@ export type SubmitOutcome =
   | { kind: 'hold'; cutoffAt: Date };
 
 export function getSubmitOutcome(state: SubmitState, stamp: Date, now: Date): SubmitOutcome {
-  if (stamp > addGracePeriod(state.endAt)) {
-    return { kind: 'refuse' };
-  }
   if (state.firstSubmittedAt) {
     return { kind: 'hold', cutoffAt: state.firstSubmittedAt };
   }

@@ -8,7 +8,11 @@ import type { ServerContext } from './context';
 import { serveBrowserApp } from './http/browserApp';
 import { sendErrorReply } from './http/errorHandler';
 import { NotFoundError } from './http/errors';
-import { registerRateLimit, registerSecurityHeaders } from './http/protection';
+import {
+  registerLoadShedding,
+  registerRateLimit,
+  registerSecurityHeaders,
+} from './http/protection';
 import { createRouter } from './http/router';
 import { addAllRoutes } from './routes';
 
@@ -34,6 +38,9 @@ export async function createApp(context: ServerContext, options: AppOptions = {}
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BODY_BYTES,
+    // The default refuses the whole body, so one such key would block a save's other answers.
+    onProtoPoisoning: 'remove',
+    onConstructorPoisoning: 'remove',
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: options.trustedProxies,
     https: options.tls ?? null,
@@ -52,6 +59,7 @@ export async function createApp(context: ServerContext, options: AppOptions = {}
       reply.header('cache-control', 'no-store');
       done(null, payload);
     });
+    registerLoadShedding(api, context.pool);
     await registerRateLimit(api);
     await api.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
     await api.register(multipart, { limits: { files: 1, fields: 10 } });

@@ -1,6 +1,7 @@
 import type { Actor } from '@ankpath/core/rules/access';
 import { DAY_MS, HOUR_MS } from '@ankpath/core/rules/time';
 import type { ServerContext } from '../context';
+import { defineBatchedOperation } from '../database/batching';
 import type { Database } from '../database/connection';
 import { HttpError } from '../http/errors';
 import { generateToken, hashToken } from './tokens';
@@ -18,30 +19,62 @@ export async function createSession(db: Database, userId: string, now: Date): Pr
   return token;
 }
 
+interface SessionRow extends Actor {
+  tokenHash: string;
+  lastUsedAtMs: number;
+}
+
+// Not a cache: each request is checked by a query that begins after the request has arrived.
+const findSession = defineBatchedOperation<string, SessionRow | undefined>({
+  maxBatchSize: 500,
+  maxQueueLength: 10_000,
+  async runBatch({ pool }, tokenHashes) {
+    const { rows } = await pool.query<SessionRow>({
+      name: 'find-sessions',
+      // The subquery hides the array's length, so that PostgreSQL plans the statement only once.
+      text: `
+        select u.id, u.role, u.stream, u.campus_id as "campusId", u.head_office as "headOffice",
+          s.token_hash as "tokenHash", date_part('epoch', s.last_used_at) * 1000 as "lastUsedAtMs"
+        from sessions s join users u on u.id = s.user_id
+        where s.token_hash = any((select $1::text[])::text[]) and u.active`,
+      values: [tokenHashes],
+    });
+    const rowsByHash = new Map(rows.map(row => [row.tokenHash, row]));
+    return tokenHashes.map(tokenHash => rowsByHash.get(tokenHash));
+  },
+});
+
+const recordSessionUse = defineBatchedOperation<string, void>({
+  maxBatchSize: 500,
+  maxQueueLength: 10_000,
+  async runBatch({ db, clock }, tokenHashes) {
+    // A locked session is being updated or deleted by another process.
+    const unlockedHashes = db
+      .selectFrom('sessions')
+      .select('tokenHash')
+      .where('tokenHash', 'in', tokenHashes)
+      .forUpdate()
+      .skipLocked();
+    await db
+      .updateTable('sessions')
+      .set({ lastUsedAt: clock.now() })
+      .where('tokenHash', 'in', unlockedHashes)
+      .execute();
+    return [];
+  },
+});
+
 export async function authenticateSession(context: ServerContext, token: string): Promise<Actor> {
-  const now = context.clock.now();
-  const tokenHash = hashToken(token);
-  const { rows } = await context.pool.query<Actor & { lastUsedAt: Date }>({
-    name: 'authenticate-session',
-    text: `
-      select u.id, u.role, u.stream, u.campus_id as "campusId", u.head_office as "headOffice",
-        s.last_used_at as "lastUsedAt"
-      from sessions s join users u on u.id = s.user_id
-      where s.token_hash = $1 and s.last_used_at > $2 and u.active`,
-    values: [tokenHash, new Date(now.getTime() - SESSION_LIFETIME_MS)],
-  });
-  if (!rows[0]) {
+  const session = await findSession(context, hashToken(token));
+  const nowMs = context.clock.now().getTime();
+  if (!session || nowMs - session.lastUsedAtMs >= SESSION_LIFETIME_MS) {
     throw new HttpError(401, 'unauthenticated', 'You have been signed out. Sign in again.');
   }
-  const { lastUsedAt, ...actor } = rows[0];
-  if (now.getTime() - lastUsedAt.getTime() > LAST_USED_RESOLUTION_MS) {
-    await context.db
-      .updateTable('sessions')
-      .set({ lastUsedAt: now })
-      .where('tokenHash', '=', tokenHash)
-      .execute();
+  if (nowMs - session.lastUsedAtMs > LAST_USED_RESOLUTION_MS) {
+    await recordSessionUse(context, session.tokenHash);
   }
-  return actor;
+  const { id, role, stream, campusId, headOffice } = session;
+  return { id, role, stream, campusId, headOffice };
 }
 
 export async function deleteSession(db: Database, token: string): Promise<void> {

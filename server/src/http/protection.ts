@@ -1,12 +1,34 @@
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { MINUTE_MS, SECOND_MS } from '@ankpath/core/rules/time';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyContextConfig, FastifyInstance } from 'fastify';
+import type { Pool } from 'pg';
 import { OverloadedError } from './errors';
 
 const USER_REQUESTS_PER_MINUTE = 6_000;
 /** Applies before sign-in only, when a whole campus shares one address. */
 const ADDRESS_REQUESTS_PER_MINUTE = 60_000;
+/** About a second of queries. A longer queue would delay saves, which share the pool. */
+const MAX_QUEUED_QUERIES = 500;
+const OVERLOAD_RETRY_SECONDS = 2;
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    hasPriority?: boolean;
+  }
+}
+
+/** For the routes that carry a student's answers. Only their own bounded queues refuse them. */
+export const PRIORITY_ROUTE_CONFIG: FastifyContextConfig = { rateLimit: false, hasPriority: true };
+
+/** Refuses other requests at once, before any work, while the database pool is far behind. */
+export function registerLoadShedding(app: FastifyInstance, pool: Pool): void {
+  app.addHook('onRequest', (request, _reply, done) => {
+    const mustRefuse =
+      pool.waitingCount >= MAX_QUEUED_QUERIES && !request.routeOptions.config.hasPriority;
+    done(mustRefuse ? new OverloadedError(OVERLOAD_RETRY_SECONDS) : undefined);
+  });
+}
 
 export async function registerSecurityHeaders(app: FastifyInstance): Promise<void> {
   await app.register(helmet, {

@@ -1,0 +1,80 @@
+import type { ServerContext } from '../context';
+import { OverloadedError } from '../http/errors';
+
+const OVERLOAD_RETRY_SECONDS = 2;
+
+interface BatchingOptions<Input, Output> {
+  /** Returns the outputs in input order (none if void). If it throws, every call fails. */
+  runBatch(context: ServerContext, inputs: Input[]): Promise<Output[]>;
+  maxBatchSize: number;
+  /** Further calls are refused at once with OverloadedError. */
+  maxQueueLength: number;
+  /** Inputs with the same key never share a batch. */
+  getExclusionKey?(input: Input): string;
+}
+
+interface QueuedCall<Input, Output> {
+  input: Input;
+  resolve(output: Output): void;
+  reject(error: unknown): void;
+}
+
+/**
+ * Lets concurrent calls share a statement and a commit. One batch runs at a time, and calls that
+ * arrive meanwhile form the next. So a call never joins a batch that began before it arrived, and
+ * it waits for no timer.
+ */
+export function defineBatchedOperation<Input, Output>(
+  options: BatchingOptions<Input, Output>,
+): (context: ServerContext, input: Input) => Promise<Output> {
+  type Queue = QueuedCall<Input, Output>[];
+  // A context has an entry exactly while drainQueue is scheduled or running for it.
+  const queues = new WeakMap<ServerContext, Queue>();
+
+  function takeBatch(queue: Queue): Queue {
+    const batch: Queue = [];
+    const deferred: Queue = [];
+    const keys = new Set<unknown>();
+    for (const call of queue.splice(0, options.maxBatchSize)) {
+      const key = options.getExclusionKey?.(call.input) ?? call;
+      (keys.has(key) ? deferred : batch).push(call);
+      keys.add(key);
+    }
+    queue.push(...deferred);
+    return batch;
+  }
+
+  async function drainQueue(context: ServerContext, queue: Queue): Promise<void> {
+    while (queue.length > 0) {
+      const batch = takeBatch(queue);
+      const inputs = batch.map(call => call.input);
+      try {
+        const outputs = await options.runBatch(context, inputs);
+        batch.forEach((call, index) => call.resolve(outputs[index] as Output));
+      } catch (error) {
+        batch.forEach(call => call.reject(error));
+      }
+    }
+    queues.delete(context);
+  }
+
+  function getQueue(context: ServerContext): Queue {
+    let queue = queues.get(context);
+    if (!queue) {
+      queue = [];
+      queues.set(context, queue);
+      setImmediate(drainQueue, context, queue);
+    }
+    return queue;
+  }
+
+  return (context, input) =>
+    new Promise((resolve, reject) => {
+      const queue = getQueue(context);
+      if (queue.length >= options.maxQueueLength) {
+        reject(new OverloadedError(OVERLOAD_RETRY_SECONDS));
+      } else {
+        queue.push({ input, resolve, reject });
+      }
+    });
+}
