@@ -40,7 +40,7 @@ export function defineBatchedOperation<Input, Output>(
       (keys.has(key) ? deferred : batch).push(call);
       keys.add(key);
     }
-    queue.push(...deferred);
+    queue.unshift(...deferred);
     return batch;
   }
 
