@@ -9,6 +9,7 @@ import { addHealthRoute } from './http/health';
 import type { Router } from './http/router';
 import { addImportRoutes } from './imports/routes';
 import { addLibraryRoutes } from './library/routes';
+import { addPaperRoutes } from './papers/routes';
 import { addPracticeRoutes } from './practice/routes';
 import { addQuestionRoutes } from './questions/routes';
 import { addResultRoutes } from './results/routes';
@@ -27,6 +28,7 @@ export function addAllRoutes(router: Router, context: ServerContext): void {
   addFigureRoutes(router, context);
   addQuestionRoutes(router, context);
   addTestRoutes(router, context);
+  addPaperRoutes(router, context);
   addAttemptRoutes(router, context);
   addScoringRoutes(router, context);
   addResultRoutes(router, context);

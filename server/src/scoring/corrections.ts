@@ -10,6 +10,7 @@ import { findAnswerKeyProblem, type AnswerValue } from '@ankpath/core/contract/q
 import type { Actor } from '@ankpath/core/rules/access';
 import { getMarks, markQuestion } from '@ankpath/core/rules/scoring';
 import { sql } from 'kysely';
+import { acceptChallengesOnCorrection } from '../challenges/decisions';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { ConflictError, InvalidInputError } from '../http/errors';
@@ -99,14 +100,13 @@ export async function previewCorrection(
 
 /**
  * Records the correction. Raising the test's key revision makes every attempt due for rescoring,
- * and ranks are pending until that is done. `onInsert` runs in the same transaction.
+ * and ranks are pending until that is done.
  */
 export async function createCorrection(
   context: ServerContext,
   actor: Actor,
   testId: string,
   input: CorrectionInput,
-  onInsert?: (db: Database, correction: Correction) => Promise<void>,
 ): Promise<Correction> {
   const correction = await context.db.transaction().execute(async db => {
     const test = await lockManagedTest(db, actor, testId);
@@ -132,7 +132,7 @@ export async function createCorrection(
       .where('id', '=', question.id)
       .execute();
     const inserted = (await getCorrections(db, testId)).at(-1) as Correction;
-    await onInsert?.(db, inserted);
+    await acceptChallengesOnCorrection(db, inserted);
     await db
       .updateTable('scoreRevisions')
       .set({ statsNotBefore: null })

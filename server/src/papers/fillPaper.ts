@@ -1,0 +1,61 @@
+import type { FillInput, FillReply } from '@ankpath/core/contract/papers';
+import { MAX_QUESTION_COUNT } from '@ankpath/core/contract/tests';
+import type { Actor } from '@ankpath/core/rules/access';
+import { selectPaperQuestions } from '@ankpath/core/rules/paperFill';
+import { sql } from 'kysely';
+import type { ServerContext } from '../context';
+import { InvalidInputError } from '../http/errors';
+import { getSelectedCandidates, selectCandidates, type CandidateRow } from './candidates';
+
+/**
+ * Per quota and difficulty, as many questions as the quota could use: the least used, taken from
+ * each chapter in turn. So the result is small whatever the size of the bank. Its order is random.
+ */
+async function getShortlist(
+  { db, clock }: ServerContext,
+  actor: Actor,
+  input: FillInput,
+): Promise<CandidateRow[]> {
+  const { rows } = await sql<CandidateRow>`
+    with eligible as (
+      select candidates.*, quota.count as quota_count, row_number() over (
+        partition by chapter_id, difficulty, use_count, candidates.type
+        order by open_for_practice, random()
+      ) as position_in_chapter
+      from ${selectCandidates(actor, input.testId, clock.now())} candidates
+        join json_to_recordset(${JSON.stringify(input.quotas)})
+          as quota ("subjectId" uuid, type text, count integer)
+          on quota."subjectId" = candidates.subject_id and quota.type = candidates.type
+      where not needs_mending
+        and chapter_id = any(${input.chapterIds}::uuid[])
+        and mode = any(${input.modes}::text[])
+        and id <> all(${input.questionIds}::uuid[])
+    ), numbered as (
+      select *, row_number() over (
+        partition by subject_id, difficulty, type
+        order by use_count, position_in_chapter, open_for_practice, random()
+      ) as position
+      from eligible where position_in_chapter <= quota_count
+    )
+    select * from numbered where position <= quota_count order by random()`.execute(db);
+  return rows;
+}
+
+function assertPaperSize(questionCount: number): void {
+  if (questionCount > MAX_QUESTION_COUNT) {
+    throw new InvalidInputError(`A test can have at most ${MAX_QUESTION_COUNT} questions.`);
+  }
+}
+
+export async function fillPaper(
+  context: ServerContext,
+  actor: Actor,
+  input: FillInput,
+): Promise<FillReply> {
+  assertPaperSize(input.quotas.reduce((total, quota) => total + quota.count, 0));
+  const kept = await getSelectedCandidates(context, actor, input);
+  const shortlist = await getShortlist(context, actor, input);
+  const reply = selectPaperQuestions(input.quotas, input.difficultyMix, kept, shortlist);
+  assertPaperSize(input.questionIds.length + reply.addedQuestionIds.length);
+  return reply;
+}
