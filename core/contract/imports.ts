@@ -102,9 +102,9 @@ export const importRoutes = {
     access: STAFF,
     reply: declareReply<Import>(),
   }),
-  /** A POST, because the server deletes the passwords that it sends. */
+  /** Succeeds once: the server deletes the passwords that it sends. */
   downloadPasswordSheet: defineRoute({
-    method: 'POST',
+    method: 'GET',
     path: '/imports/:id/password-sheet',
     access: ADMINS,
     reply: declareReply<FileReply>(),

@@ -14,7 +14,7 @@ import {
 import { ADMINS, ALL_ROLES, declareReply, defineRoute } from './route';
 
 const MAX_BATCHES_PER_REQUEST = 200;
-const MAX_USERS_PER_ASSIGNMENT = 5_000;
+export const MAX_USERS_PER_ASSIGNMENT = 5_000;
 
 export interface User {
   id: string;

@@ -29,7 +29,7 @@ export interface Router {
   addRoute<Path extends string, Input, Reply, Allowed extends Access>(
     route: Route<Path, Input, Reply, Allowed>,
     handler: (call: RouteCall<Path, Input, Allowed>) => Promise<NoInfer<Reply> | FastifyReply>,
-    options?: Pick<RouteShorthandOptions, 'config' | 'compress' | 'bodyLimit'>,
+    options?: Pick<RouteShorthandOptions, 'config' | 'compress' | 'bodyLimit' | 'exposeHeadRoute'>,
   ): void;
   /** Every route added so far. */
   readonly routes: Route[];

@@ -35,8 +35,12 @@ export function addImportRoutes(router: Router, context: ServerContext): void {
   router.addRoute(importRoutes.applyImport, ({ actor, params }) =>
     applyImport(context, actor, params.id),
   );
-  router.addRoute(importRoutes.downloadPasswordSheet, async ({ actor, params, reply }) =>
-    sendWorkbook(reply, 'passwords.xlsx', await consumePasswordSheet(context, actor, params.id)),
+  router.addRoute(
+    importRoutes.downloadPasswordSheet,
+    async ({ actor, params, reply }) =>
+      sendWorkbook(reply, 'passwords.xlsx', await consumePasswordSheet(context, actor, params.id)),
+    // A HEAD request would run the handler, and use up the one download.
+    { exposeHeadRoute: false },
   );
   router.addRoute(importRoutes.reissuePasswords, ({ actor, params }) =>
     reissuePasswords(context, actor, params.id),

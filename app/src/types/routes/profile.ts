@@ -1,3 +1,4 @@
 export type ProfileRoutes = {
   Profile: undefined;
+  ChangePassword: undefined;
 };

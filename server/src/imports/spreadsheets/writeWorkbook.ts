@@ -15,7 +15,7 @@ export interface OutputSheet {
 }
 
 /** Gives whole columns the Text format, so that it also covers the rows typed into a template. */
-const textColumnsFeature: Feature<FileContent> = {
+const textColumnsFeature: Feature<FileContent | string> = {
   files: {
     transform: {
       'xl/worksheets/sheet{id}.xml': {
