@@ -1,7 +1,25 @@
+import type { CanvasKit, CanvasKitInitOptions } from 'canvaskit-wasm';
+import scriptUrl from 'canvaskit-wasm/bin/full/canvaskit.js?url';
 import wasmUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
+
+/** Defined by the script at `scriptUrl`. */
+declare const CanvasKitInit: (options: CanvasKitInitOptions) => Promise<CanvasKit>;
+
+function loadScript(url: string): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const script = document.createElement('script');
+    script.src = url;
+    script.onload = () => resolve();
+    script.onerror = () => reject(new Error(`Script failed to load from url=${url}`));
+    document.head.append(script);
+  });
+}
 
 /** Skia's browser build reads the CanvasKit global at the moment it is imported. */
 export async function loadChartEngine(): Promise<void> {
-  const { default: initCanvasKit } = await import('canvaskit-wasm/full');
-  Object.assign(globalThis, { CanvasKit: await initCanvasKit({ locateFile: () => wasmUrl }) });
+  if (!document.createElement('canvas').getContext('webgl')) {
+    throw new Error('CanvasKit needs WebGL, which is unavailable');
+  }
+  await loadScript(scriptUrl);
+  Object.assign(globalThis, { CanvasKit: await CanvasKitInit({ locateFile: () => wasmUrl }) });
 }

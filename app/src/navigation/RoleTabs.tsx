@@ -5,6 +5,7 @@ import { useCurrentUser } from '../hooks/useCurrentUser';
 import { useAttemptRecovery } from '../hooks/useAttemptRecovery';
 import type { TabRoutes } from '../types/navigation';
 import { FloatingTabBar } from './FloatingTabBar';
+import { renderScreenLayout } from './screenLayout';
 import { TABS, TABS_BY_ROLE } from './tabs';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -25,7 +26,11 @@ export function RoleTabs(): ReactElement {
   return (
     <>
       {role === 'student' && <AttemptRecovery />}
-      <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Navigator
+        screenLayout={renderScreenLayout}
+        tabBar={renderTabBar}
+        screenOptions={{ headerShown: false }}
+      >
         {TABS_BY_ROLE[role].map(name => (
           <Tab.Screen key={name} name={name} component={TABS[name].component as ComponentType} />
         ))}

@@ -16,6 +16,7 @@ import { useTheme, type Theme } from '../theme';
 import type { StackRoutes } from '../types/navigation';
 import { createLinking } from './linking';
 import { RoleTabs } from './RoleTabs';
+import { renderScreenLayout } from './screenLayout';
 import { STACK_SCREENS } from './screens';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -37,7 +38,7 @@ export function RootNavigator(): ReactElement {
       linking={linking}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
         {role ? (
           <>
             <Stack.Screen name="Tabs" component={RoleTabs} />

@@ -1,15 +1,18 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component, type ReactNode } from 'react';
-import { i18n } from '../../i18n';
 import { reportError } from '../../services/crashReports';
-import { EmptyState } from '../EmptyState';
-import { Column } from '../Layout';
+import { CrashState } from './CrashState';
+
+interface ErrorBoundaryProps {
+  /** Defaults to a full-screen message with Retry. */
+  fallback?: ReactNode;
+  children: ReactNode;
+}
 
 interface ErrorBoundaryState {
   hasError: boolean;
 }
 
-export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBoundaryState> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
   state: ErrorBoundaryState = { hasError: false };
 
   static getDerivedStateFromError(): ErrorBoundaryState {
@@ -24,18 +27,6 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
     if (!this.state.hasError) {
       return this.props.children;
     }
-    return (
-      <Column justify="center" grow>
-        <EmptyState
-          icon={CircleAlert}
-          title={i18n.t('common.errors.crashTitle')}
-          message={i18n.t('common.errors.crashMessage')}
-          action={{
-            label: i18n.t('common.retry'),
-            onPress: () => this.setState({ hasError: false }),
-          }}
-        />
-      </Column>
-    );
+    return this.props.fallback ?? <CrashState onRetry={() => this.setState({ hasError: false })} />;
   }
 }

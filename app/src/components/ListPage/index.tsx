@@ -66,6 +66,7 @@ export function ListPage<Item>({
           }
           ListFooterComponent={query.hasNextPage ? nextPageState : null}
           onEndReached={query.isFetchNextPageError || query.isFetching ? undefined : loadNextPage}
+          onEndReachedThreshold={1}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}

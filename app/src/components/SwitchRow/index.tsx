@@ -19,6 +19,8 @@ export function SwitchRow({
   disabled,
 }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
+  // react-native-web reads the colour of the on state from activeThumbColor.
+  const thumbColors = { thumbColor: colors.onFill, activeThumbColor: colors.onFill };
   return (
     <ListRow
       title={label}
@@ -30,7 +32,7 @@ export function SwitchRow({
           onValueChange={onChange}
           disabled={disabled}
           trackColor={{ false: colors.tones.neutral.fill, true: colors.tones.right.fill }}
-          thumbColor={colors.onFill}
+          {...thumbColors}
           style={styles.switch}
         />
       }

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { resolveColor, useTheme, type ColorName } from '../../theme';
+import { formatNumber } from '../../utils/formatNumber';
+import { Chart, type ChartOptions } from '../Chart';
+
+export interface ChartBar {
+  label: string;
+  value: number;
+  color?: ColorName;
+  /** A longer name for the touched bar. Defaults to `label`. */
+  title?: string;
+}
+
+interface BarChartProps extends ChartOptions {
+  bars: ChartBar[];
+  /** Emphasises and labels one bar, and greys the others. */
+  highlight?: { index: number; label: string };
+}
+
+export function BarChart({
+  bars,
+  highlight,
+  formatValue = formatNumber,
+  ...options
+}: BarChartProps): ReactElement {
+  const { colors } = useTheme();
+  const highlightedBar = highlight && bars[highlight.index];
+  const defaultColor = highlightedBar ? 'border' : 'info';
+  const barColors = bars.map(bar =>
+    bar === highlightedBar ? 'primary' : (bar.color ?? defaultColor),
+  );
+  // A series has one colour, so the bars are grouped by theirs.
+  const series = [...new Set(barColors)].map(color => ({
+    color: resolveColor(colors, color),
+    values: bars.map((bar, index) => (barColors[index] === color ? bar.value : null)),
+  }));
+  return (
+    <Chart
+      {...options}
+      kind="bar"
+      series={series}
+      xLabels={bars.map(bar => bar.label)}
+      points={bars.map(bar => ({ title: bar.title ?? bar.label, lines: [formatValue(bar.value)] }))}
+      annotation={highlightedBar && { ...highlight, value: highlightedBar.value }}
+      formatValue={formatValue}
+    />
+  );
+}

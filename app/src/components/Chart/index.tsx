@@ -1,0 +1,110 @@
+import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getAdapters } from '../../services/adapters';
+import { spacing } from '../../theme';
+import { ErrorBoundary } from '../ErrorBoundary';
+import { Column, Row } from '../Layout';
+import { Spinner } from '../Spinner';
+import { Text } from '../Text';
+import { GridLines, PointLabels, ValueLabels } from './Axes';
+import { computeValueAxis, getValueOffset, PLOT_HEIGHT, type Domain, type PlotProps } from './plot';
+import { TouchReadout, type PointDescription } from './TouchReadout';
+
+const ANNOTATION_WIDTH = 80;
+
+const PlotCanvas = lazy(async () => {
+  await getAdapters().loadChartEngine?.();
+  return import('./PlotCanvas');
+});
+
+export interface ChartOptions {
+  /** What the chart shows, for screen readers. */
+  label: string;
+  formatValue?: (value: number) => string;
+  /** The least that the value axis spans. */
+  domain?: Domain;
+}
+
+interface ChartProps extends ChartOptions, Pick<PlotProps, 'kind' | 'series'> {
+  formatValue: (value: number) => string;
+  xLabels: string[];
+  points: PointDescription[];
+  annotation?: { index: number; value: number; label: string };
+}
+
+/** Labels are Text and not drawn by Skia, so that they follow the language and the text size. */
+export function Chart({
+  label,
+  kind,
+  series,
+  domain,
+  formatValue,
+  xLabels,
+  points,
+  annotation,
+}: ChartProps): ReactElement {
+  const { t } = useTranslation();
+  const [plotWidth, setPlotWidth] = useState(0);
+  const values = series.flatMap(entry => entry.values);
+  if (values.every(value => value === null)) {
+    return <Text color="textMuted">{t('common.noChartData')}</Text>;
+  }
+
+  const axis = computeValueAxis(values, domain);
+  const textEquivalent = points
+    .map(({ title, lines }) => `${title}: ${lines.join(', ')}`)
+    .join('\n');
+  const annotationPosition = annotation && {
+    left: ((annotation.index + 0.5) / points.length) * plotWidth - ANNOTATION_WIDTH / 2,
+    bottom: PLOT_HEIGHT - getValueOffset(Math.max(0, annotation.value), axis.domain),
+  };
+  return (
+    <ErrorBoundary fallback={<Text>{textEquivalent}</Text>}>
+      <Row
+        accessible
+        role="img"
+        aria-label={`${label}\n${textEquivalent}`}
+        gap="none"
+        align="flex-start"
+        style={annotation && styles.annotated}
+      >
+        <ValueLabels {...axis} formatValue={formatValue} />
+        <Column gap="none" grow onLayout={event => setPlotWidth(event.nativeEvent.layout.width)}>
+          <View style={styles.plot}>
+            <GridLines {...axis} />
+            <View style={[StyleSheet.absoluteFill, styles.canvas]}>
+              <Suspense fallback={<Spinner />}>
+                <PlotCanvas
+                  kind={kind}
+                  pointCount={points.length}
+                  series={series}
+                  domain={axis.domain}
+                />
+              </Suspense>
+            </View>
+            {annotation && (
+              <Text
+                variant="caption"
+                weight="bold"
+                align="center"
+                style={[styles.annotation, annotationPosition]}
+              >
+                {annotation.label}
+              </Text>
+            )}
+            <TouchReadout points={points} plotWidth={plotWidth} />
+          </View>
+          <PointLabels labels={xLabels} plotWidth={plotWidth} />
+        </Column>
+      </Row>
+    </ErrorBoundary>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: { height: PLOT_HEIGHT },
+  canvas: { justifyContent: 'center', pointerEvents: 'none' },
+  annotated: { paddingTop: spacing.sm },
+  annotation: { position: 'absolute', width: ANNOTATION_WIDTH },
+});
