@@ -67,3 +67,20 @@ export async function insertOpenAttempts(
   }
   return rows;
 }
+
+/**
+ * Moves the end of a test and of its open attempts, for servers that run on the real clock. A
+ * process that has served the test keeps the old end in its cache of frozen tests.
+ */
+export async function moveTestEnd(
+  { pool }: ServerContext,
+  testId: string,
+  endAt: Date,
+): Promise<void> {
+  await pool.query(
+    `with moved_test as (update tests set end_at = $2 where id = $1)
+     update attempts set deadline = $2, solutions_at = $2::timestamptz + interval '5 minutes'
+     where test_id = $1 and status = 'inProgress'`,
+    [testId, endAt],
+  );
+}

@@ -27,6 +27,8 @@ create table attempts (
   score_with_held numeric(8, 2),
   -- answer_history has yet to follow the latest scoring.
   is_history_stale boolean not null default false,
+  -- The mistakes table has yet to follow answer_history.
+  are_mistakes_stale boolean not null default false,
   unique (student_id, test_id),
   check ((status = 'inProgress') = (score is null)),
   check ((status = 'inProgress') = (submitted_at is null))

@@ -31,13 +31,16 @@ const findSession = defineBatchedOperation<string, SessionRow | undefined>({
   async runBatch({ pool }, tokenHashes) {
     const { rows } = await pool.query<SessionRow>({
       name: 'find-sessions',
-      // The subquery hides the array's length, so that PostgreSQL plans the statement only once.
+      // Unlike `= any($1)`, this is planned once, and as index lookups even while tables are small.
       text: `
-        select u.id, u.role, u.stream, u.campus_id as "campusId", u.head_office as "headOffice",
-          s.token_hash as "tokenHash", date_part('epoch', s.last_used_at) * 1000 as "lastUsedAtMs"
-        from sessions s join users u on u.id = s.user_id
-        where s.token_hash = any((select $1::text[])::text[]) and u.active`,
-      values: [tokenHashes],
+        select session.* from json_array_elements_text($1) as requested (token_hash), lateral (
+          select u.id, u.role, u.stream, u.campus_id as "campusId", u.head_office as "headOffice",
+            s.token_hash as "tokenHash", date_part('epoch', s.last_used_at) * 1000 as "lastUsedAtMs"
+          from sessions s join users u on u.id = s.user_id
+          where s.token_hash = requested.token_hash and u.active
+          limit 1
+        ) session`,
+      values: [JSON.stringify(tokenHashes)],
     });
     const rowsByHash = new Map(rows.map(row => [row.tokenHash, row]));
     return tokenHashes.map(tokenHash => rowsByHash.get(tokenHash));

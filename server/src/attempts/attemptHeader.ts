@@ -37,9 +37,12 @@ const loadAttemptHeader = defineBatchedOperation<string, AttemptHeader | undefin
     const { rows } = await pool.query<HeaderRow>({
       name: 'load-attempt-headers',
       text: `
-        select id, test_id as "testId", student_id as "studentId", started_at as "startedAt", deadline
-        from attempts where id = any((select $1::uuid[])::uuid[])`,
-      values: [attemptIds],
+        select header.* from json_array_elements_text($1) as requested (id), lateral (
+          select id, test_id as "testId", student_id as "studentId", started_at as "startedAt", deadline
+          from attempts where id = requested.id::uuid
+          limit 1
+        ) header`,
+      values: [JSON.stringify(attemptIds)],
     });
     rows.forEach(cacheAttemptHeader);
     return attemptIds.map(id => headers.get(id));

@@ -27,6 +27,7 @@ export interface AttemptTables {
     heldReceivedAt: Date | null;
     scoreWithHeld: number | null;
     isHistoryStale: Generated<boolean>;
+    areMistakesStale: Generated<boolean>;
   };
   attemptAnswers: {
     attemptId: string;

@@ -33,7 +33,8 @@ export function connectDatabase(
   log: Logger,
   poolSize: number = DEFAULT_POOL_SIZE,
 ): DatabaseConnection {
-  const pool = createPool({ connectionString: url, max: poolSize }, log);
+  // A table that outgrows its statistics makes PostgreSQL spend longer compiling than running.
+  const pool = createPool({ connectionString: url, max: poolSize, options: '-c jit=off' }, log);
   const db = new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],

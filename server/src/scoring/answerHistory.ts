@@ -86,7 +86,7 @@ export async function writeAnswerHistory(
     await upsertHistory(db, key, answers);
     await db
       .updateTable('attempts')
-      .set({ isHistoryStale: false })
+      .set({ isHistoryStale: false, areMistakesStale: true })
       .where('id', '=', anyUuid(staleIds))
       .execute();
   });
