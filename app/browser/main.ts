@@ -1,5 +1,5 @@
 import { lazy } from 'react';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, InteractionManager } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { name as appName } from '../app.json';
 import { createApp } from '../src/createApp';
@@ -13,8 +13,14 @@ import { Gradient } from './Gradient';
 import { subscribeToKeys } from './keyboard';
 import { keepScreenAwake } from './wakeLock';
 
+const FRAME_MS = 16;
+
 // Off by default in browsers, where inactive tabs would otherwise stay in the focus order.
 enableScreens();
+
+// Without a deadline, lists render further rows in idle callbacks, which Chromium can withhold
+// indefinitely after input.
+InteractionManager.setDeadline(FRAME_MS);
 
 i18n.on('languageChanged', language => {
   document.documentElement.lang = language;

@@ -19,7 +19,7 @@ export async function saveScreenshots(page: Page, pathPrefix: string): Promise<v
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await page.evaluate(
-      () => new Promise(resolve => requestAnimationFrame(() => requestIdleCallback(resolve))),
+      () => new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve))),
     );
     await page.screenshot({ path: `${pathPrefix}-${colorScheme}.png` });
   }
