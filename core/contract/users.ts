@@ -127,7 +127,7 @@ const userQuerySchema = Joi.object<UserFilters & PageQuery>({
   active: Joi.boolean(),
 });
 
-const batchAssignmentSchema = Joi.object<BatchAssignment>({
+export const batchAssignmentSchema = Joi.object<BatchAssignment>({
   userIds: Joi.array()
     .items(idSchema)
     .min(1)

@@ -61,11 +61,12 @@ create table known_devices (
 );
 
 create table login_failures (
-  -- Lower case. IDs that belong to nobody are counted too, so throttling reveals no account.
-  college_id text not null,
+  -- IDs that belong to nobody are counted too, so throttling reveals no account. They are hashed
+  -- because they include erased users' IDs, and passwords typed into the wrong field.
+  college_id_hash text not null,
   -- Empty for all devices that have never signed in with this ID.
   device_hash text not null,
   failure_count integer not null,
   last_failed_at timestamptz not null,
-  primary key (college_id, device_hash)
+  primary key (college_id_hash, device_hash)
 );

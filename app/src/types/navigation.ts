@@ -16,7 +16,6 @@ import type { PracticeRoutes } from './routes/practice';
 import type { ProfileRoutes } from './routes/profile';
 import type { ProgressRoutes } from './routes/progress';
 import type { QuestionsRoutes } from './routes/questions';
-import type { RequestsRoutes } from './routes/requests';
 import type { ResultsRoutes } from './routes/results';
 import type { SeriesRoutes } from './routes/series';
 import type { StudyRoutes } from './routes/study';
@@ -57,7 +56,6 @@ export type StackRoutes = ShellRoutes &
   ProfileRoutes &
   ProgressRoutes &
   QuestionsRoutes &
-  RequestsRoutes &
   ResultsRoutes &
   SeriesRoutes &
   StudyRoutes &

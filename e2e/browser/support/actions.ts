@@ -49,3 +49,34 @@ export async function waitForOfflineSupport(page: Page): Promise<void> {
     .poll(() => page.evaluate(() => navigator.serviceWorker.controller !== null))
     .toBe(true);
 }
+
+export async function clickButton(scope: Page | Locator, name: string): Promise<void> {
+  await scope.getByRole('button', { name, exact: true }).click();
+}
+
+/** Clicks the button `name` in the open dialog, and waits until the dialog has closed. */
+export async function confirmDialog(page: Page, name: string): Promise<void> {
+  await clickButton(page.getByRole('dialog'), name);
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+/** Checks `option` in the multi-select field named `label`. */
+export async function checkOption(page: Page, label: string, option: string): Promise<void> {
+  await page.getByRole('button', { name: `${label}: ` }).click();
+  const dialog = page.getByRole('dialog', { name: label, exact: true });
+  await dialog.getByRole('checkbox', { name: option }).click();
+  await clickButton(dialog, 'Done');
+}
+
+/** Opens Profile from any tab. */
+export async function openProfile(page: Page): Promise<void> {
+  await clickButton(page, 'Menu');
+  await page.getByRole('button', { name: /^Profile .+/ }).click();
+}
+
+/** Signs out from any tab. */
+export async function signOut(page: Page): Promise<void> {
+  await openProfile(page);
+  await clickButton(page, 'Sign out');
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+}

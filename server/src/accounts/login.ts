@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { HttpError } from '../http/errors';
-import { clearLoginFailures, verifyThrottledPassword } from './loginThrottle';
+import { clearLoginFailures, hashCollegeId, verifyThrottledPassword } from './loginThrottle';
 import { createSession } from './sessions';
 import { generateToken, hashToken } from './tokens';
 import { getUser } from './userQueries';
@@ -57,7 +57,10 @@ export async function loginUser(context: ServerContext, input: LoginInput): Prom
   const collegeId = credentials.collegeId.toLowerCase();
   const deviceHash = hashToken(deviceToken);
   const account = await findActiveAccount(context.db, collegeId, deviceHash);
-  const throttleKey = { collegeId, deviceHash: account?.knownDeviceHash ?? '' };
+  const throttleKey = {
+    collegeIdHash: hashCollegeId(collegeId),
+    deviceHash: account?.knownDeviceHash ?? '',
+  };
 
   const isPasswordCorrect = await verifyThrottledPassword(context, {
     key: throttleKey,

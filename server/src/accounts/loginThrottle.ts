@@ -3,16 +3,20 @@ import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { HttpError } from '../http/errors';
 import { verifyPassword } from './passwords';
+import { hashToken } from './tokens';
 
 const FAILURES_BEFORE_DELAY = 5;
 const FIRST_DELAY_MS = 15 * SECOND_MS;
 const MAX_DELAY_MS = 5 * MINUTE_MS;
 
 interface ThrottleKey {
-  /** Lower case. */
-  collegeId: string;
+  collegeIdHash: string;
   /** Empty for a device that has never signed in with this ID. */
   deviceHash: string;
+}
+
+export function hashCollegeId(collegeId: string): string {
+  return hashToken(collegeId.toLowerCase());
 }
 
 /** How long `key` must still wait before its next sign-in; 0 if it need not. */
@@ -36,7 +40,7 @@ async function recordLoginFailure({ db, clock }: ServerContext, key: ThrottleKey
     .insertInto('loginFailures')
     .values({ ...key, failureCount: 1, lastFailedAt })
     .onConflict(conflict =>
-      conflict.columns(['collegeId', 'deviceHash']).doUpdateSet(eb => ({
+      conflict.columns(['collegeIdHash', 'deviceHash']).doUpdateSet(eb => ({
         failureCount: eb('loginFailures.failureCount', '+', 1),
         lastFailedAt,
       })),
@@ -84,7 +88,10 @@ export async function clearLoginFailures(db: Database, key: ThrottleKey): Promis
 
 /** Clears the failures of `collegeId` on every device. */
 export async function clearAllLoginFailures(db: Database, collegeId: string): Promise<void> {
-  await db.deleteFrom('loginFailures').where('collegeId', '=', collegeId.toLowerCase()).execute();
+  await db
+    .deleteFrom('loginFailures')
+    .where('collegeIdHash', '=', hashCollegeId(collegeId))
+    .execute();
 }
 
 export async function deleteExpiredLoginFailures({ db, clock }: ServerContext): Promise<void> {

@@ -2,7 +2,7 @@ import type { PasswordChange, Preferences, User } from '@ankpath/core/contract/u
 import type { Actor } from '@ankpath/core/rules/access';
 import type { ServerContext } from '../context';
 import { InvalidInputError } from '../http/errors';
-import { clearAllLoginFailures, verifyThrottledPassword } from './loginThrottle';
+import { clearAllLoginFailures, hashCollegeId, verifyThrottledPassword } from './loginThrottle';
 import { hashPassword } from './passwords';
 import { hashToken } from './tokens';
 import { getUser } from './userQueries';
@@ -36,7 +36,7 @@ export async function changePassword(
     .where('id', '=', actor.id)
     .executeTakeFirstOrThrow();
   const isPasswordCorrect = await verifyThrottledPassword(context, {
-    key: { collegeId: collegeId.toLowerCase(), deviceHash: tokenHash },
+    key: { collegeIdHash: hashCollegeId(collegeId), deviceHash: tokenHash },
     passwordHash,
     password: currentPassword,
     throttledMessage: 'Too many wrong passwords. Try again in a few minutes.',

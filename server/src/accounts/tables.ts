@@ -24,7 +24,7 @@ export interface AccountTables {
   sessions: { tokenHash: string; userId: string; lastUsedAt: Date };
   knownDevices: { userId: string; deviceHash: string };
   loginFailures: {
-    collegeId: string;
+    collegeIdHash: string;
     deviceHash: string;
     failureCount: number;
     lastFailedAt: Date;

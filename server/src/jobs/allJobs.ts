@@ -1,3 +1,4 @@
+import { DELETION_JOBS } from '../deletion/jobs';
 import { IMPORT_JOBS } from '../imports/jobs';
 import { PRACTICE_JOBS } from '../practice/jobs';
 import { RESULT_JOBS } from '../results/jobs';
@@ -11,4 +12,5 @@ export const ALL_JOBS: Job[] = [
   ...SERIES_JOBS,
   ...PRACTICE_JOBS,
   ...IMPORT_JOBS,
+  ...DELETION_JOBS,
 ];

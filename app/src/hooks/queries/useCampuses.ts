@@ -14,6 +14,7 @@ import {
 } from '@tanstack/react-query';
 import { api } from '../../services/api';
 import { queryClient } from '../../services/queryClient';
+import type { ListQuery } from '../../types/listQuery';
 
 /** Campuses, batches and users show each other's names and counts, so they share a key prefix. */
 export const collegeKeys = {
@@ -39,6 +40,25 @@ export function useBatches(): UseQueryResult<BatchSummary[]> {
     queryKey: collegeKeys.batches,
     queryFn: async ({ signal }) => (await api.call(campusRoutes.listBatches, { signal })).items,
   });
+}
+
+export interface CampusWithBatches extends Campus {
+  batches: BatchSummary[];
+}
+
+export function useCampusesWithBatches(): ListQuery<CampusWithBatches> {
+  const campuses = useCampuses();
+  const { data: batches, error: batchesError } = useBatches();
+  return {
+    data:
+      batches &&
+      campuses.data?.map(campus => ({
+        ...campus,
+        batches: batches.filter(batch => batch.campusId === campus.id),
+      })),
+    error: campuses.error ?? batchesError,
+    refetch: invalidateCollegeQueries,
+  };
 }
 
 /** Creates a campus when `campusId` is undefined. */

@@ -1,3 +1,7 @@
+import { STAFF } from '@ankpath/core/contract/route';
+import { ImportScreen } from '../../screens/imports/ImportScreen';
 import type { StackScreen } from '../../types/navigation';
 
-export const importsScreens: StackScreen[] = [];
+export const importsScreens: StackScreen[] = [
+  { name: 'Import', component: ImportScreen, roles: STAFF },
+];

@@ -9,7 +9,6 @@ import { practiceScreens } from './practice';
 import { profileScreens } from './profile';
 import { progressScreens } from './progress';
 import { questionsScreens } from './questions';
-import { requestsScreens } from './requests';
 import { resultsScreens } from './results';
 import { seriesScreens } from './series';
 import { studyScreens } from './study';
@@ -26,7 +25,6 @@ export const STACK_SCREENS: StackScreen[] = [
   ...profileScreens,
   ...progressScreens,
   ...questionsScreens,
-  ...requestsScreens,
   ...resultsScreens,
   ...seriesScreens,
   ...studyScreens,

@@ -2,11 +2,10 @@ import { passwordChangeSchema, type PasswordChange } from '@ankpath/core/contrac
 import Joi from 'joi';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ErrorText } from '../../components/ErrorText';
 import { FormTextField } from '../../components/FormFields';
 import { Page } from '../../components/Page';
+import { SubmitButton } from '../../components/SubmitButton';
 import { Text } from '../../components/Text';
 import { useChangePassword } from '../../hooks/queries/useProfile';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -33,14 +32,8 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
       navigation.goBack();
     },
   });
-  const footer = (
-    <>
-      <ErrorText message={form.submitError} />
-      <Button label={t('common.save')} loading={form.isSubmitting} onPress={form.submitForm} />
-    </>
-  );
   return (
-    <Page title={t('profile.password.title')} footer={footer}>
+    <Page title={t('profile.password.title')} footer={<SubmitButton form={form} />}>
       <Card>
         <FormTextField
           control={form.control}

@@ -1,3 +1,5 @@
+import type { ImportKind } from '@ankpath/core/contract/imports';
+
 export type ImportsRoutes = {
-  Import: { kind: 'users' | 'questions' };
+  Import: { kind: ImportKind };
 };

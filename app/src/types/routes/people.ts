@@ -1,1 +1,5 @@
-export type PeopleRoutes = Record<never, never>;
+export type PeopleRoutes = {
+  NewPerson: undefined;
+  Person: { userId: string };
+  Campuses: undefined;
+};

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../Button';
+import { ErrorText } from '../ErrorText';
+
+interface SubmitButtonProps {
+  /** The result of `useSchemaForm`. */
+  form: { submitForm: () => void; isSubmitting: boolean; submitError: string | undefined };
+  /** Defaults to Save. */
+  label?: string;
+}
+
+/** A form's button, below the reason why its last submit failed. */
+export function SubmitButton({ form, label }: SubmitButtonProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ErrorText message={form.submitError} />
+      <Button
+        label={label ?? t('common.save')}
+        loading={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+}

@@ -1,0 +1,116 @@
+import type { UserInput } from '@ankpath/core/contract/users';
+import type { ReactElement } from 'react';
+import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import {
+  FormChoiceField,
+  FormMultiSelectField,
+  FormSwitchRow,
+  FormTextField,
+} from '../../components/FormFields';
+import { QueryState } from '../../components/QueryState';
+import { SelectField } from '../../components/SelectField';
+import { useCampusesWithBatches } from '../../hooks/queries/useCampuses';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { usePeopleOptions } from './usePeopleOptions';
+
+/** Clears the values whose fields are hidden, which the form still holds. */
+export function clearHiddenValues(values: UserInput): UserInput {
+  const isAdmin = values.role === 'admin';
+  const headOffice = isAdmin && values.headOffice;
+  return {
+    ...values,
+    headOffice,
+    stream: values.role === 'student' ? values.stream : null,
+    campusId: headOffice ? null : values.campusId,
+    batchIds: isAdmin ? [] : values.batchIds,
+  };
+}
+
+export function PersonFields({ form }: { form: UseFormReturn<UserInput> }): ReactElement {
+  const { t } = useTranslation();
+  const viewer = useCurrentUser();
+  const { control } = form;
+  const [role, headOffice] = useWatch({ control, name: ['role', 'headOffice'] });
+  const campus = useController({ control, name: 'campusId' });
+  const campuses = useCampusesWithBatches();
+  const options = usePeopleOptions(campus.field.value);
+  const hasNoBatches = options.batches.length === 0;
+
+  function changeCampus(campusId: string): void {
+    if (campusId !== campus.field.value) {
+      campus.field.onChange(campusId);
+      form.setValue('batchIds', []);
+    }
+  }
+
+  const assignmentFields = (
+    <Card>
+      <FormChoiceField
+        control={control}
+        name="role"
+        label={t('people.fields.role')}
+        options={options.roles}
+      />
+      {role === 'student' && (
+        <FormChoiceField
+          control={control}
+          name="stream"
+          label={t('people.fields.stream')}
+          options={options.streams}
+        />
+      )}
+      {viewer.headOffice && role === 'admin' && (
+        <FormSwitchRow
+          control={control}
+          name="headOffice"
+          label={t('people.headOffice')}
+          description={t('people.fields.headOfficeHint')}
+        />
+      )}
+      {viewer.headOffice && !(role === 'admin' && headOffice) && (
+        <SelectField
+          label={t('people.fields.campus')}
+          options={options.campuses}
+          value={campus.field.value}
+          error={campus.fieldState.error?.message}
+          onChange={changeCampus}
+        />
+      )}
+      {role !== 'admin' && (
+        <FormMultiSelectField
+          control={control}
+          name="batchIds"
+          label={t('people.fields.batches')}
+          options={options.batches}
+          disabled={hasNoBatches}
+          hint={hasNoBatches && campus.field.value ? t('people.fields.noBatchesHint') : undefined}
+        />
+      )}
+    </Card>
+  );
+  return (
+    <>
+      <Card>
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('people.fields.name')}
+          autoCapitalize="words"
+          autoComplete="off"
+        />
+        <FormTextField
+          control={control}
+          name="collegeId"
+          label={t('people.fields.collegeId')}
+          hint={t('people.fields.collegeIdHint')}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+      </Card>
+      <QueryState query={campuses}>{() => assignmentFields}</QueryState>
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../components/Avatar';
+import { Card } from '../../components/Card';
+import { Column, Divider, Row } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
+import { Page } from '../../components/Page';
+import { QueryState } from '../../components/QueryState';
+import { SwitchRow } from '../../components/SwitchRow';
+import { Text } from '../../components/Text';
+import { useOwnDeletionRequest } from '../../hooks/queries/useDeletionRequests';
+import { useUpdatePreferences } from '../../hooks/queries/useProfile';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { showErrorNotice } from '../../services/notices';
+import type { ScreenProps } from '../../types/navigation';
+import { joinDetails } from '../../utils/joinDetails';
+import { DeletionCard } from './DeletionCard';
+import { SignOutButton } from './SignOutButton';
+
+function DetailRow({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <Row gap="md" align="flex-start">
+      <Text color="onInkMuted">{label}</Text>
+      <Text variant="label" color="onInk" align="right" grow>
+        {value}
+      </Text>
+    </Row>
+  );
+}
+
+export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElement {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const deletionRequest = useOwnDeletionRequest();
+  const updatePreferences = useUpdatePreferences();
+  const { showNameOnLeaderboard } = updatePreferences.isPending
+    ? updatePreferences.variables
+    : user;
+  return (
+    <Page title={t('profile.title')} onRefresh={deletionRequest.refetch}>
+      <Card variant="ink">
+        <Row gap="gap">
+          <Avatar name={user.name} size={56} />
+          <Column gap="none" grow>
+            <Text variant="heading" color="onInk">
+              {user.name}
+            </Text>
+            <Text color="onInkMuted">
+              {joinDetails(user.collegeId, t(`common.roles.${user.role}`))}
+            </Text>
+          </Column>
+        </Row>
+        <DetailRow
+          label={t('people.fields.campus')}
+          value={user.campusName ?? t('people.headOffice')}
+        />
+        {user.role !== 'admin' && (
+          <DetailRow
+            label={t('people.fields.batch')}
+            value={user.batchNames.join(', ') || t('profile.noBatch')}
+          />
+        )}
+        {user.stream && (
+          <DetailRow label={t('people.fields.stream')} value={t(`common.streams.${user.stream}`)} />
+        )}
+      </Card>
+      <Card>
+        <ListRow
+          icon={KeyRound}
+          title={t('profile.password.title')}
+          subtitle={user.hasIssuedPassword ? t('profile.reminder.message') : undefined}
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+        {user.role === 'student' && (
+          <>
+            <Divider />
+            <SwitchRow
+              label={t('profile.showName')}
+              description={t('profile.showNameHint')}
+              value={showNameOnLeaderboard}
+              disabled={updatePreferences.isPending}
+              onChange={value =>
+                updatePreferences.mutate(
+                  { showNameOnLeaderboard: value },
+                  { onError: showErrorNotice },
+                )
+              }
+            />
+          </>
+        )}
+      </Card>
+      <SignOutButton />
+      <QueryState query={deletionRequest}>
+        {request => <DeletionCard request={request} />}
+      </QueryState>
+    </Page>
+  );
+}

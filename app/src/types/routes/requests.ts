@@ -1,1 +1,0 @@
-export type RequestsRoutes = Record<never, never>;
