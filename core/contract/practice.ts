@@ -98,6 +98,8 @@ export interface SessionSummary extends SessionTotals {
   otherTopicQuestionCount: number;
   /** The figures of the session's topic, if it has one. */
   topicStat: TopicStat | null;
+  /** The costliest other topic in danger. */
+  nextDangerTopic: TopicStat | null;
   /** Latest first, at most five. Empty unless the session is a speed drill. */
   earlierDrills: SessionTotals[];
 }

@@ -72,7 +72,7 @@ export interface Clearance {
   testCorrectCount: number;
 }
 
-export interface ClearedTopic extends TopicPath, Clearance {}
+export interface ClearedTopic extends TopicStat, Clearance {}
 
 /** Only `items` is paged. */
 export interface DangerAreas extends List<DangerArea> {
@@ -82,6 +82,8 @@ export interface DangerAreas extends List<DangerArea> {
   earlySigns: TopicStat[];
   /** Latest first. */
   cleared: ClearedTopic[];
+  /** The topics that the student has met in a test or in practice. */
+  topicCount: number;
   /** When the last topics that wait for a test's solutions enter the figures. Null if none waits. */
   pendingUntil: Timestamp | null;
 }
@@ -130,13 +132,14 @@ export interface SubjectAccuracy extends Accuracy {
 }
 
 /** What Home and the Practice tab show. */
-export interface StudyOverview extends Pick<DangerAreas, 'dangerCount' | 'pendingUntil'> {
+export interface StudyOverview extends Pick<
+  DangerAreas,
+  'dangerCount' | 'topicCount' | 'pendingUntil'
+> {
   rating: CurrentRating;
   /** At most three. */
   topDanger: TopicStat[];
   earlySignCount: number;
-  /** Topics with a question met in a test or in practice. */
-  topicCount: number;
   /** At most `MAX_DUE_MISTAKE_COUNT`. */
   dueMistakeCount: number;
 }

@@ -6,6 +6,9 @@ import { computeMastery } from './topics';
 export const RATING_TEST_COUNT = 5;
 export const RATING_PLAN_DAYS = 14;
 
+/** How far back the charts of rating and accuracy reach. */
+export const HISTORY_DAYS = 90;
+
 /** The rating points that each part gives at 100%. */
 export const RATING_WEIGHTS: RatingParts = { testPercent: 50, averageMastery: 30, planPercent: 20 };
 

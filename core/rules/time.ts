@@ -23,3 +23,8 @@ export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
 export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
+
+/** The `dayCount` days that end with `lastDate`, ascending. */
+export function listLastDates(lastDate: CalendarDate, dayCount: number): CalendarDate[] {
+  return Array.from({ length: dayCount }, (_, index) => addDays(lastDate, index + 1 - dayCount));
+}

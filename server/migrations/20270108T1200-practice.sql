@@ -5,8 +5,8 @@ create table practice_sessions (
     check (mode in ('standard', 'ncert', 'mhtcet', 'foundation', 'speed', 'mixed', 'mistakes')),
   chapter_id uuid references chapters,
   topic_id uuid references topics,
-  -- Limits a 'mistakes' session to one question.
-  question_id uuid references questions,
+  -- Limits a 'mistakes' session to one question. Any ID is stored, and matches only an own mistake.
+  question_id uuid,
   started_at timestamptz not null,
   -- Per question. Null unless mode is 'speed'.
   time_limit_sec integer,

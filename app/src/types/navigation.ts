@@ -8,7 +8,6 @@ import type {
 import type { ComponentType } from 'react';
 import type { BuilderRoutes } from './routes/builder';
 import type { ChallengesRoutes } from './routes/challenges';
-import type { HomeRoutes } from './routes/home';
 import type { ImportsRoutes } from './routes/imports';
 import type { PeopleRoutes } from './routes/people';
 import type { PlayerRoutes } from './routes/player';
@@ -48,7 +47,6 @@ type ShellRoutes = {
 export type StackRoutes = ShellRoutes &
   BuilderRoutes &
   ChallengesRoutes &
-  HomeRoutes &
   ImportsRoutes &
   PeopleRoutes &
   PlayerRoutes &

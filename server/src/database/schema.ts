@@ -11,7 +11,6 @@ import type { QuestionTables } from '../questions/tables';
 import type { ResultTables } from '../results/tables';
 import type { ScoringTables } from '../scoring/tables';
 import type { SeriesTables } from '../series/tables';
-import type { StatTables } from '../stats/tables';
 import type { SyllabusTables } from '../syllabus/tables';
 import type { TestTables } from '../tests/tables';
 import type { TypesettingTables } from '../typesetting/tables';
@@ -32,7 +31,6 @@ export interface Tables
     ResultTables,
     ScoringTables,
     SeriesTables,
-    StatTables,
     SyllabusTables,
     TestTables,
     TypesettingTables {}

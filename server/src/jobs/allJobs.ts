@@ -1,6 +1,5 @@
 import { DELETION_JOBS } from '../deletion/jobs';
 import { IMPORT_JOBS } from '../imports/jobs';
-import { PRACTICE_JOBS } from '../practice/jobs';
 import { RESULT_JOBS } from '../results/jobs';
 import { SCORING_JOBS } from '../scoring/jobs';
 import { SERIES_JOBS } from '../series/jobs';
@@ -10,7 +9,6 @@ export const ALL_JOBS: Job[] = [
   ...SCORING_JOBS,
   ...RESULT_JOBS,
   ...SERIES_JOBS,
-  ...PRACTICE_JOBS,
   ...IMPORT_JOBS,
   ...DELETION_JOBS,
 ];

@@ -1,7 +1,6 @@
 import type { StackScreen } from '../../types/navigation';
 import { builderScreens } from './builder';
 import { challengesScreens } from './challenges';
-import { homeScreens } from './home';
 import { importsScreens } from './imports';
 import { peopleScreens } from './people';
 import { playerScreens } from './player';
@@ -17,7 +16,6 @@ import { testResultsScreens } from './testResults';
 export const STACK_SCREENS: StackScreen[] = [
   ...builderScreens,
   ...challengesScreens,
-  ...homeScreens,
   ...importsScreens,
   ...peopleScreens,
   ...playerScreens,

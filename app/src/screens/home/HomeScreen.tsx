@@ -1,8 +1,56 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../components/Avatar';
+import { Card } from '../../components/Card';
+import { Logo } from '../../components/Logo';
 import { Page } from '../../components/Page';
+import { QueryState } from '../../components/QueryState';
+import { Skeleton } from '../../components/Skeleton';
+import { Touchable } from '../../components/Touchable';
+import { useStudyOverview } from '../../hooks/queries/useStats';
+import { useStudentTests } from '../../hooks/queries/useStudentTests';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import type { TabScreenProps } from '../../types/navigation';
+import { MistakesRow } from '../practice/MistakesRow';
+import { ModeTiles } from '../practice/ModeTiles';
+import { PasswordReminder } from '../profile/PasswordReminder';
+import { RatingCard } from './RatingCard';
+import { TopDangerTopics } from './TopDangerTopics';
+import { UpcomingTests } from './UpcomingTests';
 
-export function HomeScreen(): ReactElement {
+export function HomeScreen({ navigation }: TabScreenProps<'HomeTab'>): ReactElement {
   const { t } = useTranslation();
-  return <Page title={t('common.tabs.home')} />;
+  const user = useCurrentUser();
+  const overviewQuery = useStudyOverview();
+  const testsQuery = useStudentTests('upcoming');
+  const overview = overviewQuery.data;
+  // Skips leading initials, as in "K. S. Ananya".
+  const givenName = user.name.split(/[\s.]+/).find(word => word.length > 1) ?? user.name;
+
+  return (
+    <Page
+      title={t('home.greeting', { name: givenName })}
+      subtitle={[user.batchNames[0], user.campusName].filter(Boolean).join(' · ')}
+      titleLeading={<Logo size={38} />}
+      actions={
+        <Touchable aria-label={t('home.profile')} onPress={() => navigation.navigate('Profile')}>
+          <Avatar name={user.name} background="card" />
+        </Touchable>
+      }
+      onRefresh={() => Promise.all([overviewQuery.refetch(), testsQuery.refetch()])}
+    >
+      <QueryState query={overviewQuery} skeleton={<Skeleton cardCount={1} />}>
+        {({ rating }) => <RatingCard rating={rating} />}
+      </QueryState>
+      <UpcomingTests query={testsQuery} />
+      {overview && <TopDangerTopics overview={overview} />}
+      {overview && overview.dueMistakeCount > 0 && (
+        <Card>
+          <MistakesRow dueCount={overview.dueMistakeCount} />
+        </Card>
+      )}
+      <ModeTiles />
+      <PasswordReminder />
+    </Page>
+  );
 }

@@ -1,0 +1,49 @@
+import { computeMastery, getMasteryBand } from '@ankpath/core/rules/topics';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { createStylesHook, radii, spacing, useTheme } from '../../../theme';
+import { formatPercent } from '../../../utils/formatNumber';
+import { BAND_TONES, type ChapterMastery } from './masteryMap';
+
+interface ChapterTileProps {
+  chapter: ChapterMastery;
+  onPress: () => void;
+}
+
+export function ChapterTile({ chapter, onPress }: ChapterTileProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const band = getMasteryBand(chapter);
+  const tone = useTheme().colors.tones[BAND_TONES[band]];
+  const isUntouched = band === 'untouched';
+  return (
+    <Touchable
+      onPress={onPress}
+      style={[
+        styles.tile,
+        isUntouched ? styles.untouched : { backgroundColor: tone.soft, borderColor: tone.text },
+      ]}
+    >
+      <Text variant={isUntouched ? 'body' : 'label'}>{chapter.name}</Text>
+      <Text variant="caption" weight={isUntouched ? 'regular' : 'bold'} color={BAND_TONES[band]}>
+        {!isUntouched && `${formatPercent(computeMastery(chapter))} · `}
+        {t(`practice.mastery.bands.${band}`)}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  tile: {
+    flexGrow: 1,
+    flexBasis: '45%',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    padding: spacing.gap,
+    borderRadius: radii.tile,
+    borderWidth: 1,
+  },
+  untouched: { backgroundColor: colors.card, borderColor: colors.border, borderStyle: 'dashed' },
+}));

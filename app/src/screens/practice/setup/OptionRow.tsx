@@ -1,0 +1,31 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import type { ReactElement } from 'react';
+import { Icon } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
+import { describeMastery, describeQuestionCount } from '../topicText';
+import type { SetupOption } from './setupOptions';
+
+interface OptionRowProps {
+  option: SetupOption;
+  note?: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function OptionRow({ option, note, isSelected, onPress }: OptionRowProps): ReactElement {
+  const details = [describeQuestionCount(option.questionCount), describeMastery(option), note];
+  return (
+    <ListRow
+      role="radio"
+      aria-checked={isSelected}
+      leading={
+        <Icon icon={isSelected ? CircleDot : Circle} color={isSelected ? 'text' : 'textMuted'} />
+      }
+      title={option.name}
+      subtitle={details.filter(Boolean).join(' · ')}
+      showChevron={false}
+      onPress={onPress}
+    />
+  );
+}

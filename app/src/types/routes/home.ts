@@ -1,1 +1,0 @@
-export type HomeRoutes = Record<never, never>;

@@ -1,0 +1,97 @@
+import {
+  getQuestionModes,
+  selectQuestion,
+  type QuestionCandidate,
+} from '@ankpath/core/rules/practice';
+import { toIndiaDate } from '@ankpath/core/rules/time';
+import { sql, type RawBuilder } from 'kysely';
+import { anyUuid } from '../database/arrays';
+import type { Database } from '../database/connection';
+import { isQuestionInChapter, isQuestionServable } from './availability';
+import { selectServableMistakes } from './mistakes';
+import type { PracticeSessionRow } from './tables';
+
+/** A condition on `questions`. */
+function isNewToSession(sessionId: string): RawBuilder<boolean> {
+  return sql`questions.id not in (
+    select question_id from practice_answers where session_id = ${sessionId}
+  )`;
+}
+
+async function readExposures(
+  db: Database,
+  studentId: string,
+  questionIds: string[],
+): Promise<Map<string, QuestionCandidate['exposure']>> {
+  const rows = await db
+    .selectFrom('answerHistory')
+    .select([
+      'questionId',
+      eb => eb.fn.max('answeredAt').as('lastSeenAt'),
+      sql<boolean>`(
+        array_agg(outcome = 'wrong' order by answered_at desc, id desc)
+        filter (where outcome <> 'blank')
+      )[1] is true`.as('isLastAnswerWrong'),
+    ])
+    .where('studentId', '=', studentId)
+    .where('questionId', '=', anyUuid(questionIds))
+    // A test question that was never opened is still unseen.
+    .where(sql<boolean>`not (attempt_id is not null and outcome = 'blank' and time_sec = 0)`)
+    .groupBy('questionId')
+    .execute();
+  return new Map(rows.map(({ questionId, ...exposure }) => [questionId, exposure]));
+}
+
+async function findAdaptiveQuestionId(
+  db: Database,
+  session: PracticeSessionRow,
+  chapterId: string,
+  now: Date,
+): Promise<string | undefined> {
+  const { topicId } = session;
+  const questions = await db
+    .selectFrom('questions')
+    .select(['id', 'difficulty'])
+    .where(eb => (topicId ? eb('topicId', '=', topicId) : isQuestionInChapter(chapterId)))
+    .where('mode', 'in', getQuestionModes(session.mode))
+    .where(isQuestionServable(session.studentId, now))
+    .where(isNewToSession(session.id))
+    // IDs are random, so this order mixes a chapter's topics.
+    .orderBy('id')
+    .execute();
+  const questionIds = questions.map(question => question.id);
+  const exposures = await readExposures(db, session.studentId, questionIds);
+  const candidates = questions.map(question => ({
+    ...question,
+    exposure: exposures.get(question.id),
+  }));
+  return selectQuestion(candidates, session.level)?.id;
+}
+
+async function findMistakeQuestionId(
+  db: Database,
+  session: PracticeSessionRow,
+  now: Date,
+): Promise<string | undefined> {
+  const { questionId } = session;
+  const mistake = await selectServableMistakes(db, session.studentId, now)
+    .select('questionId')
+    .where(eb =>
+      questionId ? eb('questionId', '=', questionId) : eb('dueDate', '<=', toIndiaDate(now)),
+    )
+    .where(isNewToSession(session.id))
+    .limit(1)
+    .executeTakeFirst();
+  return mistake?.questionId;
+}
+
+/** Returns undefined if the session has no question left. */
+export function findNextQuestionId(
+  db: Database,
+  session: PracticeSessionRow,
+  now: Date,
+): Promise<string | undefined> {
+  return session.chapterId
+    ? findAdaptiveQuestionId(db, session, session.chapterId, now)
+    : findMistakeQuestionId(db, session, now);
+}

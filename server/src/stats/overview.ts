@@ -1,0 +1,34 @@
+import type { StudyOverview } from '@ankpath/core/contract/stats';
+import { isEarlySign, isInDanger, sortByLoss } from '@ankpath/core/rules/topics';
+import type { ServerContext } from '../context';
+import { countDueMistakes } from '../practice/mistakes';
+import { settleMistakes } from '../practice/mistakeSchedule';
+import { readCurrentRating } from './rating';
+import { readPendingUntil, readTopicStats } from './topicStats';
+
+const TOP_DANGER_COUNT = 3;
+
+export async function getStudyOverview(
+  context: ServerContext,
+  studentId: string,
+): Promise<StudyOverview> {
+  const { db } = context;
+  await settleMistakes(context, studentId);
+  const now = context.clock.now();
+  const [topicStats, rating, dueMistakeCount, pendingUntil] = await Promise.all([
+    readTopicStats(db, studentId, now),
+    readCurrentRating(db, studentId, now),
+    countDueMistakes(db, studentId, now),
+    readPendingUntil(db, studentId, now),
+  ]);
+  const danger = sortByLoss(topicStats.filter(isInDanger));
+  return {
+    rating,
+    topDanger: danger.slice(0, TOP_DANGER_COUNT),
+    dangerCount: danger.length,
+    earlySignCount: topicStats.filter(isEarlySign).length,
+    topicCount: topicStats.length,
+    dueMistakeCount,
+    pendingUntil,
+  };
+}

@@ -1,1 +1,0 @@
-export type StatTables = Record<never, never>;
