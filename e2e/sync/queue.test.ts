@@ -58,7 +58,7 @@ test('a stale phone that views and marks a question keeps its answer', async ({
   await timeline.advanceTime(SECOND_MS);
 
   stalePhone.openQuestion(0);
-  stalePhone.attempt.setMarked(paper.questionIds[0], true);
+  stalePhone.attempt.toggleMark(paper.questionIds[0]);
   await timeline.advanceTime(SECOND_MS);
 
   expect((await getServerAnswers())[0]).toMatchObject({ value: 2, marked: true });

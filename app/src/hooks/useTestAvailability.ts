@@ -6,6 +6,10 @@ import { useClockValue } from './useClockValue';
 /** `sending`: the attempt has ended on this phone, and the server has not confirmed it. */
 export type TestAvailability = 'locked' | 'open' | 'inProgress' | 'sending' | 'finished' | 'missed';
 
+export function canAnswerTest(availability: TestAvailability): boolean {
+  return availability === 'open' || availability === 'inProgress';
+}
+
 /** What the server's summary implies at `nowMs`, which can be long after it was fetched. */
 export function getTestAvailability(test: TestSummary, nowMs: number): TestAvailability {
   const { attempt, startAt, endAt } = test;

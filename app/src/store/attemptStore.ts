@@ -12,7 +12,7 @@ import { reportError } from '../services/crashReports';
 import { showSuccessNotice } from '../services/notices';
 import { queryClient } from '../services/queryClient';
 import { answerEnvironment, paperEnvironment } from '../services/syncEnvironment';
-import { useConnectionStore } from './connectionStore';
+import { subscribeToReconnect } from './connectionStore';
 import { useSessionStore, type Session } from './sessionStore';
 
 interface AttemptStoreState {
@@ -73,11 +73,7 @@ export function bindAttemptsToSession(): void {
       switchSession(session);
     }
   });
-  useConnectionStore.subscribe(({ isOnline }) => {
-    if (isOnline) {
-      resumeAllSyncs();
-    }
-  });
+  subscribeToReconnect(resumeAllSyncs);
   AppState.addEventListener('change', status => {
     if (status === 'active') {
       resumeAllSyncs();

@@ -13,3 +13,12 @@ export function setOnline(isOnline: boolean): void {
     useConnectionStore.setState({ isOnline });
   }
 }
+
+/** Returns the function that unsubscribes. */
+export function subscribeToReconnect(onReconnect: () => void): () => void {
+  return useConnectionStore.subscribe(({ isOnline }, previous) => {
+    if (isOnline && !previous.isOnline) {
+      onReconnect();
+    }
+  });
+}

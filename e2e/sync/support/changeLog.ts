@@ -35,15 +35,26 @@ export class ChangeLog {
           shownStatuses.has('onServer') ||
           (shownStatuses.has('onPhone') && phone !== destroyedPhone),
       )
-      .filter(change => !this.followsOtherSubmit(change, attempt))
+      .filter(change => !this.isOverwrittenAfterOtherSubmit(change, attempt))
       .filter(change => !this.isKept(change, answers[change.questionIndex]?.value ?? null))
       .map(({ questionIndex, value, at }) => ({ questionIndex, value, at }));
   }
 
-  /** A change stamped after another phone's submit does not count. */
-  private followsOtherSubmit(change: Change, attempt: Attempt) {
+  /**
+   * A change stamped after another phone's submit does not count. A phone keeps one value per
+   * question, so neither does the value that the student replaced with it.
+   */
+  private isOverwrittenAfterOtherSubmit(change: Change, attempt: Attempt) {
     const hasOtherSubmit = [...this.submittingPhones].some(phone => phone !== change.phone);
-    return hasOtherSubmit && change.at > attempt.submittedAt;
+    return (
+      hasOtherSubmit &&
+      this.changes.some(
+        ({ phone, questionIndex, at }) =>
+          phone === change.phone &&
+          questionIndex === change.questionIndex &&
+          at > attempt.submittedAt,
+      )
+    );
   }
 
   private isKept(change: Change, finalValue: Answer['value']) {

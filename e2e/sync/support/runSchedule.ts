@@ -25,7 +25,7 @@ export async function runSchedule(exam: Exam, steps, isFirstPhoneDestroyed: bool
     answer: (phone, step) => changeValue(phone, step.questionIndex, String(++answerCount)),
     clear: (phone, step) => changeValue(phone, step.questionIndex, null),
     view: (phone, step) => phone.attempt?.openQuestion(paper.questionIds[step.questionIndex]),
-    mark: (phone, step) => phone.attempt?.setMarked(paper.questionIds[step.questionIndex], true),
+    mark: (phone, step) => phone.attempt?.toggleMark(paper.questionIds[step.questionIndex]),
     injectFault: (phone, step) => phone.network.faults.push(step.fault),
     setNetwork: (phone, step) => (phone.network.isOnline = step.isOnline),
     replayRequest: ({ network: { requests } }, step) =>

@@ -5,6 +5,7 @@ import { toPlainText } from '@ankpath/core/rules/richText';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useHardwareKeys } from '../../hooks/useHardwareKeys';
 import { createStylesHook, radii, spacing } from '../../theme';
 import { RichText } from '../RichText';
 import { Text } from '../Text';
@@ -47,6 +48,20 @@ export function Options({
     return indexes.length > 0 ? indexes : null;
   }
 
+  function chooseOption(index: number): void {
+    onChange?.(isMulti ? toggleOption(index) : index);
+  }
+
+  useHardwareKeys(key => {
+    const keyIndex = question.options.findIndex((_option, index) =>
+      [getOptionLetter(index), String(index + 1)].includes(key.toUpperCase()),
+    );
+    if (keyIndex >= 0) {
+      chooseOption(keyIndex);
+    }
+    return keyIndex >= 0;
+  });
+
   function getTone(index: number): VerdictTone | undefined {
     if (correctIndexes.includes(index)) {
       return 'right';
@@ -83,7 +98,7 @@ export function Options({
             aria-label={verdictLabel ? `${name}. ${verdictLabel}` : name}
             aria-checked={chosenIndexes.includes(index)}
             disabled={!onChange}
-            onPress={() => onChange?.(isMulti ? toggleOption(index) : index)}
+            onPress={() => chooseOption(index)}
             style={[boxStyles.box, tone && boxStyles[tone]]}
           >
             <View style={[styles.letter, isMulti && styles.squareLetter, tone && styles[tone]]}>

@@ -7,7 +7,7 @@ import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useOpenTest } from '../../hooks/useOpenTest';
-import { useTestAvailability } from '../../hooks/useTestAvailability';
+import { canAnswerTest, useTestAvailability } from '../../hooks/useTestAvailability';
 import { formatDateTime, formatMinutes } from '../../utils/formatTime';
 
 export function CompactTestCard({ test }: { test: TestSummary }): ReactElement {
@@ -15,7 +15,6 @@ export function CompactTestCard({ test }: { test: TestSummary }): ReactElement {
   const openTest = useOpenTest();
   const availability = useTestAvailability(test);
   const isLocked = availability === 'locked';
-  const canAnswer = availability === 'open' || availability === 'inProgress';
   const time = isLocked
     ? t('tests.opensAt', { time: formatDateTime(test.startAt) })
     : t('tests.closesAt', { time: formatDateTime(test.endAt) });
@@ -34,7 +33,7 @@ export function CompactTestCard({ test }: { test: TestSummary }): ReactElement {
           compact
           label={t(`tests.shortActions.${availability}`)}
           icon={isLocked ? Lock : undefined}
-          variant={canAnswer ? 'gold' : 'outline'}
+          variant={canAnswerTest(availability) ? 'gold' : 'outline'}
           onPress={() => openTest(test)}
         />
       </Row>

@@ -11,7 +11,7 @@ import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useOpenTest } from '../../hooks/useOpenTest';
-import { useTestAvailability } from '../../hooks/useTestAvailability';
+import { canAnswerTest, useTestAvailability } from '../../hooks/useTestAvailability';
 import { spacing } from '../../theme';
 import { formatMarkingScheme } from '../../utils/formatNumber';
 import { formatMinutes, formatWindow } from '../../utils/formatTime';
@@ -29,7 +29,6 @@ export function TestCard({ test, children }: TestCardProps): ReactElement {
   const { t } = useTranslation();
   const openTest = useOpenTest();
   const availability = useTestAvailability(test);
-  const canAnswer = availability === 'open' || availability === 'inProgress';
   const facts = [
     formatMinutes(test.durationMin),
     t('tests.questionCount', { count: test.questionCount }),
@@ -63,7 +62,7 @@ export function TestCard({ test, children }: TestCardProps): ReactElement {
       ) : (
         <Button
           label={t(`tests.actions.${availability}`)}
-          variant={canAnswer ? 'primary' : 'outline'}
+          variant={canAnswerTest(availability) ? 'primary' : 'outline'}
           onPress={() => openTest(test)}
         />
       )}

@@ -21,15 +21,14 @@ import type { SyncEnvironment } from './environment';
 import { createVisitTimer } from './visitTimer';
 
 /** An attempt on this phone. Updates are ignored once time is up or it has been submitted. */
-export interface LocalAttempt {
-  id: string;
-  testId: string;
+export interface LocalAttempt extends Pick<Attempt, 'id' | 'testId' | 'deadline'> {
   store: Pick<AttemptStore, 'getState' | 'getInitialState' | 'subscribe'>;
   /** Time is charged to `questionId` until it is closed or another question is opened. */
   openQuestion(questionId: string): void;
   closeQuestion(): void;
   setValue(question: Pick<StudentQuestion, 'id' | 'type'>, value: AnswerValue): void;
-  setMarked(questionId: string, marked: boolean): void;
+  clearValue(questionId: string): void;
+  toggleMark(questionId: string): void;
   submitAttempt(): void;
   /** Sends the queue without waiting out a back-off, then fetches what other phones saved. */
   resumeSync(): void;
@@ -118,6 +117,7 @@ export function createLocalAttempt(
   return {
     id,
     testId,
+    deadline,
     store,
     openQuestion,
     closeQuestion,
@@ -128,8 +128,14 @@ export function createLocalAttempt(
         return question.type === 'single' ? recordFirstChoice(changed) : changed;
       });
     },
-    setMarked(questionId, marked) {
-      updateAnswer(questionId, (answer, now) => setAnswerMarked(answer, marked, now));
+    clearValue(questionId) {
+      updateAnswer(questionId, (answer, now) =>
+        // Clearing a blank must not erase an answer that only another phone has seen.
+        answer.value === null ? answer : setAnswerValue(answer, null, now),
+      );
+    },
+    toggleMark(questionId) {
+      updateAnswer(questionId, (answer, now) => setAnswerMarked(answer, !answer.marked, now));
     },
     submitAttempt() {
       closeQuestion();

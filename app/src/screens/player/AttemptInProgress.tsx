@@ -1,0 +1,64 @@
+import Download from 'lucide-react-native/icons/download';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { Page } from '../../components/Page';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Spinner } from '../../components/Spinner';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
+import type { LocalAttempt } from '../../services/attemptSync/localAttempt';
+import { ExamTimer } from './ExamTimer';
+import { PaperPlayer } from './PaperPlayer';
+import { usePaperDownload } from './usePaperDownload';
+
+/** Shows the paper's download, and then the paper. */
+export function AttemptInProgress({ attempt }: { attempt: LocalAttempt }): ReactElement {
+  const { t } = useTranslation();
+  const { title, lastQuestionId } = attempt.store.getState().header;
+  const { paper, figureCount, missingFigureCount, error, retryNow } = usePaperDownload(attempt.id);
+  const [waitsForFigures, setWaitsForFigures] = useState(lastQuestionId === null);
+  useKeepAwake();
+
+  // The timer is running, so a figure that failed must not keep the student from the paper.
+  if (paper && (missingFigureCount === 0 || !waitsForFigures || error)) {
+    const warning =
+      missingFigureCount > 0
+        ? t('player.download.missingFigures', { count: missingFigureCount })
+        : t('player.download.paperNotStored');
+    return (
+      <PaperPlayer attempt={attempt} paper={paper} downloadWarning={error ? warning : undefined} />
+    );
+  }
+
+  const storedCount = figureCount - missingFigureCount;
+  const label = paper
+    ? t('player.download.figures', { storedCount, figureCount })
+    : t('player.download.paper');
+  const skipButton = paper && (
+    <Button
+      label={t('player.download.skip')}
+      variant="outline"
+      onPress={() => setWaitsForFigures(false)}
+    />
+  );
+  return (
+    <Page
+      title={title}
+      navigationButton="close"
+      background="plain"
+      actions={<ExamTimer deadline={attempt.deadline} />}
+      footer={skipButton}
+    >
+      {error ? (
+        <ErrorState error={error} onRetry={retryNow} />
+      ) : (
+        <>
+          <EmptyState icon={Download} title={label} message={t('player.download.reason')} />
+          {paper ? <ProgressBar fraction={storedCount / figureCount} label={label} /> : <Spinner />}
+        </>
+      )}
+    </Page>
+  );
+}

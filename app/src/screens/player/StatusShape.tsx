@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '../../components/Text';
+import { createStylesHook, radii } from '../../theme';
+import type { QuestionStatus } from './questionStatus';
+
+const LEGEND_SHAPE_SIZE = 30;
+
+interface StatusShapeProps {
+  status: QuestionStatus;
+  /** A question's number, or a count of questions. */
+  number?: number;
+}
+
+export function StatusShapeContent({ status, number }: StatusShapeProps): ReactElement {
+  const styles = useStatusShapeStyles();
+  return (
+    <>
+      <Text variant="label" weight="bold" color={status === 'notVisited' ? 'text' : 'onFill'}>
+        {number}
+      </Text>
+      {status === 'answeredAndMarked' && <View style={styles.answeredDot} />}
+    </>
+  );
+}
+
+export function StatusShape(props: StatusShapeProps): ReactElement {
+  const styles = useStatusShapeStyles();
+  return (
+    <View style={[styles.shape, styles[props.status]]}>
+      <StatusShapeContent {...props} />
+    </View>
+  );
+}
+
+/** Each status has a shape of its own, so that colour is never the only cue. */
+export const useStatusShapeStyles = createStylesHook(colors => ({
+  shape: {
+    minWidth: LEGEND_SHAPE_SIZE,
+    minHeight: LEGEND_SHAPE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    borderRadius: 5,
+  },
+  notVisited: { backgroundColor: colors.field },
+  answered: {
+    backgroundColor: colors.tones.right.fill,
+    borderTopLeftRadius: '42%',
+    borderTopRightRadius: '42%',
+  },
+  skipped: {
+    backgroundColor: colors.tones.wrong.fill,
+    borderBottomLeftRadius: '42%',
+    borderBottomRightRadius: '42%',
+  },
+  marked: { backgroundColor: colors.tones.marked.fill, borderRadius: radii.pill },
+  answeredAndMarked: { backgroundColor: colors.tones.marked.fill, borderRadius: radii.pill },
+  answeredDot: {
+    position: 'absolute',
+    right: -3,
+    bottom: -3,
+    width: 16,
+    height: 16,
+    borderWidth: 2,
+    borderColor: colors.card,
+    borderRadius: radii.pill,
+    backgroundColor: colors.tones.right.text,
+  },
+}));

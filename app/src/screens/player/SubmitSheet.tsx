@@ -1,0 +1,74 @@
+import type { Paper } from '@ankpath/core/contract/attempts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Divider, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import type { LocalAttempt } from '../../services/attemptSync/localAttempt';
+import { PaletteLegend } from './PaletteLegend';
+import { getPaperSections } from './paperSections';
+import {
+  countStatus,
+  getQuestionStatuses,
+  QUESTION_STATUSES,
+  type QuestionStatus,
+} from './questionStatus';
+import { StatusShape } from './StatusShape';
+
+interface SectionSummaryProps {
+  name: string;
+  statuses: QuestionStatus[];
+}
+
+function SectionSummary({ name, statuses }: SectionSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const descriptions = QUESTION_STATUSES.filter(status => statuses.includes(status)).map(
+    status => `${countStatus(statuses, status)} ${t(`player.status.${status}`)}`,
+  );
+  return (
+    <Row accessible role="img" aria-label={`${name}: ${descriptions.join(', ')}`}>
+      <Text variant="label" grow>
+        {name}
+      </Text>
+      {QUESTION_STATUSES.map(status => (
+        <StatusShape key={status} status={status} number={countStatus(statuses, status)} />
+      ))}
+    </Row>
+  );
+}
+
+interface SubmitSheetProps {
+  attempt: LocalAttempt;
+  paper: Paper;
+  onClose: () => void;
+}
+
+export function SubmitSheet({ attempt, paper, onClose }: SubmitSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const queue = useStore(attempt.store, state => state.queue);
+  const statuses = getQuestionStatuses(queue, paper.questions);
+  const answeredCount =
+    countStatus(statuses, 'answered') + countStatus(statuses, 'answeredAndMarked');
+  return (
+    <ConfirmDialog
+      visible
+      title={t('player.submit.title')}
+      message={t('player.submit.summary', { answeredCount, questionCount: statuses.length })}
+      confirmLabel={t('player.submit.confirm')}
+      cancelLabel={t('player.submit.cancel')}
+      onConfirm={attempt.submitAttempt}
+      onCancel={onClose}
+    >
+      {getPaperSections(paper).map(({ name, startIndex, questions }) => (
+        <SectionSummary
+          key={startIndex}
+          name={name}
+          statuses={getQuestionStatuses(queue, questions)}
+        />
+      ))}
+      <Divider />
+      <PaletteLegend />
+    </ConfirmDialog>
+  );
+}
