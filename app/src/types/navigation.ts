@@ -27,7 +27,7 @@ export type TabRoutes = {
   StudyTab: undefined;
   ProgressTab: undefined;
   StaffTestsTab: undefined;
-  NationwideTab: undefined;
+  NationwideTab: { seriesId?: string } | undefined;
   QuestionsTab: undefined;
   FormulasTab: undefined;
   MaterialTab: undefined;

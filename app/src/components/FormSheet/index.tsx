@@ -15,6 +15,8 @@ interface FormSheetProps {
     hasUnsavedChanges: boolean;
   };
   submitLabel?: string;
+  /** Stays above the submit button. */
+  summary?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 }
@@ -24,6 +26,7 @@ export function FormSheet({
   title,
   form,
   submitLabel,
+  summary,
   onClose,
   children,
 }: FormSheetProps): ReactElement {
@@ -31,6 +34,7 @@ export function FormSheet({
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const footer = (
     <>
+      {summary}
       <ErrorText message={form.submitError} />
       <Button
         label={submitLabel ?? t('common.save')}

@@ -1,4 +1,5 @@
 import type { List } from '@ankpath/core/contract/common';
+import type { WithGlyphs } from '@ankpath/core/contract/richText';
 import {
   useInfiniteQuery,
   type InfiniteData,
@@ -31,4 +32,9 @@ export function usePagedQuery<Item>({
     getNextPageParam: page => page.next,
     select: flattenPages<Item>,
   });
+}
+
+/** Gives each item the glyph table of its page, which flattening the pages would lose. */
+export function attachPageGlyphs<Item>(page: WithGlyphs<List<Item>>): List<WithGlyphs<Item>> {
+  return { items: page.items.map(item => ({ ...item, glyphs: page.glyphs })), next: page.next };
 }

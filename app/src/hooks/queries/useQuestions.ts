@@ -18,7 +18,7 @@ import {
 import { api } from '../../services/api';
 import { queryClient } from '../../services/queryClient';
 import { useDebouncedValue } from '../useDebouncedValue';
-import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+import { attachPageGlyphs, usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 const PAGE_SIZE = 20;
 const PREVIEW_DELAY_MS = 400;
@@ -36,11 +36,12 @@ export function useQuestions(filters: QuestionFilters): PagedQuery<WithGlyphs<Qu
     queryKey: questionKeys.list(filters),
     async fetchPage(cursor, signal) {
       const input = { ...filters, cursor, limit: PAGE_SIZE };
-      const { items, next, glyphs } = await api.call(questionRoutes.listQuestions, {
-        input,
-        signal,
-      });
-      return { items: items.map(item => ({ ...item, glyphs })), next };
+      return attachPageGlyphs(
+        await api.call(questionRoutes.listQuestions, {
+          input,
+          signal,
+        }),
+      );
     },
   });
 }

@@ -1,3 +1,5 @@
 export type ChallengesRoutes = {
   Challenges: { testId?: string } | undefined;
+  ChallengeGroup: { groupId: string };
+  MyChallenges: undefined;
 };

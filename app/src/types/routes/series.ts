@@ -1,4 +1,6 @@
 export type SeriesRoutes = {
   Series: { seriesId: string };
+  SeriesLeaderboard: { seriesId: string };
   Leaderboard: { testId: string };
+  ManageSeries: undefined;
 };

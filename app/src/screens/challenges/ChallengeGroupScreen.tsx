@@ -1,0 +1,76 @@
+import type { ChallengeGroup } from '@ankpath/core/contract/challenges';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { ListPage } from '../../components/ListPage';
+import { QueryState } from '../../components/QueryState';
+import { SectionHeading } from '../../components/SectionHeading';
+import { Text } from '../../components/Text';
+import {
+  invalidateChallengeQueries,
+  useChallengeGroup,
+  useChallengeReasons,
+} from '../../hooks/queries/useChallenges';
+import type { ScreenProps } from '../../types/navigation';
+import { formatNumber } from '../../utils/formatNumber';
+import { formatDateTime } from '../../utils/formatTime';
+import { BankCopyLink } from './BankCopyLink';
+import { ChallengeOutcome } from './ChallengeOutcome';
+import { describeSource } from './describeSource';
+import { GroupActions } from './GroupActions';
+import { BankQuestion, FrozenQuestion } from './KeyedQuestion';
+
+function GroupOverview({ group }: { group: ChallengeGroup }): ReactElement {
+  const { t } = useTranslation();
+  const { test, questionId, challengeCount } = group;
+  return (
+    <>
+      {group.status !== 'open' && <ChallengeOutcome challenge={group} />}
+      {test ? (
+        <FrozenQuestion testId={test.id} questionId={questionId} />
+      ) : (
+        <BankQuestion questionId={questionId} />
+      )}
+      {/* An edit in the bank changes nothing in a test, so it is offered only after the correction. */}
+      {(!test || group.status === 'accepted') && <BankCopyLink questionId={questionId} />}
+      <SectionHeading
+        title={t('challenges.challengeCount', {
+          count: challengeCount,
+          total: formatNumber(challengeCount),
+        })}
+      />
+    </>
+  );
+}
+
+export function ChallengeGroupScreen({ route }: ScreenProps<'ChallengeGroup'>): ReactElement {
+  const { t } = useTranslation();
+  const groupQuery = useChallengeGroup(route.params.groupId);
+  const reasons = useChallengeReasons(route.params.groupId);
+  const group = groupQuery.data;
+  return (
+    <ListPage
+      title={t('challenges.title')}
+      subtitle={group && describeSource(group, t)}
+      background="plain"
+      onRefresh={invalidateChallengeQueries}
+      listHeader={
+        reasons.data && (
+          <QueryState query={groupQuery}>{data => <GroupOverview group={data} />}</QueryState>
+        )
+      }
+      query={reasons}
+      getKey={challenge => challenge.id}
+      empty={{ message: t('challenges.empty.open') }}
+      renderItem={challenge => (
+        <Card>
+          <Text selectable>{challenge.reason}</Text>
+          <Text variant="caption" color="textMuted">
+            {formatDateTime(challenge.createdAt)}
+          </Text>
+        </Card>
+      )}
+      footer={group?.status === 'open' && <GroupActions group={group} />}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { useSeriesLeaderboard } from '../../hooks/queries/useSeries';
+import type { ScreenProps } from '../../types/navigation';
+import { LeaderboardPage } from './LeaderboardPage';
+
+/** Enough to tell neighbours apart among 100,000 students. */
+const PERCENTILE_DECIMALS = 3;
+
+export function SeriesLeaderboardScreen({ route }: ScreenProps<'SeriesLeaderboard'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useSeriesLeaderboard(route.params.seriesId);
+  return (
+    <LeaderboardPage
+      title={t('series.leaderboard.seriesTitle')}
+      query={query}
+      scoreHeading={t('series.meanPercentile')}
+      formatScore={percentile => percentile.toFixed(PERCENTILE_DECIMALS)}
+      emptyMessage={t('series.leaderboard.nobodyRanked')}
+    >
+      <Text>{t('series.leaderboard.seriesRule')}</Text>
+      {query.data?.isUpdating && <Notice message={t('series.updating')} />}
+    </LeaderboardPage>
+  );
+}
