@@ -12,11 +12,14 @@ import {
   type AnswerValue,
   type QuestionInput,
 } from '@ankpath/core/contract/questions';
+import type { Test } from '@ankpath/core/contract/tests';
 import type { Actor } from '@ankpath/core/rules/access';
+import { addDays, getIndiaDayStart, toIndiaDate } from '@ankpath/core/rules/time';
 import { createChapter, createTopic } from '@ankpath/server/syllabus/editSyllabus';
-import { generateSuffix } from './accounts';
+import { generateSuffix, type TestCollege } from './accounts';
 import type { ApiClient } from './apiClient';
 import { createTestQuestions, createTestSyllabus, type TestQuestion } from './questions';
+import { publishTestPaper, type TestPaperOptions } from './tests';
 import type { TestServer } from './testServer';
 
 const DEFAULT_TIME_SEC = 50;
@@ -130,4 +133,24 @@ export async function runPracticeSession(
 ): Promise<AnsweredQuestion[]> {
   const session = await startPractice(student, scope);
   return answerPracticeQuestions(server, student, session, results, timeSec);
+}
+
+export function repeatResult(isCorrect: boolean, count: number): boolean[] {
+  return Array<boolean>(count).fill(isCorrect);
+}
+
+/** Sets the clock to midnight in India, `dayCount` days after the current day began. */
+export function advanceToDayStart(server: TestServer, dayCount: number): void {
+  server.clock.setTime(getIndiaDayStart(addDays(toIndiaDate(server.clock.now()), dayCount)));
+}
+
+/** Publishes the topic's questions as a test, by default at +4/-1 with solutions after the close. */
+export function publishTopicTest(
+  server: TestServer,
+  college: TestCollege,
+  topic: { questions: { id: string }[] },
+  options: TestPaperOptions = {},
+): Promise<Test> {
+  const questionIds = topic.questions.map(question => question.id);
+  return publishTestPaper(server, college, { questionIds, ...options });
 }

@@ -12,6 +12,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
+import { Row } from '../../../components/Layout';
 import { Page } from '../../../components/Page';
 import { QuestionView } from '../../../components/QuestionView';
 import { Text } from '../../../components/Text';
@@ -113,6 +114,11 @@ export function QuestionPage(props: QuestionPageProps): ReactElement {
         <Text variant="caption" color="textMuted">
           {t('practice.session.nearestLevel', { level, difficulty: question.difficulty })}
         </Text>
+      )}
+      {question.type === 'multi' && (
+        <Row>
+          <Badge label={t('questions.types.multi')} />
+        </Row>
       )}
       <QuestionView
         question={question}
