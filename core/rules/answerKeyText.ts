@@ -14,7 +14,7 @@ export function getOptionLetter(index: number): string {
 }
 
 /** An unknown letter gives -1. Digits are unknown too: they could count from 0 or from 1. */
-function parseOptionIndexes(text: string): number[] {
+export function parseOptionIndexes(text: string): number[] {
   const letters = text.toUpperCase().replace(/\b(AND|OPTIONS?)\b|[\s,;&.()[\]]/g, '');
   return [...letters].map(letter => OPTION_LETTERS.indexOf(letter));
 }

@@ -192,7 +192,9 @@ export function flattenSvg(container: LiteElement): FormulaPiece[] {
     }
     const [, top, width, height] = readViewBox(element);
     let piece = pieces.at(-1);
-    if (!piece || piece.width + gap + width > MAX_JOINED_WIDTH) {
+    // A number in scientific notation is easy to misread when a line break splits it.
+    const maxWidth = MAX_JOINED_WIDTH * (readCharacters(element).startsWith('×10') ? 2 : 1);
+    if (!piece || piece.width + gap + width > maxWidth) {
       if (piece) {
         piece.spaceAfter = gap;
       }

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useHardwareKeys } from '../../hooks/useHardwareKeys';
 import { createStylesHook, radii, spacing } from '../../theme';
+import { toggleIndex } from '../../utils/toggleIndex';
 import { RichText } from '../RichText';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -41,10 +42,8 @@ export function Options({
   const chosenIndexes = getChosenIndexes(value);
   const correctIndexes = getCorrectIndexes(value, acceptedKeys);
 
-  function toggleOption(toggledIndex: number): AnswerValue {
-    const indexes = [...question.options.keys()].filter(
-      index => chosenIndexes.includes(index) !== (index === toggledIndex),
-    );
+  function toggleOption(index: number): AnswerValue {
+    const indexes = toggleIndex(chosenIndexes, index);
     return indexes.length > 0 ? indexes : null;
   }
 

@@ -65,8 +65,6 @@ export function useRemedy(topicId: string): UseQueryResult<WithGlyphs<Remedy>> {
     queryKey: syllabusKeys.remedy(topicId),
     queryFn: ({ signal }) =>
       api.call(syllabusRoutes.getRemedy, { params: { id: topicId }, signal }),
-    // An editor must start from the latest text, never from a cached one.
-    gcTime: 0,
   });
 }
 

@@ -1,8 +1,59 @@
+import Flag from 'lucide-react-native/icons/flag';
+import ListTree from 'lucide-react-native/icons/list-tree';
+import Plus from 'lucide-react-native/icons/plus';
+import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page } from '../../components/Page';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Layout';
+import { spacing } from '../../theme';
+import type { TabScreenProps } from '../../types/navigation';
+import { QuestionList } from './QuestionList';
 
-export function QuestionBankScreen(): ReactElement {
+export function QuestionBankScreen({ navigation }: TabScreenProps<'QuestionsTab'>): ReactElement {
   const { t } = useTranslation();
-  return <Page title={t('common.tabs.questions')} />;
+  const links = [
+    {
+      icon: Upload,
+      label: t('questions.bank.import'),
+      onPress: () => navigation.navigate('Import', { kind: 'questions' }),
+    },
+    {
+      icon: Flag,
+      label: t('questions.bank.challenges'),
+      onPress: () => navigation.navigate('Challenges'),
+    },
+    {
+      icon: ListTree,
+      label: t('questions.syllabus.title'),
+      onPress: () => navigation.navigate('Syllabus'),
+    },
+  ];
+  return (
+    <QuestionList
+      title={t('questions.bank.title')}
+      actions={
+        <IconButton
+          icon={Plus}
+          variant="primary"
+          label={t('questions.editor.newTitle')}
+          onPress={() => navigation.navigate('QuestionEditor')}
+        />
+      }
+      listHeader={
+        <Row gap="none" wrap>
+          {links.map(link => (
+            <Button key={link.label} {...link} variant="plain" compact style={styles.link} />
+          ))}
+        </Row>
+      }
+      onPressQuestion={question =>
+        navigation.navigate('QuestionEditor', { questionId: question.id })
+      }
+    />
+  );
 }
+
+const styles = StyleSheet.create({ link: { paddingHorizontal: spacing.sm } });

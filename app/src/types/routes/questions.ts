@@ -1,3 +1,7 @@
 export type QuestionsRoutes = {
-  QuestionEditor: { questionId?: string } | undefined;
+  /** With `isCopy`, a new question starts from the text of `questionId`. */
+  QuestionEditor: { questionId?: string; isCopy?: boolean } | undefined;
+  Syllabus: undefined;
+  SyllabusChapter: { chapterId: string };
+  RemedyEditor: { topicId: string };
 };

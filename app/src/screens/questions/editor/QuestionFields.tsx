@@ -1,0 +1,94 @@
+import type { QuestionType } from '@ankpath/core/contract/questions';
+import { parseAnswerKey } from '@ankpath/core/rules/answerKeyText';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AnswerKeyField } from '../../../components/AnswerKeyField';
+import { ChoiceField } from '../../../components/ChoiceField';
+import { FormChoiceField, FormSwitchRow } from '../../../components/FormFields';
+import { Column, Divider } from '../../../components/Layout';
+import { QueryState } from '../../../components/QueryState';
+import { SyllabusPicker } from '../../../components/SyllabusPicker';
+import { useSyllabus } from '../../../hooks/queries/useSyllabus';
+import { DIFFICULTY_OPTIONS, getModeOptions, getTypeOptions } from '../questionOptions';
+import { MarkdownField, type EditorFieldProps } from './MarkdownField';
+import { OptionFields } from './OptionFields';
+
+export function QuestionFields(props: EditorFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { control, setValue, watch } = props.form;
+  const syllabus = useSyllabus();
+  const type = useController({ control, name: 'type' }).field;
+  const answer = useController({ control, name: 'answer' });
+  const topic = useController({ control, name: 'topicId' });
+
+  function changeType(nextType: QuestionType): void {
+    if (parseAnswerKey(answer.field.value, nextType) === null) {
+      setValue('answer', '');
+    }
+    type.onChange(nextType);
+  }
+
+  return (
+    <Column gap="md">
+      <ChoiceField
+        label={t('questions.fields.type')}
+        options={getTypeOptions(t)}
+        value={type.value}
+        onChange={changeType}
+      />
+      <MarkdownField
+        {...props}
+        name="stem"
+        label={t('questions.fields.stem')}
+        hint={t('questions.editor.formatHint')}
+      />
+      {type.value !== 'numeric' && <OptionFields {...props} />}
+      <AnswerKeyField
+        label={t('questions.fields.answer')}
+        type={type.value}
+        optionCount={watch('options').length}
+        value={answer.field.value}
+        onChange={answer.field.onChange}
+        error={answer.fieldState.error?.message}
+      />
+      <MarkdownField
+        {...props}
+        name="solution"
+        label={t('questions.view.solution')}
+        hint={t('questions.editor.solutionHint')}
+      />
+      <Divider />
+      <QueryState query={syllabus}>
+        {({ subjects }) => (
+          <SyllabusPicker
+            subjects={subjects}
+            level="topic"
+            value={topic.field.value}
+            onChange={topic.field.onChange}
+            error={topic.fieldState.error?.message}
+          />
+        )}
+      </QueryState>
+      <FormChoiceField
+        control={control}
+        name="difficulty"
+        label={t('questions.fields.difficulty')}
+        hint={t('questions.editor.difficultyHint')}
+        options={DIFFICULTY_OPTIONS}
+      />
+      <FormChoiceField
+        control={control}
+        name="mode"
+        label={t('questions.fields.mode')}
+        options={getModeOptions(t)}
+      />
+      <FormSwitchRow
+        control={control}
+        name="openForPractice"
+        label={t('questions.statuses.open')}
+        description={t('questions.editor.openHint')}
+      />
+    </Column>
+  );
+}
