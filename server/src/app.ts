@@ -8,11 +8,7 @@ import type { ServerContext } from './context';
 import { serveBrowserApp } from './http/browserApp';
 import { sendErrorReply } from './http/errorHandler';
 import { NotFoundError } from './http/errors';
-import {
-  registerLoadShedding,
-  registerRateLimit,
-  registerSecurityHeaders,
-} from './http/protection';
+import { API_SECURITY_HEADERS, registerLoadShedding, registerRateLimit } from './http/protection';
 import { createRouter } from './http/router';
 import { addAllRoutes } from './routes';
 
@@ -49,14 +45,12 @@ export async function createApp(context: ServerContext, options: AppOptions = {}
   http.setNotFoundHandler(() => {
     throw new NotFoundError('address');
   });
-  await registerSecurityHeaders(http);
 
   const routes: Route[] = [];
   await http.register(async api => {
     api.addHook('onSend', (_request, reply, payload, done) => {
       reply.header(SERVER_TIME_HEADER, context.clock.now().getTime());
-      // Siblings and classmates share devices, so no reply may stay in an HTTP cache.
-      reply.header('cache-control', 'no-store');
+      reply.headers(API_SECURITY_HEADERS);
       done(null, payload);
     });
     registerLoadShedding(api, context.pool);
@@ -68,8 +62,9 @@ export async function createApp(context: ServerContext, options: AppOptions = {}
     routes.push(...router.routes);
   });
 
-  if (options.browserBuildDirectory) {
-    await serveBrowserApp(http, options.browserBuildDirectory);
+  const { browserBuildDirectory } = options;
+  if (browserBuildDirectory) {
+    await http.register(pages => serveBrowserApp(pages, browserBuildDirectory));
   }
   return { http, routes };
 }

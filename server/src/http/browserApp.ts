@@ -1,8 +1,10 @@
 import { sep } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import { registerPageSecurityHeaders } from './protection';
 
 export async function serveBrowserApp(app: FastifyInstance, directory: string): Promise<void> {
+  await registerPageSecurityHeaders(app);
   await app.register(fastifyStatic, {
     root: directory,
     prefix: '/app',

@@ -1,7 +1,8 @@
 import { campusRoutes } from '@ankpath/core/contract/campuses';
 import { SERVER_TIME_HEADER } from '@ankpath/core/contract/route';
 import { test } from '@ankpath/dev/testing/fixtures';
-import { expect } from 'vitest';
+import { startTestServer } from '@ankpath/dev/testing/testServer';
+import { expect, onTestFinished } from 'vitest';
 
 const postLogin = (server, body) =>
   fetch(`${server.url}/auth/login`, {
@@ -19,10 +20,18 @@ test('replies carry security headers', async ({ server }) => {
   const { headers } = await fetch(`${server.url}/health`);
   expect(Object.fromEntries(headers)).toMatchObject({
     'cache-control': 'no-store',
-    'content-security-policy': expect.stringContaining("default-src 'self'"),
+    'content-security-policy': expect.stringContaining("default-src 'none'"),
     'strict-transport-security': expect.stringContaining('max-age='),
     'x-content-type-options': 'nosniff',
   });
+});
+
+test('pages of the browser app carry their own security policy', async () => {
+  const server = await startTestServer({ browserBuildDirectory: import.meta.dirname });
+  onTestFinished(server.stop);
+  const { status, headers } = await fetch(`${server.url}/app/http.test.ts`);
+  expect(status).toBe(200);
+  expect(headers.get('content-security-policy')).toContain("default-src 'self'");
 });
 
 test('an unknown path gets a code and a message', async ({ server }) => {

@@ -30,7 +30,16 @@ export function registerLoadShedding(app: FastifyInstance, pool: Pool): void {
   });
 }
 
-export async function registerSecurityHeaders(app: FastifyInstance): Promise<void> {
+/** For replies that are data. Helmet's full set, built anew per reply, is a tenth of a save's CPU. */
+export const API_SECURITY_HEADERS = {
+  // Siblings and classmates share devices, so no reply may stay in an HTTP cache.
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+};
+
+export async function registerPageSecurityHeaders(app: FastifyInstance): Promise<void> {
   await app.register(helmet, {
     contentSecurityPolicy: {
       directives: {
