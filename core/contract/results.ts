@@ -6,6 +6,7 @@ import type { EffectiveKey } from './corrections';
 import type { AnswerValue, QuestionType } from './questions';
 import type { RichDocument } from './richText';
 import { declareReply, defineRoute, STUDENTS } from './route';
+import type { PercentileTarget } from './series';
 import type { TestScope } from './tests';
 
 /** A question that lost marks belongs to the first class that fits, in this order. */
@@ -60,20 +61,12 @@ export interface RankGroup {
   name: string;
 }
 
-export interface PercentileGap {
-  percentile: number;
-  /** The lowest score that reaches `percentile`. */
-  cutoffScore: number;
-  /** 0 if the student has reached it. */
-  marksNeeded: number;
-}
-
 export interface Ranking extends Standing {
   /** Differs from the student's own score only while held answers are pending. */
   rankedScore: number;
   groups: (RankGroup & Standing)[];
   distribution: ScoreDistribution;
-  percentileGaps: PercentileGap[];
+  percentileTargets: PercentileTarget[];
 }
 
 export interface SubjectResult {

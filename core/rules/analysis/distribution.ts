@@ -1,16 +1,10 @@
-import type {
-  CohortComparison,
-  PercentileGap,
-  ScoreBucket,
-  ScoreDistribution,
-} from '../../contract/results';
+import type { CohortComparison, ScoreBucket, ScoreDistribution } from '../../contract/results';
 import { subtractMarks } from '../marks';
-import { computeStanding, countAttempts, type ScoreCount, type Standing } from '../ranks';
+import { countAttempts, type ScoreCount } from '../ranks';
 
 const TARGET_BUCKET_COUNT = 20;
 /** Wider buckets are a multiple of this many marks. */
 const BUCKET_WIDTH_STEP = 5;
-const GOAL_PERCENTILES = [90, 95, 99];
 
 /** The finished attempts of a test, a campus, a batch or a subject. There is at least one. */
 export interface CohortScores extends CohortComparison {
@@ -55,31 +49,4 @@ export function buildDistribution(
     highestScore: getHighestScore(scoreCounts),
     buckets: buildBuckets(scoreCounts, maxScore),
   };
-}
-
-/** The standing of every score that occurs, highest score first. */
-export function indexStandings(scoreCounts: readonly ScoreCount[]): Map<number, Standing> {
-  const rankedCount = countAttempts(scoreCounts);
-  const standings = new Map<number, Standing>();
-  let higherCount = 0;
-  for (const entry of [...scoreCounts].sort((left, right) => right.score - left.score)) {
-    standings.set(entry.score, computeStanding(higherCount, rankedCount));
-    higherCount += entry.attemptCount;
-  }
-  return standings;
-}
-
-/** The marks that would lift `score`, one of `scoreCounts`, to each goal percentile. */
-export function findPercentileGaps(
-  scoreCounts: readonly ScoreCount[],
-  score: number,
-): PercentileGap[] {
-  const standings = [...indexStandings(scoreCounts)];
-  return GOAL_PERCENTILES.map(percentile => {
-    const reachingScores = standings
-      .filter(([, standing]) => standing.percentile >= percentile)
-      .map(([reachingScore]) => reachingScore);
-    const cutoffScore = Math.min(...reachingScores);
-    return { percentile, cutoffScore, marksNeeded: Math.max(0, subtractMarks(cutoffScore, score)) };
-  });
 }

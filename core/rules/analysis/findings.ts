@@ -1,15 +1,10 @@
 import type { Marking } from '../../contract/attempts';
 import type { Finding, LossClass } from '../../contract/results';
+import { groupBy } from '../collections';
 import { sumMarks } from '../marks';
 import { findStanding, type ScoreCount } from '../ranks';
 import type { ClassifiedQuestion } from './losses';
-import {
-  getQuestionIds,
-  groupItems,
-  summarizeQuestions,
-  sumMarksLost,
-  type NameLookup,
-} from './questions';
+import { getQuestionIds, summarizeQuestions, sumMarksLost, type NameLookup } from './questions';
 import { listAnswerChanges } from './timeline';
 
 const MAX_FINDING_COUNT = 3;
@@ -41,7 +36,7 @@ function describeAnswerChanges({ questions, marking }: FindingsInput): Finding {
 
 /** Empty unless one of several chapters lost more than every other. */
 function describeCostliestChapter({ questions, marking, getName }: FindingsInput): Finding[] {
-  const chapterGroups = groupItems(questions, question => question.chapterId);
+  const chapterGroups = groupBy(questions, question => question.chapterId);
   const [first, second] = Array.from(chapterGroups, ([chapterId, members]) => ({
     kind: 'costliestChapter' as const,
     chapterName: getName(chapterId),

@@ -1,9 +1,9 @@
 import type { Marking } from '../../contract/attempts';
 import { LOSS_CLASSES, type Loss, type LossClass, type TopicLoss } from '../../contract/results';
+import { groupBy } from '../collections';
 import { sumMarks } from '../marks';
 import {
   getQuestionIds,
-  groupItems,
   sumMarksLost,
   wasOpened,
   type AnalysedQuestion,
@@ -105,7 +105,7 @@ export function findCostliestTopics(
   getName: NameLookup,
 ): TopicLoss[] {
   const costlyQuestions = questions.filter(question => question.marksLost > 0);
-  const topicGroups = groupItems(costlyQuestions, question => question.topicId);
+  const topicGroups = groupBy(costlyQuestions, question => question.topicId);
   return Array.from(topicGroups, ([topicId, members]) => ({
     topicId,
     topicName: getName(topicId),

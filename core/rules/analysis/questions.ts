@@ -21,23 +21,6 @@ export interface AnalysedQuestion extends ScoringQuestion {
 /** Returns the name of a chapter or a topic of the paper. */
 export type NameLookup = (id: string) => string;
 
-/** Keys are in order of first appearance. */
-export function groupItems<Item, Key>(
-  items: readonly Item[],
-  getKey: (item: Item) => Key,
-): Map<Key, [Item, ...Item[]]> {
-  const groups = new Map<Key, [Item, ...Item[]]>();
-  for (const item of items) {
-    const group = groups.get(getKey(item));
-    if (group) {
-      group.push(item);
-    } else {
-      groups.set(getKey(item), [item]);
-    }
-  }
-  return groups;
-}
-
 export function getQuestionIds(questions: readonly { id: string }[]): string[] {
   return questions.map(question => question.id);
 }

@@ -9,17 +9,18 @@ import type {
   ResultTest,
   SubjectResult,
 } from '../../contract/results';
+import { groupBy } from '../collections';
 import { multiplyMarks } from '../marks';
 import { findStanding } from '../ranks';
 import { getMarksLost } from '../scoring';
+import { findPercentileTargets } from '../series';
 import { listCorrectionEffects, type KeyCorrection } from './corrections';
-import { buildDistribution, findPercentileGaps, type CohortScores } from './distribution';
+import { buildDistribution, type CohortScores } from './distribution';
 import { listFindings } from './findings';
 import { classifyQuestions, findCostliestTopics, listLosses, type CohortStats } from './losses';
 import { poolSmallGroups } from './pooling';
 import {
   getQuestionIds,
-  groupItems,
   summarizeQuestions,
   type AnalysedQuestion,
   type NameLookup,
@@ -60,7 +61,7 @@ function buildRanking(input: ResultInput, maxScore: number): Ranking | null {
       return groupStanding ? [{ ...group, ...groupStanding }] : [];
     }),
     distribution: buildDistribution(cohort, maxScore),
-    percentileGaps: findPercentileGaps(cohort.scoreCounts, ranked.score),
+    percentileTargets: findPercentileTargets(cohort.scoreCounts, ranked.score),
   };
 }
 
@@ -77,7 +78,7 @@ function splitQuestions(
   questions: readonly AnalysedQuestion[],
   field: 'subjectId' | 'chapterId',
 ): AnalysedQuestion[][] {
-  const parts = [...groupItems(questions, question => question[field]).values()];
+  const parts = [...groupBy(questions, question => question[field]).values()];
   return input.released ? parts : poolSmallGroups(parts);
 }
 
@@ -123,10 +124,10 @@ function buildAnalysis(input: ResultInput, released: ReleasedData, score: number
       questions.map(question => ({ ...question, marksLost: getMarksLost(question.outcome, test) })),
       getName,
     ),
-    difficulties: [...groupItems(questions, question => question.difficulty)]
+    difficulties: [...groupBy(questions, question => question.difficulty)]
       .sort(([left], [right]) => left - right)
       .map(([difficulty, members]) => ({ difficulty, ...summarizeQuestions(members, test) })),
-    questionTypes: [...groupItems(questions, question => question.type)]
+    questionTypes: [...groupBy(questions, question => question.type)]
       .sort(([left], [right]) => QUESTION_TYPES.indexOf(left) - QUESTION_TYPES.indexOf(right))
       .map(([type, members]) => ({ type, ...summarizeQuestions(members, test) })),
     answerChanges: listAnswerChanges(questions, test),

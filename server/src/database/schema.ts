@@ -8,7 +8,6 @@ import type { ImportTables } from '../imports/tables';
 import type { LibraryTables } from '../library/tables';
 import type { PracticeTables } from '../practice/tables';
 import type { QuestionTables } from '../questions/tables';
-import type { ResultTables } from '../results/tables';
 import type { ScoringTables } from '../scoring/tables';
 import type { SeriesTables } from '../series/tables';
 import type { SyllabusTables } from '../syllabus/tables';
@@ -28,7 +27,6 @@ export interface Tables
     LibraryTables,
     PracticeTables,
     QuestionTables,
-    ResultTables,
     ScoringTables,
     SeriesTables,
     SyllabusTables,

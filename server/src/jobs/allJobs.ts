@@ -1,13 +1,11 @@
 import { DELETION_JOBS } from '../deletion/jobs';
 import { IMPORT_JOBS } from '../imports/jobs';
-import { RESULT_JOBS } from '../results/jobs';
 import { SCORING_JOBS } from '../scoring/jobs';
 import { SERIES_JOBS } from '../series/jobs';
 import type { Job } from './job';
 
 export const ALL_JOBS: Job[] = [
   ...SCORING_JOBS,
-  ...RESULT_JOBS,
   ...SERIES_JOBS,
   ...IMPORT_JOBS,
   ...DELETION_JOBS,

@@ -1,0 +1,16 @@
+/** Keys are in order of first appearance. Node 20 has no Map.groupBy. */
+export function groupBy<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, [Item, ...Item[]]> {
+  const groups = new Map<Key, [Item, ...Item[]]>();
+  for (const item of items) {
+    const group = groups.get(getKey(item));
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(getKey(item), [item]);
+    }
+  }
+  return groups;
+}

@@ -1,3 +1,0 @@
-import type { Job } from '../jobs/job';
-
-export const RESULT_JOBS: Job[] = [];

@@ -1,0 +1,86 @@
+import type { Participation, ParticipationStatus } from '@ankpath/core/contract/testResults';
+import { sql, type RawBuilder } from 'kysely';
+import { anyUuid } from '../database/arrays';
+import type { Database } from '../database/connection';
+import type { TestRow } from '../tests/tables';
+
+interface ParticipationCount {
+  groupId: string;
+  status: ParticipationStatus;
+  studentCount: number;
+}
+
+const ATTEMPT_STATUS = sql`case when score is null then 'inProgress' else 'submitted' end`;
+
+function isInAudience(test: TestRow): RawBuilder<boolean> {
+  if (test.scope === 'college') {
+    return sql`users.id in (
+      select user_id from test_batches join batch_members using (batch_id) where test_id = ${test.id}
+    )`;
+  }
+  // Students of another stream may sit a series test, but are not absent from it.
+  return sql`(users.stream <> (select stream from series where id = ${test.seriesId})) is not true`;
+}
+
+/** A condition on `users`: students who were expected at `test` and have not started it. */
+export function isAbsentFrom(test: TestRow): RawBuilder<boolean> {
+  return sql`(
+    users.role = 'student' and users.active and users.created_at < ${test.endAt}
+    and ${isInAudience(test)}
+    and not exists (select from attempts where test_id = ${test.id} and student_id = users.id)
+  )`;
+}
+
+async function countByCampus(db: Database, test: TestRow): Promise<ParticipationCount[]> {
+  const { rows } = await sql<ParticipationCount>`
+    select campus_id as group_id, ${ATTEMPT_STATUS} as status, count(*) as student_count
+    from attempts where test_id = ${test.id} group by 1, 2
+    union all
+    select campus_id, 'absent', count(*)
+    from users where ${isAbsentFrom(test)} group by 1`.execute(db);
+  return rows;
+}
+
+async function countByBatch(
+  db: Database,
+  test: TestRow,
+  batchIds: string[],
+): Promise<ParticipationCount[]> {
+  if (batchIds.length === 0) {
+    return [];
+  }
+  const { rows } = await sql<ParticipationCount>`
+    select batch_id as group_id, ${ATTEMPT_STATUS} as status, count(*) as student_count
+    from attempts, unnest(batch_ids) as batch_id
+    where test_id = ${test.id} and batch_ids && ${batchIds}::uuid[] group by 1, 2
+    union all
+    select batch_id, 'absent', count(*)
+    from users join batch_members on user_id = users.id
+    where batch_id = ${anyUuid(batchIds)} and ${isAbsentFrom(test)} group by 1`.execute(db);
+  return rows;
+}
+
+function sumCounts(counts: ParticipationCount[]): Participation {
+  const participation = { submitted: 0, inProgress: 0, absent: 0 };
+  for (const { status, studentCount } of counts) {
+    participation[status] += studentCount;
+  }
+  return participation;
+}
+
+/** The returned function takes the ID of `test` itself, of any campus, or one of `batchIds`. */
+export async function loadParticipation(
+  db: Database,
+  test: TestRow,
+  batchIds: string[],
+): Promise<(groupId: string) => Participation> {
+  const [campusCounts, batchCounts] = await Promise.all([
+    countByCampus(db, test),
+    countByBatch(db, test, batchIds),
+  ]);
+  const counts = [...campusCounts, ...batchCounts];
+  return groupId =>
+    sumCounts(
+      groupId === test.id ? campusCounts : counts.filter(count => count.groupId === groupId),
+    );
+}

@@ -1,0 +1,103 @@
+import type { Timestamp } from '@ankpath/core/contract/common';
+import type { Review, ReviewFeedback, ReviewQuestion } from '@ankpath/core/contract/results';
+import type { Actor } from '@ankpath/core/rules/access';
+import { listCorrectionEffects } from '@ankpath/core/rules/analysis/corrections';
+import { classifyQuestions } from '@ankpath/core/rules/analysis/losses';
+import type { AnalysedQuestion } from '@ankpath/core/rules/analysis/questions';
+import { getReplacedChoice } from '@ankpath/core/rules/analysis/timeline';
+import { getMarks, markQuestion } from '@ankpath/core/rules/scoring';
+import { getMarkedAttempt } from '../attempts/markedAttempt';
+import type { ServerContext } from '../context';
+import { getBriefing } from '../tests/listTests';
+import { getPaperContents } from '../tests/paperContent';
+import { getPaperKey, type PaperKey } from '../tests/paperKey';
+import { attachGlyphs } from '../typesetting/glyphs';
+import { loadNameLookup } from './names';
+import { getReleasedData } from './releasedData';
+
+interface AnswerSheet {
+  key: PaperKey;
+  questions: AnalysedQuestion[];
+  solutionsAt: Timestamp;
+  areSolutionsOut: boolean;
+}
+
+interface PaperFeedback {
+  comparedCount: number;
+  /** In paper order. */
+  questions: Omit<ReviewFeedback, 'solution'>[];
+}
+
+async function getPaperFeedback(
+  context: ServerContext,
+  { key, questions }: AnswerSheet,
+): Promise<PaperFeedback> {
+  const [{ stats, corrections }, getName] = await Promise.all([
+    getReleasedData(context, key.id),
+    loadNameLookup(context.db, key),
+  ]);
+  return {
+    comparedCount: stats?.attemptCount ?? 0,
+    questions: classifyQuestions(questions, key.durationMin, stats).map(question => ({
+      accepted: question.accepted,
+      dropped: question.dropped,
+      outcome: question.outcome,
+      marks: getMarks(question.outcome, key),
+      lossClass: question.lossClass,
+      firstChoice: getReplacedChoice(question.answer),
+      topicName: getName(question.topicId),
+      parTimeSec: question.baseline.parTimeSec,
+      correctCount: question.baseline.correctCount,
+      corrections: listCorrectionEffects(question, corrections, key),
+    })),
+  };
+}
+
+function buildEmptyReview({ key, solutionsAt, areSolutionsOut }: AnswerSheet): Review {
+  const { id: testId, title, durationMin, correctMarks, wrongMarks, sections } = key;
+  const header = { testId, title, durationMin, correctMarks, wrongMarks, sections };
+  return { ...header, solutionsAt, areSolutionsOut, comparedCount: 0, questions: [], glyphs: {} };
+}
+
+async function buildReview(context: ServerContext, sheet: AnswerSheet): Promise<Review> {
+  const [contents, paperFeedback] = await Promise.all([
+    getPaperContents(context.db, sheet.key.id),
+    sheet.areSolutionsOut ? getPaperFeedback(context, sheet) : null,
+  ]);
+  const questions = contents.map((content, index): ReviewQuestion => {
+    const { id, type, subjectId, stem, options, solution } = content;
+    const { value = null, timeSec = 0, marked = false } = sheet.questions[index]?.answer ?? {};
+    const questionFeedback = paperFeedback?.questions[index];
+    const feedback = questionFeedback ? { ...questionFeedback, solution } : null;
+    return { id, type, subjectId, stem, options, value, timeSec, marked, feedback };
+  });
+  const comparedCount = paperFeedback?.comparedCount ?? 0;
+  return attachGlyphs(context.db, { ...buildEmptyReview(sheet), comparedCount, questions });
+}
+
+export async function getReview(
+  context: ServerContext,
+  student: Actor,
+  attemptId: string,
+): Promise<Review> {
+  const markedAttempt = await getMarkedAttempt(context, student, attemptId);
+  return buildReview(context, { ...markedAttempt, solutionsAt: markedAttempt.attempt.solutionsAt });
+}
+
+/** The review of a blank paper. A student who has not sat it gets no question before release. */
+export async function getTestSolutions(
+  context: ServerContext,
+  student: Actor,
+  testId: string,
+): Promise<Review> {
+  const { solutionsAt } = await getBriefing(context, student, testId);
+  const key = await getPaperKey(context.db, testId);
+  const questions = key.questions.map(question => ({
+    ...question,
+    answer: null,
+    outcome: markQuestion(null, question),
+  }));
+  const areSolutionsOut = context.clock.now() >= new Date(solutionsAt);
+  const sheet = { key, questions, solutionsAt, areSolutionsOut };
+  return areSolutionsOut ? buildReview(context, sheet) : buildEmptyReview(sheet);
+}

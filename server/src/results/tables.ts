@@ -1,1 +1,0 @@
-export type ResultTables = Record<never, never>;
