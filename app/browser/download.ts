@@ -2,13 +2,14 @@ import axios from 'axios';
 import { ApiError, createDownloadError } from '../src/services/api/apiError';
 import type { Download } from '../src/types/adapters';
 
-export async function downloadBlob({ url, headers, onProgress }: Download): Promise<Blob> {
+export async function downloadBlob({ url, headers, signal, onProgress }: Download): Promise<Blob> {
   const { status, data } = await axios
     .get<Blob>(url, {
       headers,
+      signal,
       responseType: 'blob',
       validateStatus: null,
-      onDownloadProgress: event => onProgress?.(event.progress ?? 0),
+      onDownloadProgress: event => onProgress(event.progress ?? 0),
     })
     .catch(() => {
       throw new ApiError('offline');

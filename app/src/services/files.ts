@@ -10,6 +10,9 @@ import { getAdapters } from './adapters';
 import { getSessionToken, reportUnauthorized } from './api';
 import { ApiError } from './api/apiError';
 
+/** A download has no total timeout. It is aborted after this long without progress. */
+export const STALL_TIMEOUT_MS = 30_000;
+
 const pendingLoads = new Map<string, Promise<string>>();
 
 /** Returns the path and query string of a route that replies with a file. */
@@ -27,18 +30,30 @@ function toCacheKey(path: string): string {
 async function runDownload<Result>(
   path: string,
   transferFile: (download: Download) => Promise<Result>,
+  onProgress?: Download['onProgress'],
 ): Promise<Result> {
   const token = getSessionToken();
+  const abortController = new AbortController();
+  const startStallTimer = () => setTimeout(() => abortController.abort(), STALL_TIMEOUT_MS);
+  let stallTimer = startStallTimer();
   try {
     return await transferFile({
       url: getAdapters().settings.apiUrl + path,
       headers: token === null ? {} : { Authorization: `Bearer ${token}` },
+      signal: abortController.signal,
+      onProgress(fraction) {
+        clearTimeout(stallTimer);
+        stallTimer = startStallTimer();
+        onProgress?.(fraction);
+      },
     });
   } catch (error) {
     if (token !== null && error instanceof ApiError && error.status === 401) {
       reportUnauthorized(token);
     }
     throw error;
+  } finally {
+    clearTimeout(stallTimer);
   }
 }
 
@@ -50,11 +65,11 @@ export function findCachedFile(path: string): Promise<string | null> {
 /** Returns a local URI for the file at `path`, and downloads it first unless it is cached. */
 export function loadCachedFile(path: string, onProgress?: Download['onProgress']): Promise<string> {
   const storeFile = (download: Download): Promise<string> =>
-    getAdapters().fileCache.downloadFile(toCacheKey(path), { ...download, onProgress });
+    getAdapters().fileCache.downloadFile(toCacheKey(path), download);
   const load =
     pendingLoads.get(path) ??
     findCachedFile(path)
-      .then(uri => uri ?? runDownload(path, storeFile))
+      .then(uri => uri ?? runDownload(path, storeFile, onProgress))
       .finally(() => pendingLoads.delete(path));
   pendingLoads.set(path, load);
   return load;
@@ -66,8 +81,5 @@ export function removeCachedFile(path: string): Promise<void> {
 
 /** Downloads the file at `path` to a location that the user chooses. False if they cancel. */
 export function saveExport(path: string, fileName: string): Promise<boolean> {
-  const safeFileName = fileName.replace(/[\\/:*?"<>|]/g, '-');
-  return runDownload(path, download =>
-    getAdapters().fileSaver.saveDownload(safeFileName, download),
-  );
+  return runDownload(path, download => getAdapters().fileSaver.saveDownload(fileName, download));
 }

@@ -39,8 +39,9 @@ export interface GradientProps {
 export interface Download {
   url: string;
   headers: Record<string, string>;
-  /** `fraction` runs from 0 to 1. */
-  onProgress?: (fraction: number) => void;
+  signal: AbortSignal;
+  /** `fraction` runs from 0 to 1, and stays 0 if the size is unknown. */
+  onProgress: (fraction: number) => void;
 }
 
 export interface FileCache {

@@ -1,0 +1,26 @@
+// Hermes lacks Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+import { createApp } from '../src/createApp';
+import { createCrashReporter } from './crashReporter';
+import { DatePicker } from './DatePicker';
+import { fileSaver, pickFile } from './documents';
+import { fileCache } from './fileCache';
+import { Gradient } from './Gradient';
+import { PdfView } from './PdfView';
+import { readSettings } from './settings';
+
+export const App = createApp({
+  settings: readSettings(),
+  PdfView,
+  DatePicker,
+  Gradient,
+  fileCache,
+  fileSaver,
+  crashReporter: createCrashReporter(),
+  pickFile,
+  keepScreenAwake() {
+    activateKeepAwake();
+    return deactivateKeepAwake;
+  },
+});

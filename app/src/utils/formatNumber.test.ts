@@ -1,0 +1,17 @@
+import { formatMarkingScheme, formatNumber } from './formatNumber';
+
+test.each([
+  [100000, '1,00,000'],
+  [-1.5, '−1.5'],
+  [-0.001, '0'],
+  [0.1 + 0.2, '0.3'],
+])('formatNumber(%d) is %s', (value, expected) => {
+  expect(formatNumber(value)).toBe(expected);
+});
+
+test.each([
+  [4, -1, '+4 / −1'],
+  [2, 0, '+2 / 0'],
+])('formatMarkingScheme(%d, %d) is %s', (correctMarks, wrongMarks, expected) => {
+  expect(formatMarkingScheme(correctMarks, wrongMarks)).toBe(expected);
+});
