@@ -1,4 +1,4 @@
-import { splitIntoChunks } from '@ankpath/server/collections';
+import { splitIntoChunks } from '@ankpath/core/rules/collections';
 import type { ServerContext } from '@ankpath/server/context';
 
 const CONNECTION_COUNT = 3;

@@ -1,9 +1,9 @@
 import type { Answer } from '@ankpath/core/contract/attempts';
 import type { Timestamp } from '@ankpath/core/contract/common';
 import type { AnswerValue } from '@ankpath/core/contract/questions';
+import { groupBy } from '@ankpath/core/rules/collections';
 import type { Responses } from '@ankpath/core/rules/scoring';
 import { sql, type RawBuilder } from 'kysely';
-import { groupBy } from '../collections';
 import { anyUuid } from '../database/arrays';
 import type { Database } from '../database/connection';
 import type { AnswerChange } from './answerChanges';

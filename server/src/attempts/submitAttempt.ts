@@ -4,9 +4,9 @@ import {
   type SubmitInput,
 } from '@ankpath/core/contract/attempts';
 import type { Actor } from '@ankpath/core/rules/access';
+import { groupBy } from '@ankpath/core/rules/collections';
 import { getAttemptSolutionsAt } from '@ankpath/core/rules/release';
 import { getSubmitOutcome, isSubmitTooLate } from '@ankpath/core/rules/submit';
-import { groupBy } from '../collections';
 import type { ServerContext } from '../context';
 import { defineBatchedOperation } from '../database/batching';
 import type { Database } from '../database/connection';

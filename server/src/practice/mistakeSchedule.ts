@@ -1,6 +1,6 @@
+import { groupBy } from '@ankpath/core/rules/collections';
 import { scheduleMistake } from '@ankpath/core/rules/mistakes';
 import { sql } from 'kysely';
-import { groupBy } from '../collections';
 import type { Clock, ServerContext } from '../context';
 import { anyUuid } from '../database/arrays';
 import type { Database } from '../database/connection';

@@ -6,6 +6,7 @@ import type {
 } from '@ankpath/core/contract/attempts';
 import type { PageQuery } from '@ankpath/core/contract/common';
 import type { Actor } from '@ankpath/core/rules/access';
+import { splitIntoChunks } from '@ankpath/core/rules/collections';
 import { subtractMarks } from '@ankpath/core/rules/marks';
 import { getMarks, markQuestion, type Responses } from '@ankpath/core/rules/scoring';
 import { canDecideHeldAnswers, canReadPaper } from '@ankpath/core/rules/tests';
@@ -16,7 +17,6 @@ import { lockAttempts } from '../attempts/lockAttempts';
 import { readPendingChanges, readResponses } from '../attempts/readAnswers';
 import type { AttemptRow } from '../attempts/tables';
 import { upsertAnswers } from '../attempts/upsertAnswers';
-import { splitIntoChunks } from '../collections';
 import type { ServerContext } from '../context';
 import { anyUuid } from '../database/arrays';
 import type { Database } from '../database/connection';

@@ -1,5 +1,5 @@
+import { splitIntoChunks } from '@ankpath/core/rules/collections';
 import { sql, type RawBuilder } from 'kysely';
-import { splitIntoChunks } from '../collections';
 import type { Database } from '../database/connection';
 import type { Job } from '../jobs/job';
 import { releaseQuestionsJob } from '../tests/release';

@@ -1,9 +1,9 @@
+import { splitIntoChunks } from '@ankpath/core/rules/collections';
 import { selectTopScoreCounts } from '@ankpath/core/rules/ranks';
 import { getEarlierTime } from '@ankpath/core/rules/submit';
 import { SECOND_MS } from '@ankpath/core/rules/time';
 import { sql } from 'kysely';
 import { readResponses } from '../attempts/readAnswers';
-import { splitIntoChunks } from '../collections';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { acquireTransactionLock } from '../database/locks';

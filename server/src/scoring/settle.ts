@@ -1,7 +1,7 @@
+import { groupBy, splitIntoChunks } from '@ankpath/core/rules/collections';
 import pLimit from 'p-limit';
 import { lockAttempts } from '../attempts/lockAttempts';
 import type { AttemptRow } from '../attempts/tables';
-import { groupBy, splitIntoChunks } from '../collections';
 import type { ServerContext } from '../context';
 import { defineBatchedOperation } from '../database/batching';
 import { NotFoundError } from '../http/errors';

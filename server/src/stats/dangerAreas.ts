@@ -7,6 +7,7 @@ import {
   PATTERN_SAMPLE_SIZE,
   type TimedAnswer,
 } from '@ankpath/core/rules/answerPatterns';
+import { groupBy } from '@ankpath/core/rules/collections';
 import { sumMarks } from '@ankpath/core/rules/marks';
 import { getExamPaceSec } from '@ankpath/core/rules/practice';
 import {
@@ -16,7 +17,6 @@ import {
   sortByLoss,
 } from '@ankpath/core/rules/topics';
 import { sql } from 'kysely';
-import { groupBy } from '../collections';
 import type { ServerContext } from '../context';
 import { anyUuid } from '../database/arrays';
 import type { Database } from '../database/connection';

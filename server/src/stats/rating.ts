@@ -1,5 +1,6 @@
 import type { CalendarDate, List } from '@ankpath/core/contract/common';
 import type { AnswerCounts, CurrentRating, DailyRating } from '@ankpath/core/contract/stats';
+import { groupBy } from '@ankpath/core/rules/collections';
 import {
   computeAverageMastery,
   computePlanPercent,
@@ -8,7 +9,6 @@ import {
   HISTORY_DAYS,
 } from '@ankpath/core/rules/rating';
 import { addDays, listLastDates, toIndiaDate } from '@ankpath/core/rules/time';
-import { groupBy } from '../collections';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { settleStudentAttempts } from '../scoring/settle';

@@ -1,10 +1,10 @@
 import type { List } from '@ankpath/core/contract/common';
 import type { Accuracy, AnswerCounts, SubjectAccuracy } from '@ankpath/core/contract/stats';
+import { groupBy } from '@ankpath/core/rules/collections';
 import { HISTORY_DAYS } from '@ankpath/core/rules/rating';
 import { listLastDates, toIndiaDate } from '@ankpath/core/rules/time';
 import { computeMastery, sumAnswerCounts } from '@ankpath/core/rules/topics';
 import { sql } from 'kysely';
-import { groupBy } from '../collections';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { settleStudentAttempts } from '../scoring/settle';

@@ -1,6 +1,6 @@
 import type { EffectiveKey } from '@ankpath/core/contract/corrections';
+import { groupBy } from '@ankpath/core/rules/collections';
 import { getEffectiveKey } from '@ankpath/core/rules/scoring';
-import { groupBy } from '../collections';
 import type { Database } from '../database/connection';
 import { getFrozenTest, type FrozenQuestion, type FrozenTest } from './frozenTest';
 

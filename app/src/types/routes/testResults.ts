@@ -1,3 +1,4 @@
 export type TestResultsRoutes = {
   TestResults: { testId: string };
+  LateSubmits: { testId: string };
 };

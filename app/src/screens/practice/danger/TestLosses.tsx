@@ -30,7 +30,7 @@ function TestLossRow({ loss }: { loss: TestLoss }): ReactElement {
       icon={ClipboardList}
       title={testTitle}
       subtitle={`${marksText} · ${describeQuestionCount(questionIds.length)}`}
-      onPress={() => navigation.navigate('Review', { attemptId, questionIds })}
+      onPress={() => navigation.navigate('Review', { attemptId, selection: { questionIds } })}
     />
   );
 }
