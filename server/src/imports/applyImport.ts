@@ -1,12 +1,13 @@
 import type { Import, ImportKind } from '@ankpath/core/contract/imports';
 import type { Actor } from '@ankpath/core/rules/access';
 import { getUser } from '../accounts/userQueries';
+import { splitIntoChunks } from '../collections';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { acquireTransactionLock } from '../database/locks';
 import { ConflictError, ForbiddenError, HttpError } from '../http/errors';
 import { enqueueJob, type Job } from '../jobs/job';
-import { splitIntoChunks, type Importer, type ImportRow } from './importer';
+import { INSERT_CHUNK_SIZE, type Importer, type ImportRow } from './importer';
 import {
   findImportIds,
   findImportInStatus,
@@ -52,7 +53,7 @@ async function commitRows(
   if (conflicts[0]) {
     throw new ConflictError('import_conflict', `Row ${conflicts[0].row}: ${conflicts[0].message}`);
   }
-  for (const chunk of splitIntoChunks(newRows)) {
+  for (const chunk of splitIntoChunks(newRows, INSERT_CHUNK_SIZE)) {
     await importer.insertRows(scope, chunk, record.id);
   }
   const hasPasswordSheet = record.kind === 'users' && newRows.length > 0;

@@ -47,11 +47,5 @@ export interface Importer<Input extends object = object, Prepared extends Input 
   insertRows(scope: ImportScope, rows: ImportRow<Prepared>[], importId: string): Promise<void>;
 }
 
-const INSERT_CHUNK_SIZE = 250;
-
 /** Keeps each statement under PostgreSQL's parameter limit, and quick to serialise. */
-export function splitIntoChunks<Row>(rows: Row[]): Row[][] {
-  return Array.from({ length: Math.ceil(rows.length / INSERT_CHUNK_SIZE) }, (_, index) =>
-    rows.slice(index * INSERT_CHUNK_SIZE, (index + 1) * INSERT_CHUNK_SIZE),
-  );
-}
+export const INSERT_CHUNK_SIZE = 250;

@@ -5,9 +5,10 @@ import {
   type ImportProblem,
 } from '@ankpath/core/contract/imports';
 import type { Actor } from '@ankpath/core/rules/access';
+import { splitIntoChunks } from '../collections';
 import type { ServerContext } from '../context';
 import { InvalidInputError } from '../http/errors';
-import { splitIntoChunks, type Importer, type ImportRow } from './importer';
+import { INSERT_CHUNK_SIZE, type Importer, type ImportRow } from './importer';
 import { getExpiryTime } from './importRecords';
 import { createCellReader, readTable, type Table } from './spreadsheets/readTable';
 
@@ -76,7 +77,7 @@ export async function previewImport<Input extends object>(
       })
       .returning('id')
       .executeTakeFirstOrThrow();
-    for (const chunk of splitIntoChunks(problems.length === 0 ? newRows : [])) {
+    for (const chunk of splitIntoChunks(problems.length === 0 ? newRows : [], INSERT_CHUNK_SIZE)) {
       await db
         .insertInto('importRows')
         .values(chunk.map(row => ({ ...row, importId: id, input: JSON.stringify(row.input) })))

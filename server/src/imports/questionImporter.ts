@@ -1,6 +1,7 @@
 import type { QuestionInput } from '@ankpath/core/contract/questions';
 import { STAFF } from '@ankpath/core/contract/route';
 import { formatAnswerKey } from '@ankpath/core/rules/answerKeyText';
+import { groupBy } from '../collections';
 import {
   computeFingerprint,
   prepareQuestion,
@@ -29,19 +30,14 @@ export const questionImporter: Importer<QuestionInput, PreparedQuestion> = {
       .where(eb => eb('fingerprint', '=', eb.fn.any(eb.val(rows.map(row => row.rowKey)))))
       .where(isQuestionReadableBy(actor, now))
       .execute();
-    const answersByKey = new Map<string, string[]>();
-    for (const { fingerprint, answer } of storedQuestions) {
-      answersByKey.set(fingerprint, [
-        ...(answersByKey.get(fingerprint) ?? []),
-        formatAnswerKey(answer),
-      ]);
-    }
-    const conflictingRows = rows.filter(({ rowKey, input }) => {
-      const storedAnswers = answersByKey.get(rowKey);
-      return storedAnswers && !storedAnswers.includes(formatAnswerKey(input.answer));
-    });
+    const storedByKey = groupBy(storedQuestions, question => question.fingerprint);
+    const conflictingRows = rows.filter(({ rowKey, input }) =>
+      storedByKey
+        .get(rowKey)
+        ?.every(({ answer }) => formatAnswerKey(answer) !== formatAnswerKey(input.answer)),
+    );
     return {
-      newRows: rows.filter(row => !answersByKey.has(row.rowKey)),
+      newRows: rows.filter(row => !storedByKey.has(row.rowKey)),
       conflicts: conflictingRows.map(({ rowNumber }) => ({
         row: rowNumber,
         message:

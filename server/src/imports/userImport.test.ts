@@ -62,6 +62,7 @@ describe('preview', () => {
     ['2.4E+11,Kabir,Student,JEE,,', 'shortened this college ID to "2.4E+11"'],
     ['123,Kabir,Student,JEE,,', 'at least 4 characters'],
     ['PN0002,??? ????,Student,JEE,,', 'lost its letters'],
+    ['PN0002,Kabir\uFFFD,Student,JEE,,', 'unreadable character'],
     ['PN0002,#NAME?,Student,JEE,,', 'spreadsheet error #NAME?'],
     ['PN0002,Kabir,Head office,,,', 'not one of: Student, Teacher, Admin'],
     ['PN0002,Kabir,Student,,,', 'Choose a stream'],

@@ -1,19 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Button } from '../Button';
-import { ErrorText } from '../ErrorText';
 import { Sheet } from '../Sheet';
+import { SubmitButton, type SubmitState } from '../SubmitButton';
 import { DiscardDialog } from '../UnsavedChangesGuard/DiscardDialog';
 
 interface FormSheetProps {
   title: string;
   /** The result of `useSchemaForm`. */
-  form: {
-    submitForm: () => void;
-    isSubmitting: boolean;
-    submitError: string | undefined;
-    hasUnsavedChanges: boolean;
-  };
+  form: SubmitState & { hasUnsavedChanges: boolean };
   submitLabel?: string;
   /** Stays above the submit button. */
   summary?: ReactNode;
@@ -30,17 +23,11 @@ export function FormSheet({
   onClose,
   children,
 }: FormSheetProps): ReactElement {
-  const { t } = useTranslation();
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const footer = (
     <>
       {summary}
-      <ErrorText message={form.submitError} />
-      <Button
-        label={submitLabel ?? t('common.save')}
-        loading={form.isSubmitting}
-        onPress={form.submitForm}
-      />
+      <SubmitButton form={form} label={submitLabel} />
     </>
   );
   return (

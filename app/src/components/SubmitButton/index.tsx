@@ -3,9 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
 import { ErrorText } from '../ErrorText';
 
+export interface SubmitState {
+  submitForm: () => void;
+  isSubmitting: boolean;
+  submitError: string | undefined;
+}
+
 interface SubmitButtonProps {
   /** The result of `useSchemaForm`. */
-  form: { submitForm: () => void; isSubmitting: boolean; submitError: string | undefined };
+  form: SubmitState;
   /** Defaults to Save. */
   label?: string;
 }

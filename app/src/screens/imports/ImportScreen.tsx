@@ -34,9 +34,10 @@ export function ImportScreen({ route }: ScreenProps<'Import'>): ReactElement {
     }
   }
 
-  return (
-    <Page title={t(`imports.titles.${kind}`)} onRefresh={imports.refetch}>
-      {preview.data ? (
+  const title = t(`imports.titles.${kind}`);
+  if (preview.data) {
+    return (
+      <Page title={title}>
         <FilePreview
           kind={kind}
           fileName={preview.variables.name}
@@ -44,37 +45,40 @@ export function ImportScreen({ route }: ScreenProps<'Import'>): ReactElement {
           onChooseFile={chooseFile}
           onClose={preview.reset}
         />
-      ) : (
-        <Card title={t('imports.start')}>
-          <Text>{t(`imports.intro.${kind}`)}</Text>
-          <Text variant="caption" color="textMuted">
-            {t('imports.limits', {
-              rows: formatNumber(MAX_IMPORT_ROWS[kind]),
-              megabytes: MAX_IMPORT_MEGABYTES,
-            })}
-          </Text>
-          {preview.error && (
-            <Notice
-              tone="wrong"
-              title={preview.variables.name}
-              message={getErrorMessage(preview.error)}
-            />
-          )}
-          <Button
-            variant="outline"
-            icon={Download}
-            label={t('imports.template')}
-            loading={downloadTemplate.isPending}
-            onPress={downloadTemplate.mutate}
+      </Page>
+    );
+  }
+  return (
+    <Page title={title} onRefresh={imports.refetch}>
+      <Card title={t('imports.start')}>
+        <Text>{t(`imports.intro.${kind}`)}</Text>
+        <Text variant="caption" color="textMuted">
+          {t('imports.limits', {
+            rows: formatNumber(MAX_IMPORT_ROWS[kind]),
+            megabytes: MAX_IMPORT_MEGABYTES,
+          })}
+        </Text>
+        {preview.error && (
+          <Notice
+            tone="wrong"
+            title={preview.variables.name}
+            message={getErrorMessage(preview.error)}
           />
-          <Button
-            icon={Upload}
-            label={t(preview.isPending ? 'imports.checking' : 'imports.choose')}
-            loading={preview.isPending}
-            onPress={chooseFile}
-          />
-        </Card>
-      )}
+        )}
+        <Button
+          variant="outline"
+          icon={Download}
+          label={t('imports.template')}
+          loading={downloadTemplate.isPending}
+          onPress={downloadTemplate.mutate}
+        />
+        <Button
+          icon={Upload}
+          label={t(preview.isPending ? 'imports.checking' : 'imports.choose')}
+          loading={preview.isPending}
+          onPress={chooseFile}
+        />
+      </Card>
       <SectionHeading title={t('imports.history')} />
       <QueryState
         query={imports}

@@ -7,8 +7,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormChoiceField, FormTextField } from '../../components/FormFields';
-import { Sheet } from '../../components/Sheet';
-import { SubmitButton } from '../../components/SubmitButton';
+import { FormSheet } from '../../components/FormSheet';
 import { useSaveBatch } from '../../hooks/queries/useCampuses';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { showSuccessNotice } from '../../services/notices';
@@ -35,15 +34,14 @@ export function BatchSheet({ campus, batch, onClose }: BatchSheetProps): ReactEl
     },
   });
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={
         batch
           ? t('people.campuses.editBatch')
           : t('people.campuses.addBatchTo', { name: campus.name })
       }
       onClose={onClose}
-      footer={<SubmitButton form={form} />}
+      form={form}
     >
       <FormTextField control={form.control} name="name" label={t('people.fields.name')} />
       <FormChoiceField
@@ -59,6 +57,6 @@ export function BatchSheet({ campus, batch, onClose }: BatchSheetProps): ReactEl
         inputMode="numeric"
         maxLength={4}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

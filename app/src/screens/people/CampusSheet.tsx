@@ -2,8 +2,7 @@ import { campusSchema, type Campus, type CampusInput } from '@ankpath/core/contr
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../components/FormFields';
-import { Sheet } from '../../components/Sheet';
-import { SubmitButton } from '../../components/SubmitButton';
+import { FormSheet } from '../../components/FormSheet';
 import { useSaveCampus } from '../../hooks/queries/useCampuses';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { showSuccessNotice } from '../../services/notices';
@@ -27,11 +26,10 @@ export function CampusSheet({ campus, onClose }: CampusSheetProps): ReactElement
     },
   });
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={campus ? t('people.campuses.rename', { name: campus.name }) : t('people.campuses.add')}
       onClose={onClose}
-      footer={<SubmitButton form={form} />}
+      form={form}
     >
       <FormTextField
         control={form.control}
@@ -40,6 +38,6 @@ export function CampusSheet({ campus, onClose }: CampusSheetProps): ReactElement
         autoCapitalize="words"
         onSubmitEditing={form.submitForm}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

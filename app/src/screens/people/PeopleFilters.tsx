@@ -1,8 +1,9 @@
 import type { UserFilters } from '@ankpath/core/contract/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import { FilterChip } from '../../components/FilterChip';
-import { Row } from '../../components/Layout';
+import { spacing } from '../../theme';
 import { usePeopleOptions } from './usePeopleOptions';
 
 interface PeopleFiltersProps {
@@ -18,7 +19,13 @@ export function PeopleFilters({ filters, onChange }: PeopleFiltersProps): ReactE
     { value: false, label: t('people.deactivated') },
   ];
   return (
-    <Row wrap>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.chips}
+    >
       {options.campuses.length > 1 && (
         <FilterChip
           label={t('people.fields.campus')}
@@ -51,6 +58,12 @@ export function PeopleFilters({ filters, onChange }: PeopleFiltersProps): ReactE
         value={filters.active}
         onChange={active => onChange({ ...filters, active })}
       />
-    </Row>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  // The chips scroll to the edges of the screen, past the page's padding.
+  scroller: { marginHorizontal: -spacing.md },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.md },
+});

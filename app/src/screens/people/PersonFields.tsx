@@ -2,6 +2,7 @@ import type { UserInput } from '@ankpath/core/contract/users';
 import type { ReactElement } from 'react';
 import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import {
   FormChoiceField,
@@ -13,6 +14,7 @@ import { QueryState } from '../../components/QueryState';
 import { SelectField } from '../../components/SelectField';
 import { useCampusesWithBatches } from '../../hooks/queries/useCampuses';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { spacing } from '../../theme';
 import { usePeopleOptions } from './usePeopleOptions';
 
 /** Clears the values whose fields are hidden, which the form still holds. */
@@ -46,7 +48,7 @@ export function PersonFields({ form }: { form: UseFormReturn<UserInput> }): Reac
   }
 
   const assignmentFields = (
-    <Card>
+    <Card style={styles.card}>
       <FormChoiceField
         control={control}
         name="role"
@@ -92,7 +94,7 @@ export function PersonFields({ form }: { form: UseFormReturn<UserInput> }): Reac
   );
   return (
     <>
-      <Card>
+      <Card style={styles.card}>
         <FormTextField
           control={control}
           name="name"
@@ -114,3 +116,7 @@ export function PersonFields({ form }: { form: UseFormReturn<UserInput> }): Reac
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+});

@@ -2,7 +2,6 @@ import { userSchema, type User, type UserInput } from '@ankpath/core/contract/us
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { QueryState } from '../../components/QueryState';
 import { SubmitButton } from '../../components/SubmitButton';
@@ -12,7 +11,7 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { showSuccessNotice } from '../../services/notices';
 import type { ScreenProps } from '../../types/navigation';
-import { AccountCard } from './AccountCard';
+import { AccountActions } from './AccountActions';
 import { clearHiddenValues, PersonFields } from './PersonFields';
 
 function PersonEditor({ user }: { user: User }): ReactElement {
@@ -31,11 +30,10 @@ function PersonEditor({ user }: { user: User }): ReactElement {
     },
   });
   return (
-    <Page title={t('people.editPerson')} footer={<SubmitButton form={form} />}>
-      {!user.active && <Notice tone="caution" message={t('people.account.deactivatedNotice')} />}
-      <PersonFields form={form} />
+    <Page title={name} footer={<SubmitButton form={form} />}>
       {/* A reset of one's own password would sign one out before the new one could be read. */}
-      {user.id !== viewer.id && <AccountCard user={user} />}
+      {user.id !== viewer.id && <AccountActions user={user} />}
+      <PersonFields form={form} />
       <UnsavedChangesGuard hasChanges={form.hasUnsavedChanges} />
     </Page>
   );

@@ -2,8 +2,7 @@ import { denialSchema, type DeletionRequest, type Denial } from '@ankpath/core/c
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../components/FormFields';
-import { Sheet } from '../../components/Sheet';
-import { SubmitButton } from '../../components/SubmitButton';
+import { FormSheet } from '../../components/FormSheet';
 import { useDenyDeletion } from '../../hooks/queries/useDeletionRequests';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { showSuccessNotice } from '../../services/notices';
@@ -28,11 +27,11 @@ export function DenialSheet({ request, onClose }: DenialSheetProps): ReactElemen
     },
   });
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={t('requests.denyTitle')}
       onClose={onClose}
-      footer={<SubmitButton form={form} label={t('requests.deny')} />}
+      form={form}
+      submitLabel={t('requests.deny')}
     >
       <FormTextField
         control={form.control}
@@ -41,6 +40,6 @@ export function DenialSheet({ request, onClose }: DenialSheetProps): ReactElemen
         hint={t('requests.reasonHint', { name: request.name })}
         multiline
       />
-    </Sheet>
+    </FormSheet>
   );
 }

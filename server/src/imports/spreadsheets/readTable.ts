@@ -5,6 +5,8 @@ import { isWorkbook, readWorkbook } from './readWorkbook';
 import { InvalidFileError, type Column, type SheetRow } from './sheet';
 
 const FORMULA_ERROR_PATTERN = /^#(NAME\?|VALUE!|REF!|DIV\/0!|NUM!|N\/A)$/;
+/** A control character other than white space, or the replacement character. */
+const UNREADABLE_CHARACTER_PATTERN = /(?!\s)[\p{Cc}\uFFFD]/u;
 
 export interface Table {
   header: Header;
@@ -69,7 +71,7 @@ export function createCellReader({ titles }: Header, { cells }: SheetRow): CellR
         `Column ${title} shows the spreadsheet error ${text}. Retype it as text.`,
       );
     }
-    if (text.includes('\0') || text.includes('\uFFFD')) {
+    if (UNREADABLE_CHARACTER_PATTERN.test(text)) {
       throw new InvalidInputError(`Column ${title} has an unreadable character. Retype it.`);
     }
     return text;

@@ -40,6 +40,7 @@ export function normalizeLabel(label: string): string {
 }
 
 export function toSheetRow(rawCells: string[], rowNumber: number): SheetRow | null {
-  const cells = rawCells.map(cell => cell.trim());
+  // Text pasted from a web page has no-break spaces, which would keep a question from wrapping.
+  const cells = rawCells.map(cell => cell.replaceAll('\u00A0', ' ').trim());
   return cells.some(Boolean) ? { rowNumber, cells } : null;
 }

@@ -1,7 +1,7 @@
 // read-excel-file exposes neither number formats nor a limit on a sheet's size, so these two
 // steps work on the XML before it does.
 
-const BUILT_IN_PERCENT_FORMAT_IDS = ['9', '10'];
+const BUILT_IN_FORMATS = { 9: '0%', 10: '0.00%', 11: '0.00E+00' };
 /** The precision of a spreadsheet's numbers. Further digits in the XML are binary rounding. */
 export const SIGNIFICANT_DIGITS = 15;
 
@@ -24,7 +24,7 @@ function getAttribute(tag: string, name: string): string | undefined {
 /** The number format of each cell style, by style index. Empty for the other built-in formats. */
 export function parseNumberFormats(stylesXml: string): string[] {
   const formatsById = new Map<string | undefined, string | undefined>(
-    BUILT_IN_PERCENT_FORMAT_IDS.map(id => [id, '0%']),
+    Object.entries(BUILT_IN_FORMATS),
   );
   for (const [tag] of stylesXml.matchAll(/<numFmt\s[^<>]*>/g)) {
     formatsById.set(getAttribute(tag, 'numFmtId'), getAttribute(tag, 'formatCode'));
@@ -36,7 +36,7 @@ export function parseNumberFormats(stylesXml: string): string[] {
   );
 }
 
-/** Stores what the author sees in cells that would be misread: `00123`, `50%` and `#NAME?`. */
+/** Stores as text the cells that would be misread: `00123`, `50%`, `2.4E+11` and `#NAME?`. */
 export function storeDisplayedValues(sheetXml: string, numberFormats: string[]): string {
   return sheetXml.replace(CELL_PATTERN, (cellXml, tag: string, _formula, value: string) => {
     const toTextCell = (text: string): string =>
@@ -52,7 +52,7 @@ export function storeDisplayedValues(sheetXml: string, numberFormats: string[]):
     if (/^[0#.,]+%$/.test(format)) {
       return toTextCell(`${Number((Number(value) * 100).toPrecision(SIGNIFICANT_DIGITS))}%`);
     }
-    return cellXml;
+    return format.includes('E+') ? toTextCell(Number(value).toExponential()) : cellXml;
   });
 }
 

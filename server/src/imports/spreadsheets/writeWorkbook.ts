@@ -42,7 +42,7 @@ export function writeWorkbook(sheets: OutputSheet[]): Promise<Buffer> {
       columns: header.map((_, index) => ({ width: getColumnWidth(rows, index) })),
       stickyRowsCount: 1,
     })),
-    { features: [textColumnsFeature] },
+    { fontFamily: 'Calibri', fontSize: 11, features: [textColumnsFeature] },
   ).toBuffer();
 }
 
