@@ -1,0 +1,146 @@
+import type { GlyphTable } from '@ankpath/core/contract/richText';
+import type { QuestionResult, SuspectKey } from '@ankpath/core/contract/testResults';
+import { formatAnswerKey, getOptionLetter } from '@ankpath/core/rules/answerKeyText';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Column, Row } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { ProgressBar } from '../../components/ProgressBar';
+import { QuestionView } from '../../components/QuestionView';
+import { RichText } from '../../components/RichText';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import type { Tone } from '../../theme';
+import { formatNumber, formatPercent } from '../../utils/formatNumber';
+import { formatAnswerValue } from '../../utils/formatResults';
+import { formatDuration } from '../../utils/formatTime';
+import { joinDetails } from '../../utils/joinDetails';
+
+const LOW_ACCURACY_PERCENT = 30;
+const HIGH_ACCURACY_PERCENT = 60;
+
+export interface LabelledQuestion extends QuestionResult {
+  label: string;
+  /** Of all finished attempts, blanks included. */
+  correctPercent: number;
+}
+
+interface QuestionStatsCardProps {
+  question: LabelledQuestion;
+  glyphs: GlyphTable;
+  attemptCount: number;
+  suspectKey?: SuspectKey;
+  onCorrectKey?: () => void;
+}
+
+export function getAccuracyTone(correctPercent: number): Tone {
+  if (correctPercent < LOW_ACCURACY_PERCENT) {
+    return 'wrong';
+  }
+  return correctPercent < HIGH_ACCURACY_PERCENT ? 'caution' : 'right';
+}
+
+function OptionCounts({ question, attemptCount }: QuestionStatsCardProps): ReactElement {
+  const { t } = useTranslation();
+  const keyParts = question.accepted.flat();
+  return (
+    <Row align="flex-end">
+      {question.optionCounts.map((count, index) => {
+        const letter = getOptionLetter(index);
+        const tone = keyParts.includes(index) ? 'right' : 'neutral';
+        return (
+          <Column key={letter} gap="xs" grow>
+            <Text variant="caption" weight="semibold" color={tone}>
+              {`${letter}: ${formatNumber(count)}`}
+            </Text>
+            <ProgressBar
+              fraction={count / attemptCount}
+              label={t('testResults.questions.optionShare', { letter })}
+              color={tone}
+            />
+          </Column>
+        );
+      })}
+    </Row>
+  );
+}
+
+export function QuestionStatsCard(props: QuestionStatsCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { question, glyphs, attemptCount, suspectKey, onCorrectKey } = props;
+  const { label, dropped, correctPercent, meanTimeSec } = question;
+  const [isOpen, setIsOpen] = useState(false);
+  const hasAccuracy = attemptCount > 0 && !dropped;
+  const details = joinDetails(
+    !dropped &&
+      t('testResults.questions.key', {
+        key: question.accepted.map(formatAnswerKey).join(t('results.correction.or')),
+      }),
+    hasAccuracy &&
+      t('results.outcomeCounts', {
+        correctCount: formatNumber(question.correctCount),
+        wrongCount: formatNumber(question.wrongCount),
+        blankCount: formatNumber(question.blankCount),
+      }),
+    meanTimeSec !== null &&
+      t('testResults.questions.meanTime', { time: formatDuration(meanTimeSec) }),
+  );
+  return (
+    <Card accessibilityLabel={label}>
+      <Row>
+        <Column gap="none" grow>
+          <Text role="heading" variant="subheading">
+            {label}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {question.topicName}
+          </Text>
+        </Column>
+        {dropped && <Badge tone="teal" label={t('results.outcomes.dropped')} />}
+        {hasAccuracy && (
+          <Badge
+            tone={getAccuracyTone(correctPercent)}
+            label={t('testResults.questions.right', { percent: formatPercent(correctPercent) })}
+          />
+        )}
+      </Row>
+      <RichText document={question.stem} glyphs={glyphs} size="small" />
+      {attemptCount > 0 && question.optionCounts.length > 0 && <OptionCounts {...props} />}
+      <Text variant="caption" color="textMuted">
+        {details}
+      </Text>
+      {suspectKey && (
+        <Notice
+          tone="caution"
+          message={t('testResults.suspect.detail', {
+            agreeing: formatNumber(suspectKey.agreeingCount),
+            total: formatNumber(suspectKey.topScorerCount),
+            answer: formatAnswerValue(suspectKey.value),
+          })}
+        />
+      )}
+      <Row wrap>
+        <Button
+          label={t('testResults.questions.open')}
+          variant="outline"
+          compact
+          onPress={() => setIsOpen(true)}
+        />
+        {onCorrectKey && (
+          <Button
+            label={t('testResults.questions.correctKey')}
+            variant={suspectKey ? 'primary' : 'outline'}
+            compact
+            onPress={onCorrectKey}
+          />
+        )}
+      </Row>
+      <Sheet visible={isOpen} title={label} onClose={() => setIsOpen(false)}>
+        <QuestionView question={question} glyphs={glyphs} feedback={question} />
+      </Sheet>
+    </Card>
+  );
+}
