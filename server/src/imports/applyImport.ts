@@ -1,7 +1,7 @@
 import type { Import, ImportKind } from '@ankpath/core/contract/imports';
 import type { Actor } from '@ankpath/core/rules/access';
+import { splitIntoChunks } from '@ankpath/core/rules/collections';
 import { getUser } from '../accounts/userQueries';
-import { splitIntoChunks } from '../collections';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { acquireTransactionLock } from '../database/locks';

@@ -5,7 +5,7 @@ import {
   type ImportProblem,
 } from '@ankpath/core/contract/imports';
 import type { Actor } from '@ankpath/core/rules/access';
-import { splitIntoChunks } from '../collections';
+import { splitIntoChunks } from '@ankpath/core/rules/collections';
 import type { ServerContext } from '../context';
 import { InvalidInputError } from '../http/errors';
 import { INSERT_CHUNK_SIZE, type Importer, type ImportRow } from './importer';

@@ -1,7 +1,7 @@
 import type { QuestionInput } from '@ankpath/core/contract/questions';
 import { STAFF } from '@ankpath/core/contract/route';
 import { formatAnswerKey } from '@ankpath/core/rules/answerKeyText';
-import { groupBy } from '../collections';
+import { groupBy } from '@ankpath/core/rules/collections';
 import {
   computeFingerprint,
   prepareQuestion,
