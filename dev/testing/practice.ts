@@ -79,7 +79,10 @@ export function fetchNextQuestion(
   return student.call(practiceRoutes.getNextQuestion, { input: { sessionId: session.id } });
 }
 
-export async function readAnswerKey(server: TestServer, questionId: string): Promise<AnswerKey> {
+export async function readAnswerKey(
+  server: Pick<TestServer, 'context'>,
+  questionId: string,
+): Promise<AnswerKey> {
   const { answer } = await server.context.db
     .selectFrom('questionContents')
     .select('answer')

@@ -15,6 +15,7 @@ import { IconDisc } from '../../components/IconDisc';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { radii, spacing, type Tone } from '../../theme';
+import { useGridCellStyle } from './useGridCellStyle';
 
 interface TileLook {
   icon: LucideIcon;
@@ -35,8 +36,9 @@ const MODE_LOOKS: Record<SetupMode, TileLook> = {
 };
 
 function Tile({ icon, tone, label, onPress }: TileProps): ReactElement {
+  const cellStyle = useGridCellStyle(3);
   return (
-    <Card onPress={onPress} style={styles.tile}>
+    <Card onPress={onPress} style={[styles.tile, cellStyle]}>
       <IconDisc icon={icon} tone={tone} />
       <Text variant="label" align="center">
         {label}
@@ -70,9 +72,6 @@ export function ModeTiles(): ReactElement {
 
 const styles = StyleSheet.create({
   tile: {
-    flexGrow: 1,
-    // A minimum and not a basis, so that large text gets fewer, wider columns.
-    minWidth: '30%',
     alignItems: 'center',
     gap: 6,
     paddingVertical: spacing.gap,

@@ -1,6 +1,7 @@
 import type { StudyOverview } from '@ankpath/core/contract/stats';
 import { countCorrectToClear } from '@ankpath/core/rules/topics';
 import { useNavigation } from '@react-navigation/native';
+import Flag from 'lucide-react-native/icons/flag';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
@@ -82,6 +83,12 @@ export function PracticeHubScreen({ navigation }: TabScreenProps<'PracticeTab'>)
       </Card>
       <SectionHeading title={t('practice.hub.modes')} />
       <ModeTiles />
+      <Button
+        variant="plain"
+        icon={Flag}
+        label={t('practice.hub.myChallenges')}
+        onPress={() => navigation.navigate('MyChallenges')}
+      />
     </Page>
   );
 }

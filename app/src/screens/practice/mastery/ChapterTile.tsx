@@ -5,6 +5,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createStylesHook, radii, spacing, useTheme } from '../../../theme';
 import { formatPercent } from '../../../utils/formatNumber';
+import { useGridCellStyle } from '../useGridCellStyle';
 import { BAND_TONES, type ChapterMastery } from './masteryMap';
 
 interface ChapterTileProps {
@@ -15,6 +16,7 @@ interface ChapterTileProps {
 export function ChapterTile({ chapter, onPress }: ChapterTileProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const cellStyle = useGridCellStyle(2);
   const band = getMasteryBand(chapter);
   const tone = useTheme().colors.tones[BAND_TONES[band]];
   const isUntouched = band === 'untouched';
@@ -23,6 +25,7 @@ export function ChapterTile({ chapter, onPress }: ChapterTileProps): ReactElemen
       onPress={onPress}
       style={[
         styles.tile,
+        cellStyle,
         isUntouched ? styles.untouched : { backgroundColor: tone.soft, borderColor: tone.text },
       ]}
     >
@@ -37,8 +40,6 @@ export function ChapterTile({ chapter, onPress }: ChapterTileProps): ReactElemen
 
 const useStyles = createStylesHook(colors => ({
   tile: {
-    flexGrow: 1,
-    flexBasis: '45%',
     justifyContent: 'space-between',
     gap: spacing.xs,
     padding: spacing.gap,

@@ -21,6 +21,7 @@ import { useSessionQuestion } from '../../../hooks/queries/usePractice';
 import { useKeepAwake } from '../../../hooks/useKeepAwake';
 import { hasErrorCode } from '../../../services/api/apiError';
 import { usePreferencesStore } from '../../../store/preferencesStore';
+import { ChallengeButton } from '../../challenges/ChallengeButton';
 import { AnswerFooter } from './AnswerFooter';
 import { ClearedSheet } from './ClearedSheet';
 import { ClearingProgress } from './ClearingProgress';
@@ -128,6 +129,7 @@ export function QuestionPage(props: QuestionPageProps): ReactElement {
         onChange={isSubmitted ? undefined : changeValue}
         feedback={feedback && { accepted: [feedback.answer], solution: feedback.solution }}
       />
+      {feedback && <ChallengeButton questionId={question.id} />}
       {feedback?.hasClearedTopic && topicStat && (
         <ClearedSheet topic={topicStat} onFinish={onFinish} />
       )}

@@ -1,5 +1,5 @@
 import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
@@ -20,7 +20,7 @@ export function OptionRow({ option, note, isSelected, onPress }: OptionRowProps)
       role="radio"
       aria-checked={isSelected}
       leading={
-        <Icon icon={isSelected ? CircleDot : Circle} color={isSelected ? 'text' : 'textMuted'} />
+        <Icon icon={isSelected ? CircleCheck : Circle} color={isSelected ? 'text' : 'textMuted'} />
       }
       title={option.name}
       subtitle={details.filter(Boolean).join(' · ')}

@@ -6,7 +6,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { ChoiceField } from '../../../components/ChoiceField';
 import { EmptyState } from '../../../components/EmptyState';
 import { Page } from '../../../components/Page';
 import { QueryState } from '../../../components/QueryState';
@@ -22,9 +21,8 @@ import { useTopicStats } from '../../../hooks/queries/useStats';
 import { useSyllabus } from '../../../hooks/queries/useSyllabus';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import type { ScreenProps } from '../../../types/navigation';
-import { formatNumber } from '../../../utils/formatNumber';
 import { formatDuration } from '../../../utils/formatTime';
-import { describeQuestionCount } from '../topicText';
+import { describeMastery, describeQuestionCount } from '../topicText';
 import { ChapterList } from './ChapterList';
 import {
   buildSubjectOptions,
@@ -32,7 +30,7 @@ import {
   getDefaultMode,
   sumQuestionCounts,
 } from './setupOptions';
-import { SubjectTiles } from './SubjectTiles';
+import { TileField } from './TileField';
 
 interface SetupFormProps {
   syllabusSubjects: Subject[];
@@ -56,10 +54,11 @@ function SetupForm({
   const [choice, setChoice] = useState(initialChoice);
   const { mode } = choice;
 
-  const modeOptions = SETUP_MODES.map(value => {
-    const questionCount = sumQuestionCounts(filterByMode(availability, value));
-    return { value, label: `${t(`practice.modes.${value}`)} · ${formatNumber(questionCount)}` };
-  });
+  const modeOptions = SETUP_MODES.map(value => ({
+    value,
+    label: t(`practice.modes.${value}`),
+    description: describeQuestionCount(sumQuestionCounts(filterByMode(availability, value))),
+  }));
   const subjects = buildSubjectOptions(
     syllabusSubjects,
     filterByMode(availability, mode),
@@ -89,7 +88,7 @@ function SetupForm({
   );
   return (
     <Page title={t('practice.setup.title')} onRefresh={onRefresh} footer={subject && footer}>
-      <ChoiceField
+      <TileField
         label={t('practice.setup.mode')}
         hint={t(`practice.setup.modeHints.${mode}`, {
           count: DRILL_QUESTION_COUNT,
@@ -101,10 +100,15 @@ function SetupForm({
       />
       {subject ? (
         <>
-          <SubjectTiles
-            subjects={subjects}
-            selectedId={subject.id}
-            onSelect={subjectId => setChoice({ ...choice, subjectId })}
+          <TileField
+            label={t('practice.setup.subject')}
+            options={subjects.map(option => ({
+              value: option.id,
+              label: option.name,
+              description: `${describeQuestionCount(option.questionCount)}\n${describeMastery(option)}`,
+            }))}
+            value={subject.id}
+            onChange={subjectId => setChoice({ ...choice, subjectId })}
           />
           <ChapterList
             chapters={subject.chapters}
