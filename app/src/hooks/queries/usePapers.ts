@@ -13,27 +13,47 @@ import {
   useMutation,
   useQuery,
   type UseMutationResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { api } from '../../services/api';
+import { queryClient } from '../../services/queryClient';
 
-export type SelectedQuestions = WithGlyphs<List<SelectedQuestion>>;
+type SelectedQuestions = WithGlyphs<List<SelectedQuestion>>;
 
-/** The items are sorted by ID, so that reordering a paper fetches nothing. */
-export function useSelectedQuestions(selection: PaperSelection): UseQueryResult<SelectedQuestions> {
-  const input = { ...selection, questionIds: [...selection.questionIds].sort() };
-  return useQuery({
+/** Every edit of a paper makes a new cache entry, so unused ones are dropped soon. */
+const SELECTION_CACHE_MS = 30_000;
+
+/** The IDs are sorted, so that reordering a paper fetches nothing. */
+function getSelectionOptions({
+  testId,
+  questionIds,
+}: PaperSelection): UseQueryOptions<SelectedQuestions> {
+  const input = { testId, questionIds: [...questionIds].sort() };
+  return {
     queryKey: ['selectedQuestions', input],
     queryFn: ({ signal }) => api.call(paperRoutes.listSelectedQuestions, { input, signal }),
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-  });
+    gcTime: SELECTION_CACHE_MS,
+  };
+}
+
+/** The items are not in the order of `selection`. */
+export function useSelectedQuestions(selection: PaperSelection): UseQueryResult<SelectedQuestions> {
+  return useQuery({ ...getSelectionOptions(selection), placeholderData: keepPreviousData });
 }
 
 export function useFillPaper(): UseMutationResult<FillReply, Error, FillInput> {
   return useMutation({ mutationFn: input => api.call(paperRoutes.fillPaper, { input }) });
 }
 
-export function useSwapQuestion(): UseMutationResult<{ questionId: string }, Error, SwapInput> {
-  return useMutation({ mutationFn: input => api.call(paperRoutes.swapQuestion, { input }) });
+/** Resolves with the replacement's ID once its summary is cached, so that its row never blinks. */
+export function useSwapQuestion(): UseMutationResult<string, Error, SwapInput> {
+  return useMutation({
+    async mutationFn(input) {
+      const { questionId } = await api.call(paperRoutes.swapQuestion, { input });
+      const questionIds = [...input.questionIds.filter(id => id !== input.questionId), questionId];
+      await queryClient.prefetchQuery(getSelectionOptions({ ...input, questionIds }));
+      return questionId;
+    },
+  });
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page } from '../../components/Page';
+import { StaffTestList } from './list/StaffTestList';
 
 export function StaffTestsScreen(): ReactElement {
   const { t } = useTranslation();
-  return <Page title={t('common.tabs.tests')} />;
+  return <StaffTestList title={t('common.tabs.tests')} newTestScope="college" />;
 }

@@ -1,64 +1,33 @@
 import type { PreviewQuestion } from '@ankpath/core/contract/tests';
-import { getOptionLetter } from '@ankpath/core/rules/answerKeyText';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../components/Chip';
-import { Field } from '../../components/Field';
-import { FormTextField } from '../../components/FormFields';
-import { Row } from '../../components/Layout';
-import { formatAcceptedKeys, parseAcceptedKeys, type CorrectionValues } from './correctionForm';
+import { AnswerKeyField } from '../../components/AnswerKeyField';
+import { TextField } from '../../components/TextField';
+import type { CorrectionValues } from './correctionForm';
 
 interface AcceptedKeysFieldProps {
   control: Control<CorrectionValues>;
   question: PreviewQuestion;
 }
 
-function AcceptedOptionsField({ control, question }: AcceptedKeysFieldProps): ReactElement {
-  const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name: 'accepted' });
-  const optionIndexes = [...question.options.keys()];
-  const acceptedKeys = parseAcceptedKeys(field.value, question);
-
-  function toggleOption(toggledIndex: number): void {
-    const indexes = optionIndexes.filter(index =>
-      index === toggledIndex ? !acceptedKeys.includes(index) : acceptedKeys.includes(index),
-    );
-    field.onChange(formatAcceptedKeys(indexes));
-  }
-
-  return (
-    <Field
-      label={t('challenges.correction.accepted')}
-      hint={t('challenges.correction.keyHint.single')}
-      error={fieldState.error?.message}
-    >
-      <Row wrap>
-        {optionIndexes.map(index => (
-          <Chip
-            key={index}
-            label={getOptionLetter(index)}
-            selected={acceptedKeys.includes(index)}
-            onPress={() => toggleOption(index)}
-          />
-        ))}
-      </Row>
-    </Field>
-  );
-}
-
 export function AcceptedKeysField({ control, question }: AcceptedKeysFieldProps): ReactElement {
   const { t } = useTranslation();
-  return question.type === 'single' ? (
-    <AcceptedOptionsField control={control} question={question} />
-  ) : (
-    <FormTextField
-      control={control}
-      name="accepted"
-      label={t('challenges.correction.accepted')}
-      hint={t(`challenges.correction.keyHint.${question.type}`)}
-      autoCapitalize="none"
-      autoCorrect={false}
-    />
-  );
+  const { field, fieldState } = useController({ control, name: 'accepted' });
+  const props = {
+    label: t('challenges.correction.accepted'),
+    hint: t(`challenges.correction.keyHint.${question.type}`),
+    error: fieldState.error?.message,
+    value: field.value,
+    onChange: field.onChange,
+  };
+  switch (question.type) {
+    case 'single':
+      // Several options can be accepted, so they are checkboxes.
+      return <AnswerKeyField {...props} type="multi" optionCount={question.options.length} />;
+    case 'multi':
+      return <TextField {...props} autoCapitalize="characters" autoCorrect={false} />;
+    case 'numeric':
+      return <AnswerKeyField {...props} type="numeric" optionCount={0} />;
+  }
 }

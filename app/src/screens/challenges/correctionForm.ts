@@ -14,14 +14,15 @@ export interface CorrectionValues {
 
 type KeyedQuestion = Pick<PreviewQuestion, 'type' | 'options' | 'accepted' | 'dropped'>;
 
+/** Single options are joined by commas, as `AnswerKeyField` holds them. */
 export function formatAcceptedKeys(keys: readonly AnswerKey[]): string {
-  return keys.map(formatAnswerKey).join(' or ');
+  return keys.map(formatAnswerKey).join(typeof keys[0] === 'number' ? ', ' : ' or ');
 }
 
-/** Reads `B or C`, `A, C or A, D` or `0.5 or 1.15 to 1.25`. Empty unless every part is a valid key. */
+/** Reads `B, C`, `A, C or A, D` or `0.5 or 1.15 to 1.25`. Empty unless every key is valid. */
 export function parseAcceptedKeys(text: string, { type, options }: KeyedQuestion): AnswerKey[] {
   // A numeric key holds its alternatives itself.
-  const parts = type === 'numeric' ? [text] : text.split(/\bor\b/i);
+  const parts = { single: text.split(','), multi: text.split(/\bor\b/i), numeric: [text] }[type];
   const keys = parts
     .map(part => parseAnswerKey(part, type))
     .filter(key => key !== null)
