@@ -9,7 +9,7 @@ import type {
 } from '@ankpath/core/contract/richText';
 import type { Token } from 'markdown-it';
 import { PLACEHOLDER_PATTERN } from './extractFormulas';
-import { MAX_LIST_DEPTH, MAX_TABLE_CELL_COUNT } from './limits';
+import { assertTableSize, MAX_LIST_DEPTH } from './limits';
 import { TypesettingError } from './typesettingError';
 
 export interface DocumentParts {
@@ -76,16 +76,23 @@ function buildParagraphs(inline: Token, parts: DocumentParts): RichDocument {
     addInline(node);
   }
 
+  function addFormula(formulaIndex: number): void {
+    const formula = parts.formulas[formulaIndex];
+    if (formula?.display) {
+      addBlock(formula.node);
+    } else {
+      addInline(formula?.node ?? { kind: 'brokenFormula' });
+    }
+  }
+
   function addTextWithFormulas(content: string): void {
     // Splitting on a pattern with one group alternates text and formula indexes.
     content.split(PLACEHOLDER_PATTERN).forEach((segment, index) => {
-      if (index % 2 === 0) {
-        return segment === '' ? undefined : addText(segment);
+      if (index % 2 === 1) {
+        addFormula(Number(segment));
+      } else if (segment !== '') {
+        addText(segment);
       }
-      const formula = parts.formulas[Number(segment)];
-      return formula?.display
-        ? addBlock(formula.node)
-        : addInline(formula?.node ?? { kind: 'brokenFormula' });
     });
   }
 
@@ -110,9 +117,7 @@ function buildParagraphs(inline: Token, parts: DocumentParts): RichDocument {
 
 function buildTable(sections: TokenTree[], parts: DocumentParts): TableNode {
   const cellsByRow = sections.flatMap(section => section.children).map(row => row.children);
-  if (cellsByRow.flat().length > MAX_TABLE_CELL_COUNT) {
-    throw new TypesettingError(`A table has more than ${MAX_TABLE_CELL_COUNT} cells.`);
-  }
+  assertTableSize(cellsByRow.flat().length);
   const rows = cellsByRow.map(cells => cells.map(cell => buildBlocks(cell.children, parts, 0)));
   // Markdown requires a header row, so authors leave it empty when they want none.
   const hasHeader = rows[0]?.some(cell => cell.length > 0) ?? false;

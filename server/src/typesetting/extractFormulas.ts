@@ -23,6 +23,9 @@ export const PLACEHOLDER_PATTERN = /\uFDD0(\d+)\uFDD1/g;
 const QUOTE_CONTEXT_LENGTH = 60;
 const PARAGRAPH_BREAK = /\n *\n/;
 
+/** As after the first sign of "$5 and $10". */
+const TEXT_BETWEEN_PRICES = /^\d[^$\\]* \$\d/;
+
 const CLOSING_DELIMITERS = new Map([
   ['$', '$'],
   ['$$', '$$'],
@@ -58,7 +61,8 @@ function readDelimitedFormula(opener: string, rest: string): FormulaSource | nul
   const display = opener !== '$' && opener !== '\\(';
   const length = findDelimiter(rest, closer);
   const body = rest.slice(0, length);
-  if (length < 0 || (!display && PARAGRAPH_BREAK.test(body))) {
+  const isPrice = opener === '$' && TEXT_BETWEEN_PRICES.test(rest);
+  if (length < 0 || isPrice || (!display && PARAGRAPH_BREAK.test(body))) {
     return null;
   }
   const source = opener + body + closer;
@@ -69,7 +73,11 @@ function readDelimitedFormula(opener: string, rest: string): FormulaSource | nul
 function readBareCommand(command: string, rest: string): FormulaSource {
   let length = 0;
   while (rest[length] === '{') {
-    length += findDelimiter(rest.slice(length + 1), '}') + 2;
+    const argumentLength = findDelimiter(rest.slice(length + 1), '}');
+    if (argumentLength < 0) {
+      break;
+    }
+    length += argumentLength + 2;
   }
   const source = command + rest.slice(0, length);
   return { source, tex: source, display: false };

@@ -37,8 +37,6 @@ function refuseCommand(_parser: unknown, command: unknown): never {
 
 const overrides = new CommandMap(OVERRIDES_PACKAGE, {
   ...Object.fromEntries(STATEFUL_COMMANDS.map(command => [command, refuseCommand])),
-  // Sets arbitrary attributes and styles, which a flattened formula cannot hold.
-  mmlToken: refuseCommand,
   // The standard \tag is placed at the page margin, and the page width is unknown here.
   tag: [BaseMethods.Macro as ParseMethod, '\\qquad\\text{(#1)}', 1],
 });
@@ -54,6 +52,10 @@ function createConverter(): Converter {
       throw new TypesettingError(error.message);
     },
   });
+  // MathJax expands the column repeat *{n}{c} in one allocation, which no timeout can interrupt.
+  input.parseOptions.columnParser.columnHandler['*'] = () => {
+    throw new TypesettingError('Write out the columns, as in {ccc}');
+  };
   const output = new SVG({ fontCache: 'none', linebreaks: { inline: true } });
   output.addExtension(MathJaxMhchemFontExtension);
   const document = mathjax.document('', { InputJax: input, OutputJax: output });
@@ -69,7 +71,7 @@ let convertTex = createConverter();
 const taskContext = createContext();
 const taskScript = new Script('task()');
 
-/** Work grows with length, with nesting, and with the repeat counts that environments accept. */
+/** Work grows with length, with nesting, and with the cells of an environment. */
 function isCheapToConvert(tex: string): boolean {
   const braceCount = tex.split('{').length - 1;
   return tex.length <= 200 && braceCount <= 6 && !tex.includes('\\begin');

@@ -28,6 +28,8 @@ const parser = new MarkdownIt('zero').enable([
   'table',
   'list',
   'heading',
+  'hr',
+  'backticks',
   'newline',
   'escape',
   'emphasis',

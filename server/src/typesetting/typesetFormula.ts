@@ -16,6 +16,10 @@ const formulaCache = new LRUCache<string, FormulaNode>({
 });
 
 function assertSupportedSource(tex: string): void {
+  // These environments allocate as many columns as their argument asks for.
+  if (/align(ed)?at/.test(tex)) {
+    throw new TypesettingError('Use the aligned environment');
+  }
   let depth = 0;
   for (const character of tex.replace(/\\./g, '')) {
     // TeX would silently drop the rest of the line as a comment.

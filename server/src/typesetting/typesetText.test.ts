@@ -39,6 +39,11 @@ describe('formulas', () => {
     expect(paragraph.content[0].pieces.length).toBeGreaterThan(2);
   });
 
+  test('a number in scientific notation is one piece', async ({ typeset }) => {
+    const [paragraph] = await typeset(tex`$6.626 \times 10^{-34}\,\mathrm{J\,s}$`);
+    expect(paragraph.content[0].pieces).toHaveLength(1);
+  });
+
   test('a ruled array is drawn as thin lines, not as a solid block', async ({ typeset }) => {
     const [formula] = await typeset(tex`$$\begin{array}{|c|c|}\hline a&b\\\hline\end{array}$$`);
     const thicknesses = [...formula.pieces[0].rules.matchAll(/h(\d+)v(\d+)/g)].map(
@@ -56,6 +61,7 @@ describe('formulas', () => {
     [tex`\frac{1}{2}mv^2`, '1 over 2 m v squared'],
     [tex`\sqrt{a+b}`, 'square root of a plus b end root'],
     [tex`\int_0^1 x`, 'integral from 0 to 1 of x'],
+    [tex`7 \bmod 3`, '7 mod 3'],
     [tex`\vec{F}`, 'F vector'],
     [tex`30^\circ`, '30 degrees'],
     [tex`\ce{H2 -> 2H}`, 'H sub 2 gives 2 H'],
@@ -115,6 +121,7 @@ describe('refusals', () => {
     ['an unknown command', tex`Find $\fraq{1}{2}$.`, tex`$\fraq{1}{2}$`],
     ['an open brace', tex`Find $\frac{1}{2$.`, tex`$\frac{1}{2$`],
     ['an unmatched dollar sign', 'Find $x + 1 now', '$x + 1 now'],
+    ['a pair of prices', 'Pay $5 or $10.', '$5 or $10'],
     ['an unmatched bracket', tex`Find x + 1\) now`, tex`x + 1\)`],
     ['a command outside a formula', tex`Find \alpha now`, tex`\alpha`],
     ['a superscript outside a formula', 'Find x^{2} now', 'x^{2}'],
@@ -128,14 +135,22 @@ describe('refusals', () => {
 
   test.for([
     ['nested more than 20', `$${'{'.repeat(21)}x${'}'.repeat(21)}$`],
+    ['Write out the columns', tex`$\begin{array}{*{999}{c}}a\end{array}$`],
+    ['Use the aligned environment', tex`\begin{alignat}{999}a\end{alignat}`],
     ['too large to draw', tex`$\rule{900em}{1em}$`],
-    ['longer than 4000', `$${'x+'.repeat(2100)}$`],
+    ['longer than 2000', `$${'x+'.repeat(2100)}$`],
     ['more than 2000 formulas', '$x$ '.repeat(2001)],
     ['longer than 100000', 'x'.repeat(100_001)],
     ['more than 600 cells', `|a|b|\n|-|-|\n${'|1|2|\n'.repeat(300)}`],
     ['nested more than 5', `${'- '.repeat(6)}deep\n- flat`],
   ])('a limit is named: %s', async ([expected, source], { typeset }) => {
     await expect(typeset(source)).rejects.toThrow(expected);
+  });
+
+  test('a formula that times out leaves the typesetter usable', async ({ typeset }) => {
+    const exponential = `$${tex`\pmb{`.repeat(19)}x${'}'.repeat(19)}$`;
+    await expect(typeset(exponential)).rejects.toThrow('too complex');
+    expect(toPlainText(await typeset('$w+1$'))).toBe('w plus 1');
   });
 
   test("one text cannot redefine another's commands", async ({ typeset, typesetLeniently }) => {

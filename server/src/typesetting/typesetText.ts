@@ -76,7 +76,7 @@ async function typesetWithinLimits(db: Database, source: string): Promise<Typese
   }
   const text = source
     .replace(/\r\n?/g, '\n')
-    .replace(/[\p{Noncharacter_Code_Point}\p{Surrogate}]/gu, '')
+    .replace(/[\0\p{Noncharacter_Code_Point}\p{Surrogate}]/gu, '')
     .trim();
   const { markdown, formulas, problems } = extractFormulas(text);
   const tokens = parseMarkdown(convertTabulars(markdown, problems));

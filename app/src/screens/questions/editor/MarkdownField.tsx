@@ -59,7 +59,7 @@ export function MarkdownField({
       autoCapitalize="none"
       autoCorrect={false}
       onContentSizeChange={event => setContentHeight(event.nativeEvent.contentSize.height)}
-      style={[styles.input, { minHeight, height: minHeight }]}
+      style={[styles.input, { minHeight }]}
       trailing={
         upload.isPending ? (
           <ActivityIndicator
