@@ -40,7 +40,7 @@ describe('formulas', () => {
   });
 
   test('a number in scientific notation is one piece', async ({ typeset }) => {
-    const [paragraph] = await typeset(tex`$6.626 \times 10^{-34}\,\mathrm{J\,s}$`);
+    const [paragraph] = await typeset(tex`$6.62607015 \times 10^{-34}$`);
     expect(paragraph.content[0].pieces).toHaveLength(1);
   });
 
