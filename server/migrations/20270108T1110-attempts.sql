@@ -34,7 +34,7 @@ create table attempts (
   check ((status = 'inProgress') = (submitted_at is null))
 );
 create index attempts_key_revision_index on attempts (test_id, key_revision);
-create index attempts_open_index on attempts (deadline, test_id) where status = 'inProgress';
+create index attempts_open_index on attempts (test_id, deadline) where status = 'inProgress';
 create index attempts_score_index on attempts (test_id, score desc, id) where score is not null;
 create index attempts_stale_history_index on attempts (test_id) where is_history_stale;
 create index attempts_late_index on attempts (test_id)

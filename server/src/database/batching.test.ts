@@ -37,6 +37,12 @@ test('a failed batch fails only its own calls', async () => {
   expect(results.map(result => result.status)).toEqual(['rejected', 'fulfilled']);
 });
 
+test('a stalled batch does not block later calls', async () => {
+  const { callOperation, runBatch } = defineDoubling({ maxBatchSize: 1 });
+  runBatch.mockReturnValueOnce(new Promise(() => {}));
+  expect(await Promise.race([1, 2].map(callOperation))).toBe(4);
+});
+
 test('a call beyond maxQueueLength is refused with a retry time', async () => {
   const { callOperation } = defineDoubling();
   const queuedCalls = [1, 2, 3, 4, 5].map(callOperation);

@@ -2,6 +2,8 @@ import type { ServerContext } from '../context';
 import { OverloadedError } from '../http/errors';
 
 const OVERLOAD_RETRY_SECONDS = 2;
+/** A batch stuck on a lock or a dead connection delays later calls by no more than this. */
+const STALL_TIMEOUT_MS = 1_000;
 
 interface BatchingOptions<Input, Output> {
   /** Returns the outputs in input order (none if void). If it throws, every call fails. */
@@ -17,6 +19,16 @@ interface QueuedCall<Input, Output> {
   input: Input;
   resolve(output: Output): void;
   reject(error: unknown): void;
+}
+
+function waitWithTimeout(operation: Promise<void>, timeoutMs: number): Promise<void> {
+  return new Promise(resolve => {
+    const timer = setTimeout(resolve, timeoutMs);
+    void operation.then(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
 }
 
 /**
@@ -44,16 +56,19 @@ export function defineBatchedOperation<Input, Output>(
     return batch;
   }
 
+  async function settleCalls(context: ServerContext, batch: Queue): Promise<void> {
+    const inputs = batch.map(call => call.input);
+    try {
+      const outputs = await options.runBatch(context, inputs);
+      batch.forEach((call, index) => call.resolve(outputs[index] as Output));
+    } catch (error) {
+      batch.forEach(call => call.reject(error));
+    }
+  }
+
   async function drainQueue(context: ServerContext, queue: Queue): Promise<void> {
     while (queue.length > 0) {
-      const batch = takeBatch(queue);
-      const inputs = batch.map(call => call.input);
-      try {
-        const outputs = await options.runBatch(context, inputs);
-        batch.forEach((call, index) => call.resolve(outputs[index] as Output));
-      } catch (error) {
-        batch.forEach(call => call.reject(error));
-      }
+      await waitWithTimeout(settleCalls(context, takeBatch(queue)), STALL_TIMEOUT_MS);
     }
     queues.delete(context);
   }

@@ -15,10 +15,32 @@ export function hasDueScoring(now: Date): RawBuilder<boolean> {
     and (attempts.status <> 'inProgress' or attempts.deadline <= ${now}))`;
 }
 
-/** A subquery for the IDs of tests with due attempts. It reads only small partial indexes. */
+/**
+ * A subquery for the first entry of each test in a partial index on `attempts` that starts with
+ * `test_id`. This skip scan reads one entry per test, where `distinct` would read one per attempt.
+ */
+export function selectFirstPerTest(
+  indexColumns: RawBuilder<unknown>,
+  indexPredicate: RawBuilder<unknown>,
+): RawBuilder<unknown> {
+  return sql`(
+    with recursive found as (
+      (select ${indexColumns} from attempts where ${indexPredicate} order by ${indexColumns} limit 1)
+      union all
+      select next.* from found, lateral (
+        select ${indexColumns} from attempts where ${indexPredicate} and test_id > found.test_id
+        order by ${indexColumns} limit 1
+      ) next
+    )
+    select * from found
+  )`;
+}
+
+/** A subquery for the IDs of tests with due attempts. Its cost does not grow with a cohort. */
 export function selectDueTestIds(now: Date): RawBuilder<{ id: string }> {
+  const earliestDeadlines = selectFirstPerTest(sql`test_id, deadline`, sql`status = 'inProgress'`);
   return sql`
-    select test_id as id from attempts where status = 'inProgress' and deadline <= ${now}
+    select test_id as id from ${earliestDeadlines} as earliest where deadline <= ${now}
     union
     select id from tests where key_revision > 1 and key_revision > (
       select min(key_revision) from attempts where test_id = tests.id and key_revision > 0

@@ -38,7 +38,11 @@ export interface FrozenTest extends Pick<TestRow, (typeof FROZEN_COLUMNS)[number
   questionsById: ReadonlyMap<string, FrozenQuestion>;
 }
 
-const frozenTests = new LRUCache<string, FrozenTest>({ max: MAX_CACHED_TESTS });
+const frozenTests = new LRUCache<string, FrozenTest, Database>({
+  max: MAX_CACHED_TESTS,
+  ignoreFetchAbort: true,
+  fetchMethod: (testId, _staleValue, { context: db }) => loadFrozenTest(db, testId),
+});
 
 async function loadFrozenTest(db: Database, testId: string): Promise<FrozenTest> {
   const test = await db
@@ -60,10 +64,12 @@ async function loadFrozenTest(db: Database, testId: string): Promise<FrozenTest>
 
 /** Does no access check. Throws NotFoundError for a draft. */
 export async function getFrozenTest(db: Database, testId: string): Promise<FrozenTest> {
-  let test = frozenTests.get(testId);
-  if (!test) {
-    test = await loadFrozenTest(db, testId);
-    frozenTests.set(testId, test);
+  const cachedTest = frozenTests.get(testId);
+  if (cachedTest) {
+    return cachedTest;
   }
-  return test;
+  // Concurrent callers share one load, but a transaction must not wait for a second connection.
+  return db.isTransaction
+    ? loadFrozenTest(db, testId)
+    : frozenTests.forceFetch(testId, { context: db });
 }
