@@ -29,8 +29,8 @@ export function createReply(body: unknown, status = 200, headers = {}) {
   return [status, body, { [SERVER_TIME_HEADER]: String(Date.now()), ...headers }];
 }
 
-export function mockLogin(token = 'session-token') {
+export function mockLogin(token = 'session-token', user = STUDENT) {
   mockServer
     .onPost('/auth/login')
-    .reply(() => createReply({ token, deviceToken: 'device-token', user: STUDENT }));
+    .reply(() => createReply({ token, deviceToken: 'device-token', user }));
 }

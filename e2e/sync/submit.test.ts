@@ -3,6 +3,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@ankpath/core/rules/time';
 import { test } from '@ankpath/dev/testing/fixtures';
 import { getStamp, releaseSolutions } from '@ankpath/dev/testing/tests';
 import { expect } from 'vitest';
+import { WRITE_LATENCY_MS } from './support/disk';
 import { publishExam, startExam } from './support/exam';
 
 /** Answers two questions correctly offline, and reconnects an hour after the deadline. */
@@ -64,6 +65,17 @@ test('an offline submit survives a kill and keeps its stamp', async ({ server, c
   await timeline.advanceTime(SECOND_MS);
 
   expect(phone.getState().receipt).toMatchObject({ status: 'submitted', submittedAt, score: 4 });
+});
+
+test('a submit is not sent before it is on disk', async ({ server, college }) => {
+  const { phone, timeline, getServerAttempt } = await startExam(server, college);
+  await timeline.advanceTime(SECOND_MS);
+
+  phone.attempt.submitAttempt();
+  await timeline.advanceTime(WRITE_LATENCY_MS - 1);
+  expect((await getServerAttempt()).status).toBe('inProgress');
+  await timeline.advanceTime(1);
+  expect((await getServerAttempt()).status).toBe('submitted');
 });
 
 test('an answer cannot change after an offline submit', async ({ server, college }) => {

@@ -1,4 +1,13 @@
+import { testRoutes } from '@ankpath/core/contract/tests';
+import type { TestCollege } from '@ankpath/dev/testing/accounts';
+import {
+  getTestAttempt,
+  publishTestPaper,
+  type TestPaperOptions,
+} from '@ankpath/dev/testing/tests';
+import type { TestServer } from '@ankpath/dev/testing/testServer';
 import { expect, type Locator, type Page } from '@playwright/test';
+import { openTab, signIn } from './actions';
 
 export function getButton(page: Page | Locator, name: string): Locator {
   return page.getByRole('button', { name, exact: true });
@@ -33,4 +42,39 @@ export async function openNextQuestion(page: Page): Promise<void> {
 export async function submitTest(page: Page): Promise<void> {
   await getButton(page, 'Submit').click();
   await getButton(page, 'Submit test').click();
+}
+
+/** Publishes a test and starts it as `college.student`. Returns readers of the server's copy. */
+export async function enterNewTest(
+  page: Page,
+  server: TestServer,
+  college: TestCollege,
+  options?: TestPaperOptions,
+) {
+  const paper = await publishTestPaper(server, college, options);
+  await signIn(page, college.student);
+  await openTab(page, 'Tests');
+  await expect(page.getByRole('tab', { name: 'College' })).toBeVisible();
+  await startTest(page, paper.title);
+  const { attempt } = await college.student.call(testRoutes.getBriefing, {
+    params: { id: paper.id },
+  });
+  const getServerAttempt = () => getTestAttempt(college.student, attempt);
+  return {
+    getServerAttempt,
+    async getServerValues() {
+      const { answers } = await getServerAttempt();
+      return paper.questionIds.map(questionId => answers[questionId]?.value ?? null);
+    },
+  };
+}
+
+/** Lets time pass on the server and in the page. Needs `page.clock.install()` before loading. */
+export async function advanceClocks(
+  page: Page,
+  server: TestServer,
+  durationMs: number,
+): Promise<void> {
+  server.clock.advanceTime(durationMs);
+  await page.clock.fastForward(durationMs);
 }

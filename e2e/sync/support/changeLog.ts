@@ -13,7 +13,11 @@ interface Change extends Pick<Answer, 'value' | 'at'> {
 /** The property test's oracle: every change in real order, and what the app said about it. */
 export class ChangeLog {
   private readonly changes: Change[] = [];
-  readonly submittingPhones = new Set<Phone>();
+  private readonly submits: Pick<Change, 'phone' | 'process'>[] = [];
+
+  recordSubmit(phone: Phone) {
+    this.submits.push({ phone, process: phone.process });
+  }
 
   recordChange(phone: Phone, questionIndex: number, value: Answer['value']) {
     const { at } = phone.getAnswer(questionIndex);
@@ -35,19 +39,22 @@ export class ChangeLog {
           shownStatuses.has('onServer') ||
           (shownStatuses.has('onPhone') && phone !== destroyedPhone),
       )
-      .filter(change => !this.isOverwrittenAfterOtherSubmit(change, attempt))
+      .filter(change => !this.isOverwrittenAfterUnknownSubmit(change, attempt))
       .filter(change => !this.isKept(change, answers[change.questionIndex]?.value ?? null))
       .map(({ questionIndex, value, at }) => ({ questionIndex, value, at }));
   }
 
   /**
-   * A change stamped after another phone's submit does not count. A phone keeps one value per
-   * question, so neither does the value that the student replaced with it.
+   * A phone cannot know of another phone's submit, or of its own if the disk refused it before a
+   * kill. A change after that submit does not count, nor does the value that it replaced.
    */
-  private isOverwrittenAfterOtherSubmit(change: Change, attempt: Attempt) {
-    const hasOtherSubmit = [...this.submittingPhones].some(phone => phone !== change.phone);
+  private isOverwrittenAfterUnknownSubmit(change: Change, attempt: Attempt) {
+    const hasUnknownSubmit = this.submits.some(
+      ({ phone, process }) =>
+        phone !== change.phone || (process !== change.process && phone.disk.hasRefusedWrite),
+    );
     return (
-      hasOtherSubmit &&
+      hasUnknownSubmit &&
       this.changes.some(
         ({ phone, questionIndex, at }) =>
           phone === change.phone &&

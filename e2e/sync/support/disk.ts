@@ -5,6 +5,7 @@ export const WRITE_LATENCY_MS = 5;
 /** AsyncStorage in memory. A write takes time, so a kill can interrupt it. */
 export class Disk {
   isFull = false;
+  hasRefusedWrite = false;
   readonly values = new Map<string, string>();
   readonly writes: Record<string, string>[] = [];
 
@@ -13,6 +14,7 @@ export class Disk {
     const waitForWrite = async () => {
       await process.waitFor(WRITE_LATENCY_MS);
       if (this.isFull) {
+        this.hasRefusedWrite = true;
         throw new Error('database or disk is full');
       }
     };

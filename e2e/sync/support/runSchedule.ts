@@ -40,7 +40,7 @@ export async function runSchedule(exam: Exam, steps, isFirstPhoneDestroyed: bool
       await phone.signIn();
     },
     submit(phone) {
-      changeLog.submittingPhones.add(phone);
+      changeLog.recordSubmit(phone);
       phone.attempt?.submitAttempt();
     },
   };

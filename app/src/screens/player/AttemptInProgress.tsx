@@ -17,18 +17,26 @@ import { usePaperDownload } from './usePaperDownload';
 export function AttemptInProgress({ attempt }: { attempt: LocalAttempt }): ReactElement {
   const { t } = useTranslation();
   const { title, lastQuestionId } = attempt.store.getState().header;
-  const { paper, figureCount, missingFigureCount, error, retryNow } = usePaperDownload(attempt.id);
+  const { paper, isPaperStored, figureCount, missingFigureCount, error, retryNow } =
+    usePaperDownload(attempt.id);
   const [waitsForFigures, setWaitsForFigures] = useState(lastQuestionId === null);
   useKeepAwake();
 
+  function describeMissingPart(): string | undefined {
+    if (missingFigureCount > 0) {
+      return t('player.download.missingFigures', { count: missingFigureCount });
+    }
+    return isPaperStored ? undefined : t('player.download.paperNotStored');
+  }
+
   // The timer is running, so a figure that failed must not keep the student from the paper.
   if (paper && (missingFigureCount === 0 || !waitsForFigures || error)) {
-    const warning =
-      missingFigureCount > 0
-        ? t('player.download.missingFigures', { count: missingFigureCount })
-        : t('player.download.paperNotStored');
     return (
-      <PaperPlayer attempt={attempt} paper={paper} downloadWarning={error ? warning : undefined} />
+      <PaperPlayer
+        attempt={attempt}
+        paper={paper}
+        downloadWarning={error ? describeMissingPart() : undefined}
+      />
     );
   }
 

@@ -16,8 +16,7 @@ import { getQuestionStatuses } from './questionStatus';
 import { StatusShapeContent, useStatusShapeStyles } from './StatusShape';
 
 /** Six cells fill a row of a 360-point screen. */
-const CELL_SIZE = 46;
-const CELL_GAP = 10;
+const CELL_SIZE = 47;
 
 interface PaletteSheetProps {
   attempt: LocalAttempt;
@@ -89,7 +88,7 @@ export function PaletteSheet({
 }
 
 const useStyles = createStylesHook(colors => ({
-  grid: { rowGap: CELL_GAP, columnGap: CELL_GAP, paddingVertical: spacing.xs },
+  grid: { paddingVertical: spacing.xs },
   cell: { minWidth: CELL_SIZE, minHeight: CELL_SIZE },
   current: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: 2, outlineColor: colors.text },
 }));

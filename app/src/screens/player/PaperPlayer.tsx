@@ -81,7 +81,13 @@ export function PaperPlayer({ attempt, paper, downloadWarning }: PaperPlayerProp
     <>
       <Page background="plain" toolbar={header} footer={footer} scrollRef={scrollRef}>
         <SwipeArea onSwipe={moveBy}>
-          <CurrentQuestion attempt={attempt} paper={paper} section={section} question={question} />
+          {/* The key reloads a figure that was missing, once the download completes. */}
+          <CurrentQuestion
+            key={downloadWarning ? 'incomplete' : 'complete'}
+            attempt={attempt}
+            paper={paper}
+            question={question}
+          />
         </SwipeArea>
       </Page>
       {sheet === 'palette' && (

@@ -2,8 +2,9 @@ import type { Paper } from '@ankpath/core/contract/attempts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Button } from '../../components/Button';
 import { Divider, Row } from '../../components/Layout';
+import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import type { LocalAttempt } from '../../services/attemptSync/localAttempt';
 import { PaletteLegend } from './PaletteLegend';
@@ -50,16 +51,16 @@ export function SubmitSheet({ attempt, paper, onClose }: SubmitSheetProps): Reac
   const statuses = getQuestionStatuses(queue, paper.questions);
   const answeredCount =
     countStatus(statuses, 'answered') + countStatus(statuses, 'answeredAndMarked');
+  // The buttons that open this sheet are at the bottom, so a double tap lands on Keep answering.
+  const footer = (
+    <>
+      <Button label={t('player.submit.confirm')} onPress={attempt.submitAttempt} />
+      <Button label={t('player.submit.cancel')} variant="outline" onPress={onClose} />
+    </>
+  );
   return (
-    <ConfirmDialog
-      visible
-      title={t('player.submit.title')}
-      message={t('player.submit.summary', { answeredCount, questionCount: statuses.length })}
-      confirmLabel={t('player.submit.confirm')}
-      cancelLabel={t('player.submit.cancel')}
-      onConfirm={attempt.submitAttempt}
-      onCancel={onClose}
-    >
+    <Sheet visible title={t('player.submit.title')} onClose={onClose} footer={footer}>
+      <Text>{t('player.submit.summary', { answeredCount, questionCount: statuses.length })}</Text>
       {getPaperSections(paper).map(({ name, startIndex, questions }) => (
         <SectionSummary
           key={startIndex}
@@ -69,6 +70,6 @@ export function SubmitSheet({ attempt, paper, onClose }: SubmitSheetProps): Reac
       ))}
       <Divider />
       <PaletteLegend />
-    </ConfirmDialog>
+    </Sheet>
   );
 }

@@ -17,7 +17,6 @@ import { LeaveGuard } from './LeaveGuard';
 type PlayerNavigation = ScreenProps<'TestPlayer'>['navigation'];
 
 function LocalAttemptView({ attempt }: { attempt: LocalAttempt }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation<PlayerNavigation>();
   const phase = useStore(attempt.store, getPhase);
   useEffect(() => {

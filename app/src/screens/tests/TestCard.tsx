@@ -1,20 +1,16 @@
 import type { TestSummary } from '@ankpath/core/contract/tests';
-import Calendar from 'lucide-react-native/icons/calendar';
-import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { IconText } from '../../components/IconText';
 import { Row } from '../../components/Layout';
+import { TestSchedule } from '../../components/TestSchedule';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useOpenTest } from '../../hooks/useOpenTest';
 import { canAnswerTest, useTestAvailability } from '../../hooks/useTestAvailability';
 import { spacing } from '../../theme';
-import { formatMarkingScheme } from '../../utils/formatNumber';
-import { formatMinutes, formatWindow } from '../../utils/formatTime';
 import { AttemptFigures } from './AttemptFigures';
 import { AvailabilityBadge } from './AvailabilityBadge';
 import { OpeningCountdown } from './OpeningCountdown';
@@ -29,11 +25,6 @@ export function TestCard({ test, children }: TestCardProps): ReactElement {
   const { t } = useTranslation();
   const openTest = useOpenTest();
   const availability = useTestAvailability(test);
-  const facts = [
-    formatMinutes(test.durationMin),
-    t('tests.questionCount', { count: test.questionCount }),
-    formatMarkingScheme(test.correctMarks, test.wrongMarks),
-  ];
   return (
     <Card accessibilityLabel={test.title}>
       {/* A larger touch target for the button below, so not a control of its own. */}
@@ -50,8 +41,7 @@ export function TestCard({ test, children }: TestCardProps): ReactElement {
           </Text>
           <AvailabilityBadge availability={availability} />
         </Row>
-        <IconText icon={Calendar}>{formatWindow(test.startAt, test.endAt)}</IconText>
-        <IconText icon={Clock}>{facts.join(' · ')}</IconText>
+        <TestSchedule test={test} />
         {test.attempt && <AttemptFigures attempt={test.attempt} maxScore={test.maxScore} />}
       </Touchable>
       {children}

@@ -1,11 +1,15 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 import { ListPage } from '../../components/ListPage';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
+import { invalidateSeriesQueries } from '../../hooks/queries/useSeries';
 import { useStudentTests } from '../../hooks/queries/useStudentTests';
+import { selectOpenAttempts, useAttemptStore } from '../../store/attemptStore';
 import type { TabScreenProps } from '../../types/navigation';
-import { OpenAttemptNotices } from './OpenAttemptNotices';
+import { SeriesHeadlines } from '../series/SeriesHeadlines';
+import { OpenAttemptNotice } from './OpenAttemptNotice';
 import { TestCard } from './TestCard';
 
 const TABS = ['college', 'national', 'completed'] as const;
@@ -14,6 +18,17 @@ export function TestListScreen({ navigation, route }: TabScreenProps<'TestsTab'>
   const { t } = useTranslation();
   const tab = route.params?.tab ?? 'college';
   const tests = useStudentTests(tab);
+  const unlistedAttempts = useAttemptStore(useShallow(selectOpenAttempts)).filter(
+    ({ testId }) => !tests.data?.some(test => test.id === testId),
+  );
+  const listHeader = (tab === 'national' || unlistedAttempts.length > 0) && (
+    <>
+      {unlistedAttempts.map(attempt => (
+        <OpenAttemptNotice key={attempt.id} attempt={attempt} />
+      ))}
+      {tab === 'national' && <SeriesHeadlines />}
+    </>
+  );
   return (
     <ListPage
       title={t('common.tabs.tests')}
@@ -24,7 +39,8 @@ export function TestListScreen({ navigation, route }: TabScreenProps<'TestsTab'>
           onChange={value => navigation.setParams({ tab: value })}
         />
       }
-      listHeader={<OpenAttemptNotices listedTestIds={tests.data?.map(test => test.id) ?? []} />}
+      listHeader={listHeader}
+      onRefresh={() => Promise.all([tests.refetch(), invalidateSeriesQueries()])}
       query={tests}
       getKey={test => test.id}
       renderItem={test => <TestCard test={test} />}

@@ -12,6 +12,7 @@ import { getRequestDelayMs, selectNextRequest, type RequestKind } from './reques
 
 const REQUESTS: Record<RequestKind, (context: RequestContext) => Promise<void>> = {
   submit: sendSubmit,
+  submitUnstored: sendSubmit,
   pollResult: fetchAttempt,
   saveChanges: sendSave,
   refresh: fetchAttempt,

@@ -10,6 +10,7 @@ const FIGURE_CONCURRENCY = 3;
 
 export interface PaperProgress {
   paper: Paper | null;
+  isPaperStored: boolean;
   figureCount: number;
   missingFigureCount: number;
   /** Why the last round of downloads left something missing. */
@@ -18,6 +19,7 @@ export interface PaperProgress {
 
 export const INITIAL_PAPER_PROGRESS: PaperProgress = {
   paper: null,
+  isPaperStored: false,
   figureCount: 0,
   missingFigureCount: 0,
   error: null,
@@ -43,7 +45,6 @@ export function startPaperDownload(
 ): PaperDownload {
   let progress = INITIAL_PAPER_PROGRESS;
   let missingFigureIds = new Set<string>();
-  let isPaperStored = false;
   let isCancelled = false;
   let failureCount = 0;
   let cancelRetry: CancelTimer | null = null;
@@ -59,17 +60,23 @@ export function startPaperDownload(
     const storedPaper = await readPaper(storage, attemptId).catch(reportError);
     const paper =
       storedPaper ?? (await client.call(attemptRoutes.getPaper, { params: { id: attemptId } }));
-    isPaperStored = paper === storedPaper;
+    const isPaperStored = paper === storedPaper;
     missingFigureIds = new Set(collectFigureIds(paper.questions));
     const figureCount = missingFigureIds.size;
-    updateProgress({ paper, figureCount, missingFigureCount: figureCount, error: null });
+    updateProgress({
+      paper,
+      isPaperStored,
+      figureCount,
+      missingFigureCount: figureCount,
+      error: null,
+    });
     return paper;
   }
 
   async function storePaper(paper: Paper): Promise<void> {
-    if (!isPaperStored && !isCancelled) {
+    if (!progress.isPaperStored && !isCancelled) {
       await writePaper(storage, attemptId, paper);
-      isPaperStored = true;
+      updateProgress({ isPaperStored: true });
     }
   }
 

@@ -2,10 +2,12 @@ import type { TestScope } from '@ankpath/core/contract/tests';
 import { MINUTE_MS, SECOND_MS } from '@ankpath/core/rules/time';
 import { addJitter } from '../api/apiClient';
 import { countUnsentChanges } from './answerQueue';
-import { getPhase, type AttemptHeader, type AttemptState } from './attemptState';
+import { getPhase, getSaveStatus, type AttemptHeader, type AttemptState } from './attemptState';
 
 /** Lets quickly typed digits share one request. */
 const SAVE_DELAY_MS = 300;
+/** A submit is stored before it is sent, or a killed app would reopen a finished test. */
+const MAX_DISK_WAIT_MS = 2 * SECOND_MS;
 /** Timing usually travels with the next change, and gets a request of its own only after this. */
 const TIMING_DELAY_MS = MINUTE_MS;
 /** The least distance from the deadline of the last timing save and of the first result poll. */
@@ -16,12 +18,13 @@ const DEADLINE_SPREAD_MS: Record<TestScope, number> = {
   national: 20 * SECOND_MS,
 };
 
-export type RequestKind = 'submit' | 'pollResult' | 'saveChanges' | 'refresh' | 'saveTiming';
+export type RequestKind =
+  'submit' | 'submitUnstored' | 'pollResult' | 'saveChanges' | 'refresh' | 'saveTiming';
 
 export function selectNextRequest(state: AttemptState): RequestKind | null {
   switch (getPhase(state)) {
     case 'submitting':
-      return 'submit';
+      return getSaveStatus(state) === 'writing' ? 'submitUnstored' : 'submit';
     case 'awaitingClose':
       return 'pollResult';
     case 'answering':
@@ -49,6 +52,8 @@ export function getRequestDelayMs(
     case 'submit':
     case 'refresh':
       return 0;
+    case 'submitUnstored':
+      return MAX_DISK_WAIT_MS;
     case 'saveChanges':
       return SAVE_DELAY_MS;
     case 'pollResult':

@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { Notice } from '../../components/Notice';
 import { getPhase } from '../../services/attemptSync/attemptState';
 import type { LocalAttempt } from '../../services/attemptSync/localAttempt';
-import { selectOpenAttempts, useAttemptStore } from '../../store/attemptStore';
 
-function OpenAttemptNotice({ attempt }: { attempt: LocalAttempt }): ReactElement {
+/** The way back into an attempt on this phone whose card is not listed, as when offline. */
+export function OpenAttemptNotice({ attempt }: { attempt: LocalAttempt }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const title = useStore(attempt.store, state => state.header.title);
@@ -23,11 +22,4 @@ function OpenAttemptNotice({ attempt }: { attempt: LocalAttempt }): ReactElement
       }}
     />
   );
-}
-
-/** The way back into an attempt on this phone whose card is not shown, as when offline. */
-export function OpenAttemptNotices({ listedTestIds }: { listedTestIds: string[] }): ReactElement[] {
-  return useAttemptStore(useShallow(selectOpenAttempts))
-    .filter(attempt => !listedTestIds.includes(attempt.testId))
-    .map(attempt => <OpenAttemptNotice key={attempt.id} attempt={attempt} />);
 }
