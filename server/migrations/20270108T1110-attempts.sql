@@ -25,6 +25,9 @@ create table attempts (
   held_received_at timestamptz,
   -- Null unless held_status is 'pending'.
   score_with_held numeric(8, 2),
+  is_late boolean not null generated always as (
+    (held_status is not null or submit_received_at - deadline > interval '5 minutes') is true
+  ) stored,
   -- answer_history has yet to follow the latest scoring.
   is_history_stale boolean not null default false,
   -- The mistakes table has yet to follow answer_history.
@@ -37,8 +40,7 @@ create index attempts_key_revision_index on attempts (test_id, key_revision);
 create index attempts_open_index on attempts (test_id, deadline) where status = 'inProgress';
 create index attempts_score_index on attempts (test_id, score desc, id) where score is not null;
 create index attempts_stale_history_index on attempts (test_id) where is_history_stale;
-create index attempts_late_index on attempts (test_id)
-  where held_status is not null or submit_received_at - deadline > interval '5 minutes';
+create index attempts_late_index on attempts (test_id) where is_late;
 
 create table attempt_answers (
   attempt_id uuid not null references attempts on delete cascade,

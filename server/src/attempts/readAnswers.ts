@@ -12,6 +12,10 @@ import type { AttemptRow } from './tables';
 /** An attempt's stored answers, by index in the paper. */
 export type AnswerSheet = (Answer | undefined)[];
 
+export interface ResponsesByAttempt {
+  get(attemptId: string): Responses | undefined;
+}
+
 type AnswerTuple = [
   questionIndex: number,
   value: AnswerValue,
@@ -95,13 +99,20 @@ export async function readAnswerSheets(
 export async function readResponses(
   db: Database,
   attempts: readonly { id: string }[],
-): Promise<Map<string, Responses>> {
+): Promise<ResponsesByAttempt> {
   const rows = await aggregateAnswers<ResponseColumns>(
     db,
     attempts,
     sql`json_agg(question_index) as indexes, json_agg(value) as values, json_agg(time_sec) as times`,
   );
-  return new Map(rows.map(row => [row.attemptId, toResponses(row)]));
+  const rowsByAttempt = new Map(rows.map(row => [row.attemptId, row]));
+  return {
+    // Built on demand: a whole batch's objects would outlive the young generation and fill the heap.
+    get(attemptId) {
+      const row = rowsByAttempt.get(attemptId);
+      return row && toResponses(row);
+    },
+  };
 }
 
 /** The held answers that await a decision, by attempt ID, in paper order. */

@@ -1,7 +1,7 @@
 import type { Answer, AttemptStatus, HeldStatus } from '@ankpath/core/contract/attempts';
 import type { AnswerValue } from '@ankpath/core/contract/questions';
 import type { SubjectScore } from '@ankpath/core/rules/scoring';
-import type { ColumnType, Generated, Selectable } from 'kysely';
+import type { ColumnType, Generated, GeneratedAlways, Selectable } from 'kysely';
 import type { JsonColumn } from '../database/columns';
 
 type AnswerValueColumn = ColumnType<AnswerValue, string | null, string | null>;
@@ -26,6 +26,7 @@ export interface AttemptTables {
     heldCount: Generated<number>;
     heldReceivedAt: Date | null;
     scoreWithHeld: number | null;
+    isLate: GeneratedAlways<boolean>;
     isHistoryStale: Generated<boolean>;
     areMistakesStale: Generated<boolean>;
   };

@@ -36,14 +36,10 @@ function selectLateAttempts(
   actor: Actor,
   test: TestRow,
 ): SelectQueryBuilder<Tables, 'attempts', object> {
-  // The same text as the predicate of attempts_late_index, so that the planner can use it.
-  const isLate = sql<boolean>`(
-    held_status is not null or submit_received_at - deadline > interval '5 minutes'
-  )`;
   return db
     .selectFrom('attempts')
     .where('attempts.testId', '=', test.id)
-    .where(isLate)
+    .where('attempts.isLate', '=', true)
     .where(isAttemptVisibleTo(db, actor, test));
 }
 

@@ -1,7 +1,11 @@
 import { scorePaper, type Responses } from '@ankpath/core/rules/scoring';
 import { sql } from 'kysely';
 import type { AnswerChange } from '../attempts/answerChanges';
-import { readPendingChanges, readResponses } from '../attempts/readAnswers';
+import {
+  readPendingChanges,
+  readResponses,
+  type ResponsesByAttempt,
+} from '../attempts/readAnswers';
 import type { AttemptRow } from '../attempts/tables';
 import type { Database } from '../database/connection';
 import type { PaperKey } from '../tests/paperKey';
@@ -55,7 +59,7 @@ export async function scoreAttempts(
   db: Database,
   key: PaperKey,
   attempts: AttemptRow[],
-  responsesByAttempt: ReadonlyMap<string, Responses>,
+  responsesByAttempt: ResponsesByAttempt,
 ): Promise<AttemptRow[]> {
   if (attempts.length === 0) {
     return [];
