@@ -1,7 +1,8 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 
 const resolveServerFile = (path: string): string =>
   fileURLToPath(new URL(`../../server/${path}`, import.meta.url));
@@ -69,4 +70,17 @@ export async function startServerProcess(
       return child.exitCode;
     },
   };
+}
+
+/** Runs the create-admin command from source, and returns the last line that it prints. */
+export async function runCreateAdmin(
+  { collegeId, name }: { collegeId: string; name: string },
+  settings: Record<string, string>,
+): Promise<string> {
+  const { stdout } = await promisify(execFile)(
+    process.execPath,
+    ['--import', 'tsx', resolveServerFile('src/commands/createAdmin.ts'), collegeId, name],
+    { env: { ...process.env, ...settings } },
+  );
+  return stdout.trimEnd().split('\n').at(-1) ?? '';
 }

@@ -10,7 +10,11 @@ import { getDatabaseUrl } from '@ankpath/dev/postgres';
 import { TEST_PASSWORD } from '@ankpath/dev/testing/accounts';
 import { createApiClient } from '@ankpath/dev/testing/apiClient';
 import { test } from '@ankpath/dev/testing/fixtures';
-import { SOURCE_SERVER, startServerProcess } from '@ankpath/dev/testing/serverProcess';
+import {
+  runCreateAdmin,
+  SOURCE_SERVER,
+  startServerProcess,
+} from '@ankpath/dev/testing/serverProcess';
 import { expect, onTestFinished, vi } from 'vitest';
 
 const runProgram = promisify(execFile);
@@ -87,14 +91,13 @@ test('the most verbose log holds no password or token', async ({ server, college
 });
 
 test("create-admin's last line is the password of a head-office admin", async ({ server }) => {
-  const { stdout } = await runProgram(
-    process.execPath,
-    ['--import', 'tsx', 'server/src/commands/createAdmin.ts', 'HEAD01', 'Meera Iyer'],
-    { env: { ...process.env, ...getSettings(server) } },
+  const password = await runCreateAdmin(
+    { collegeId: 'HEAD01', name: 'Meera Iyer' },
+    getSettings(server),
   );
 
   const { user } = await server.anonymous.call(authRoutes.login, {
-    input: { collegeId: 'HEAD01', password: stdout.trimEnd().split('\n').at(-1) },
+    input: { collegeId: 'HEAD01', password },
   });
 
   expect(user).toMatchObject({ name: 'Meera Iyer', role: 'admin', headOffice: true });

@@ -39,6 +39,7 @@ create table users (
 create unique index users_college_id_key on users (lower(college_id)) where erased_at is null;
 create index users_campus_index on users (campus_id, role);
 create index users_search_index on users using gin (search_text gin_trgm_ops);
+create index users_order_index on users (search_text collate "C") where erased_at is null;
 
 create table batch_members (
   user_id uuid not null references users,

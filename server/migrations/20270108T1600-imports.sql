@@ -29,6 +29,16 @@ create table import_rows (
 );
 create index import_rows_key_index on import_rows (row_key);
 
+-- A row with its password hashed or its formulas typeset. Unlogged for the same reason as
+-- issued_passwords. If a crash empties it, the job prepares the rows again.
+create unlogged table prepared_import_rows (
+  import_id uuid not null,
+  row_number integer not null,
+  input json not null,
+  primary key (import_id, row_number),
+  foreign key (import_id, row_number) references import_rows on delete cascade
+);
+
 create table imported_users (
   user_id uuid primary key references users,
   import_id uuid not null references imports on delete cascade,

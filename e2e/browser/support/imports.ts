@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+import { parsePasswordSheet } from '@ankpath/dev/testing/imports';
 import type { Page } from '@playwright/test';
 import { clickButton } from './actions';
 
@@ -12,4 +14,12 @@ export async function chooseCsvFile(page: Page, ...lines: string[]): Promise<voi
     mimeType: 'text/csv',
     buffer: Buffer.from(lines.join('\n')),
   });
+}
+
+export async function downloadPasswordSheet(page: Page) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    clickButton(page, 'Download passwords'),
+  ]);
+  return parsePasswordSheet(await readFile(await download.path()));
 }

@@ -69,6 +69,11 @@ async function importAndLoginStudent(server, { admin }) {
   const preview = await admin.call(importRoutes.previewUsers, {
     file: createCsvFile(USER_HEADER, line),
   });
+  await insertRow(server, 'preparedImportRows', {
+    importId: preview.id,
+    rowNumber: 2,
+    input: JSON.stringify(preview.rows[0]),
+  });
   const { id } = await importUsers(server, admin, line);
   const { db } = server.context;
   await db

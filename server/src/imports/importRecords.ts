@@ -14,6 +14,12 @@ import type { ImportRecord } from './tables';
 
 const LISTED_IMPORT_COUNT = 20;
 
+/**
+ * A few seconds of hashing. A longer import stays due and continues on the next poll, so it holds
+ * up neither scoring jobs nor a shutdown.
+ */
+export const ROWS_PER_JOB_RUN = 200;
+
 export function getExpiryTime(now: Date): Date {
   return new Date(now.getTime() + IMPORT_RETENTION_MINUTES * MINUTE_MS);
 }
@@ -95,26 +101,14 @@ export async function listImports(
   return { items: records.map(record => toImport(record, clock.now())), next: null };
 }
 
-/** Maps `items` one at a time, and stores the import's progress at each whole percent. */
-export async function mapWithProgress<Item, Result>(
+export async function storeProgress(
   db: Database,
   { id, status }: ImportRecord,
-  items: Item[],
-  mapItem: (item: Item) => Promise<Result>,
-): Promise<Result[]> {
-  const results: Result[] = [];
-  let storedPercent = 0;
-  for (const item of items) {
-    const progressPercent = Math.floor((100 * results.length) / items.length);
-    if (progressPercent > storedPercent) {
-      storedPercent = progressPercent;
-      await db
-        .updateTable('imports')
-        .set({ progressPercent })
-        .where(eb => eb.and({ id, status }))
-        .execute();
-    }
-    results.push(await mapItem(item));
-  }
-  return results;
+  fraction: number,
+): Promise<void> {
+  await db
+    .updateTable('imports')
+    .set({ progressPercent: Math.floor(100 * fraction) })
+    .where(eb => eb.and({ id, status }))
+    .execute();
 }

@@ -44,7 +44,11 @@ export interface Importer<Input extends object = object, Prepared extends Input 
   canCreate(actor: Actor, input: Input): boolean;
   /** The slow step, which runs before the transaction. */
   prepareInput(context: ServerContext, input: Input): Promise<Prepared>;
-  insertRows(scope: ImportScope, rows: ImportRow<Prepared>[], importId: string): Promise<void>;
+  insertRows(
+    scope: ImportScope,
+    rows: { rowNumber: number; input: Prepared }[],
+    importId: string,
+  ): Promise<void>;
 }
 
 /** Keeps each statement under PostgreSQL's parameter limit, and quick to serialise. */

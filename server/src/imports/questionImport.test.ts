@@ -5,6 +5,8 @@ import { completeImport, createCsvFile } from '@ankpath/dev/testing/imports';
 import { createTestSyllabus } from '@ankpath/dev/testing/questions';
 import Papa from 'papaparse';
 import { describe, expect } from 'vitest';
+import { applyImportJob } from './applyImport';
+import { ROWS_PER_JOB_RUN } from './importRecords';
 
 const VALID_CELLS = {
   Subject: 'physics',
@@ -104,5 +106,32 @@ describe('apply', () => {
       createdCount: 0,
       skippedCount: 1,
     });
+  });
+
+  test('of a long file reports progress and stores nothing before its last run', async ({
+    server,
+    college,
+  }) => {
+    const { teacher } = college;
+    const rows = Array.from({ length: ROWS_PER_JOB_RUN + 1 }, (_, index) => ({
+      ...VALID_CELLS,
+      ...NUMERIC_CELLS,
+      Question: `Case ${index}`,
+      Answer: '1',
+      Solution: '',
+    }));
+    const { id } = await teacher.call(importRoutes.previewQuestions, {
+      file: createCsvFile(Papa.unparse(rows)),
+    });
+    await teacher.call(importRoutes.applyImport, { params: { id } });
+
+    await applyImportJob.run(server.context, id);
+    expect(await teacher.call(importRoutes.getImport, { params: { id } })).toMatchObject({
+      status: 'applying',
+      progressPercent: 99,
+    });
+    expect((await teacher.call(questionRoutes.listQuestions, { input: {} })).items).toEqual([]);
+
+    expect((await completeImport(server, teacher, id)).createdCount).toBe(rows.length);
   });
 });

@@ -18,6 +18,7 @@ export interface ImportTables {
     failureMessage: string | null;
   };
   importRows: { importId: string; rowNumber: number; rowKey: string; input: JsonColumn<object> };
+  preparedImportRows: { importId: string; rowNumber: number; input: JsonColumn<object> };
   importedUsers: {
     userId: string;
     importId: string;

@@ -10,7 +10,7 @@ export interface Job {
   name: string;
   /** Polled every second by every process, so it must be a cheap indexed query. */
   findDueIds(context: ServerContext): Promise<string[]>;
-  /** Must be safe to run twice, or when no longer due, and must end with the record not due. */
+  /** Must be safe to run twice, or when no longer due, and is run again if the record stays due. */
   run(context: ServerContext, recordId: string): Promise<void>;
 }
 

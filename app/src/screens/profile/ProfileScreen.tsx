@@ -7,14 +7,12 @@ import { Column, Divider, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Page } from '../../components/Page';
 import { QueryState } from '../../components/QueryState';
-import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import { useOwnDeletionRequest } from '../../hooks/queries/useDeletionRequests';
-import { useUpdatePreferences } from '../../hooks/queries/useProfile';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { showErrorNotice } from '../../services/notices';
 import type { ScreenProps } from '../../types/navigation';
 import { joinDetails } from '../../utils/joinDetails';
+import { NameSwitch } from '../series/NameSwitch';
 import { DeletionCard } from './DeletionCard';
 import { SignOutButton } from './SignOutButton';
 
@@ -33,10 +31,6 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
   const { t } = useTranslation();
   const user = useCurrentUser();
   const deletionRequest = useOwnDeletionRequest();
-  const updatePreferences = useUpdatePreferences();
-  const { showNameOnLeaderboard } = updatePreferences.isPending
-    ? updatePreferences.variables
-    : user;
   return (
     <Page title={t('profile.title')} onRefresh={deletionRequest.refetch}>
       <Card variant="ink">
@@ -75,18 +69,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
         {user.role === 'student' && (
           <>
             <Divider />
-            <SwitchRow
-              label={t('profile.showName')}
-              description={t('profile.showNameHint')}
-              value={showNameOnLeaderboard}
-              disabled={updatePreferences.isPending}
-              onChange={value =>
-                updatePreferences.mutate(
-                  { showNameOnLeaderboard: value },
-                  { onError: showErrorNotice },
-                )
-              }
-            />
+            <NameSwitch />
           </>
         )}
       </Card>

@@ -28,7 +28,11 @@ export async function readTable(
     : [readCsv(content, columns, maxRowCount)];
   const [sheet, otherSheet] = sheets.flatMap(({ name, rows }) => {
     const header = findHeader(rows, columns);
-    const dataRows = rows.filter(row => header && row.rowNumber > header.rowNumber);
+    // Lists that were pasted together repeat their header.
+    const headerText = header?.cells.join();
+    const dataRows = rows.filter(
+      row => header && row.rowNumber > header.rowNumber && row.cells.join() !== headerText,
+    );
     return header && dataRows.length > 0 ? { name, header, dataRows } : [];
   });
   if (!sheet) {
@@ -49,11 +53,9 @@ export async function readTable(
       `The file has more than ${maxRowCount.toLocaleString('en-IN')} rows. Split it into smaller files.`,
     );
   }
-  const headerText = header.cells.join();
   return {
     header,
-    // Lists that were pasted together repeat their header.
-    rows: dataRows.filter(row => row.cells.join() !== headerText),
+    rows: dataRows,
     ignoredColumns: header.cells.filter((cell, index) => cell && !header.titles[index]),
   };
 }

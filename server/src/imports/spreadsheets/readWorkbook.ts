@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { zipSync, type Zippable } from 'fflate';
+import pLimit from 'p-limit';
 import readExcelFile from 'read-excel-file/node';
 import { InvalidFileError, toSheetRow, type Sheet } from './sheet';
 import { unpackWorkbook } from './unpackWorkbook';
@@ -12,6 +13,9 @@ import {
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 const MAX_GRID_CELL_COUNT = 3_000_000;
+
+// One workbook at a time per process, so that concurrent uploads do not multiply its memory.
+const readQueue = pLimit(1);
 
 export function isWorkbook(content: Buffer): boolean {
   return content.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE);
@@ -50,7 +54,7 @@ async function repackWorkbook(content: Buffer): Promise<Buffer> {
 
 export async function readWorkbook(content: Buffer): Promise<Sheet[]> {
   try {
-    const worksheets = await readExcelFile(await repackWorkbook(content));
+    const worksheets = await readQueue(async () => readExcelFile(await repackWorkbook(content)));
     return worksheets.map(({ sheet, data }) => ({
       name: sheet,
       rows: data.flatMap((values, index) => toSheetRow(values.map(formatCell), index + 1) ?? []),
