@@ -16,17 +16,29 @@ import { settleMistakes } from './mistakeSchedule';
 const MISTAKE_PAGE_SIZE = 20;
 const EXCERPT_LENGTH = 120;
 
+type MistakeQuery = SelectQueryBuilder<
+  Tables & { question: { topicId: string } },
+  'mistakes' | 'question',
+  object
+>;
+
 /** Earliest due first. */
-export function selectServableMistakes(
-  db: Database,
-  studentId: string,
-  now: Date,
-): SelectQueryBuilder<Tables, 'mistakes' | 'questions', object> {
+export function selectServableMistakes(db: Database, studentId: string, now: Date): MistakeQuery {
   return db
     .selectFrom('mistakes')
-    .innerJoin('questions', 'questions.id', 'mistakes.questionId')
+    .innerJoinLateral(
+      eb =>
+        eb
+          .selectFrom('questions')
+          .select('topicId')
+          .whereRef('questions.id', '=', 'mistakes.questionId')
+          .where(isQuestionServable(studentId, now))
+          // The limit makes PostgreSQL look up each question, instead of scanning the whole bank.
+          .limit(1)
+          .as('question'),
+      join => join.onTrue(),
+    )
     .where('mistakes.studentId', '=', studentId)
-    .where(isQuestionServable(studentId, now))
     .orderBy('mistakes.dueDate')
     .orderBy('mistakes.questionId');
 }
@@ -56,13 +68,13 @@ export async function listMistakes(
   await settleMistakes(context, student.id);
   const now = context.clock.now();
   const query = selectServableMistakes(db, student.id, now)
-    .innerJoin('topics', 'topics.id', 'questions.topicId')
+    .innerJoin('topics', 'topics.id', 'question.topicId')
     .select(['mistakes.questionId', 'dueDate', 'wrongCount', 'topics.name as topicName'])
     .select(eb =>
       eb
         .selectFrom('questionContents')
         .select('stemDocument')
-        .whereRef('questionContents.questionId', '=', 'questions.id')
+        .whereRef('questionContents.questionId', '=', 'mistakes.questionId')
         .as('stem'),
     );
   const [page, dueCount] = await Promise.all([

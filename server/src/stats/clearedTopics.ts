@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { getHistoryOrder } from './topicStats';
 
-/** Parallel arrays: thousands of answers are read several times faster so than as rows. */
+/** One row of parallel arrays per topic, which avoids decoding a row for every answer. */
 interface HistoryColumns {
   topicId: string;
   epochSeconds: number[];

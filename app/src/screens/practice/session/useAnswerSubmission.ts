@@ -29,7 +29,7 @@ export function useAnswerSubmission(
   const submittedInput = useRef<PracticeAnswerInput | null>(null);
   const { mutate, data: feedback, error, isIdle } = useSubmitPracticeAnswer();
 
-  function resendAnswer(): void {
+  function sendAnswer(): void {
     if (submittedInput.current) {
       mutate(submittedInput.current, { onSuccess: onFeedback });
     }
@@ -39,13 +39,13 @@ export function useAnswerSubmission(
     if (!submittedInput.current) {
       const timeSec = Math.max(0, Math.round((serverClock.getTimeMs() - shownAtMs) / SECOND_MS));
       submittedInput.current = { sessionId, questionId, value, timeSec };
-      mutate(submittedInput.current, { onSuccess: onFeedback });
+      sendAnswer();
     }
   }
 
   const handleConnectionChange = useEffectEvent((isOnline: boolean) => {
     if (isOnline && isConnectionError(error)) {
-      resendAnswer();
+      sendAnswer();
     }
   });
   useEffect(
@@ -53,5 +53,12 @@ export function useAnswerSubmission(
     [],
   );
 
-  return { shownAtMs, isSubmitted: !isIdle, feedback, error, submitAnswer, resendAnswer };
+  return {
+    shownAtMs,
+    isSubmitted: !isIdle,
+    feedback,
+    error,
+    submitAnswer,
+    resendAnswer: sendAnswer,
+  };
 }
