@@ -108,3 +108,9 @@ export function parseAnswerChanges(
   }
   return { changes, ignoredQuestionIds };
 }
+
+/** Keeps the time, visits and mark of `change`. The result can never alter a stored value. */
+export function removeChoice(change: AnswerChange): AnswerChange {
+  const answer = { ...change.answer, value: null, at: NO_CHOICE_STAMP, firstChoice: undefined };
+  return { ...change, answer };
+}

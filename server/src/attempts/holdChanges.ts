@@ -4,13 +4,6 @@ import { NO_CHOICE_STAMP, type AnswerChange } from './answerChanges';
 import { readAnswerSheets } from './readAnswers';
 import type { AttemptRow } from './tables';
 
-export interface HoldResult {
-  /** The same object as was passed in if nothing was held. The caller stores it. */
-  attempt: AttemptRow;
-  /** The changes that would alter no stored value, such as more time spent. */
-  otherChanges: AnswerChange[];
-}
-
 async function upsertHeldAnswers(db: Database, changes: AnswerChange[]): Promise<void> {
   await db
     .insertInto('heldAnswers')
@@ -23,15 +16,18 @@ async function upsertHeldAnswers(db: Database, changes: AnswerChange[]): Promise
     .execute();
 }
 
-/** Stores beside the locked `attempt` those of `changes` that would alter an answer's value. */
+/**
+ * Stores beside the locked `attempt` those of `changes` that would alter an answer's value. Returns
+ * the attempt's next state for the caller to store, or `attempt` itself if nothing was held.
+ */
 export async function holdChanges(
   db: Database,
   attempt: AttemptRow,
   changes: AnswerChange[],
   now: Date,
-): Promise<HoldResult> {
+): Promise<AttemptRow> {
   if (changes.length === 0) {
-    return { attempt, otherChanges: [] };
+    return attempt;
   }
   const sheet = (await readAnswerSheets(db, [attempt])).get(attempt.id) ?? [];
   const heldRows = await db
@@ -56,15 +52,11 @@ export async function holdChanges(
   }
 
   const heldChanges = changes.filter(mustBeHeld);
-  const otherChanges = changes.filter(change => !altersStoredValue(change));
   if (heldChanges.length === 0) {
-    return { attempt, otherChanges };
+    return attempt;
   }
   await upsertHeldAnswers(db, heldChanges);
   const pendingChanges = [...heldRows.filter(row => !row.isDeclined), ...heldChanges];
   const heldCount = new Set(pendingChanges.map(change => change.questionIndex)).size;
-  return {
-    attempt: { ...attempt, heldStatus: 'pending', heldCount, heldReceivedAt: now },
-    otherChanges,
-  };
+  return { ...attempt, heldStatus: 'pending', heldCount, heldReceivedAt: now };
 }

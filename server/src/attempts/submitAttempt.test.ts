@@ -184,6 +184,18 @@ describe('answers that arrive after solutions', () => {
     expect(await late.repeatSubmit()).toEqual(late.attempt);
   });
 
+  test('cannot replace an answer that was saved with a future stamp', async ({
+    server,
+    paper,
+    sitting,
+  }) => {
+    const forgedStamp = getStamp(server, MINUTE_MS);
+    await sitting.saveAnswers([{ value: 1, at: getStamp(server, 40 * MINUTE_MS) }]);
+    await releaseSolutions(server, paper);
+    const attempt = await sitting.submitAnswers([{ value: 0, at: forgedStamp }], forgedStamp);
+    expect(attempt.score).toBe(-1);
+  });
+
   test('are held for homework 5 minutes after the deadline', async ({ server, college }) => {
     const paper = await publishTestPaper(server, college, { solutions: 'afterSubmit' });
     const sitting = await startSitting(server, college.student, paper);

@@ -14,7 +14,7 @@ import { ConflictError, NotFoundError } from '../http/errors';
 import { scoreAttempts } from '../scoring/scoreAttempts';
 import { getFrozenTest } from '../tests/frozenTest';
 import { getPaperKey, type PaperKey } from '../tests/paperKey';
-import { parseAnswerChanges, type AnswerChange } from './answerChanges';
+import { parseAnswerChanges, removeChoice, type AnswerChange } from './answerChanges';
 import { getOwnAttemptHeader } from './attemptHeader';
 import { buildAttempts } from './attemptReply';
 import { holdChanges } from './holdChanges';
@@ -53,8 +53,8 @@ async function resolveSubmit(
   }
   if (outcome.kind === 'hold') {
     const earlierChanges = changes.filter(({ answer }) => new Date(answer.at) <= outcome.cutoffAt);
-    const held = await holdChanges(db, attempt, earlierChanges, receivedAt);
-    return { attempt: held.attempt, changesToStore: [], needsScoring: held.attempt !== attempt };
+    const nextAttempt = await holdChanges(db, attempt, earlierChanges, receivedAt);
+    return { attempt: nextAttempt, changesToStore: [], needsScoring: nextAttempt !== attempt };
   }
 
   const timing = { deadline: attempt.deadline, submitReceivedAt: receivedAt };
@@ -68,8 +68,11 @@ async function resolveSubmit(
   if (!outcome.holdsChanges) {
     return { attempt: finished, changesToStore: changes, needsScoring: true };
   }
-  const held = await holdChanges(db, finished, changes, receivedAt);
-  return { attempt: held.attempt, changesToStore: held.otherChanges, needsScoring: true };
+  return {
+    attempt: await holdChanges(db, finished, changes, receivedAt),
+    changesToStore: changes.map(removeChoice),
+    needsScoring: true,
+  };
 }
 
 /** Applies submits of different attempts of one test, in the transaction `db`. */
