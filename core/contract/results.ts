@@ -140,8 +140,8 @@ export interface CorrectionEffect {
 }
 
 export interface Analysis {
-  /** The attempts behind par times and easy misses. 0 until they have been counted. */
-  comparedCount: number;
+  /** The statistics behind par times and easy misses have yet to follow the latest scores. */
+  isRecounting: boolean;
   /** Only the classes that lost marks. They add up to full marks less the score. */
   losses: Loss[];
   findings: Finding[];
@@ -193,8 +193,8 @@ export interface ReviewFeedback extends EffectiveKey {
   firstChoice: AnswerValue;
   topicName: string;
   parTimeSec: number;
-  /** How many of the review's `comparedCount` attempts got it right. */
-  correctCount: number;
+  /** How many of the review's `comparedCount` attempts got it right. Null if not counted. */
+  correctCount: number | null;
   corrections: CorrectionEffect[];
 }
 
@@ -202,7 +202,7 @@ export interface ReviewQuestion extends PaperQuestion {
   value: AnswerValue;
   timeSec: number;
   marked: boolean;
-  /** Null until solutions are out. */
+  /** Null until solutions are out, and while the student sits another test that holds it. */
   feedback: ReviewFeedback | null;
 }
 

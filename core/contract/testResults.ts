@@ -57,6 +57,8 @@ export interface TestResults {
   participation: Participation;
   /** Null until someone has finished. */
   distribution: ScoreDistribution | null;
+  /** The per-question figures have yet to follow the latest scores. */
+  isRecounting: boolean;
   /** `marksLost` is the mean per student. Empty unless `canReadPaper`. */
   teachAgainTopics: TopicLoss[];
   /** Never filtered. Empty unless `canReadPaper`. */

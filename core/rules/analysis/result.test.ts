@@ -109,7 +109,7 @@ function buildFigures(
       ['test', buildCohort(ranked)],
       ...ranked.subjects.map(subject => [subject.subjectId, buildCohort(subject)]),
     ]),
-    released: isReleased ? { stats, corrections: [] } : null,
+    released: isReleased ? { stats, isRecounting: false, corrections: [] } : null,
   });
 }
 

@@ -30,6 +30,7 @@ import { listAnswerChanges, listWorkedQuestions } from './timeline';
 /** What a student may learn only once solutions are out. */
 export interface ReleasedData {
   stats: CohortStats | null;
+  isRecounting: boolean;
   corrections: readonly KeyCorrection[];
 }
 
@@ -117,7 +118,7 @@ function buildAnalysis(input: ResultInput, released: ReleasedData, score: number
   const cohort = score === input.ranked.score ? input.cohorts.get(test.id) : undefined;
   const scoreCounts = cohort?.scoreCounts ?? [];
   return {
-    comparedCount: released.stats?.attemptCount ?? 0,
+    isRecounting: released.isRecounting,
     losses: listLosses(questions, test),
     findings: listFindings({ questions, marking: test, getName, scoreCounts }),
     costliestTopics: findCostliestTopics(

@@ -19,9 +19,10 @@ import { getFrozenTest } from '../tests/frozenTest';
 import { getPaperKey, type PaperKey } from '../tests/paperKey';
 import { previewTest } from '../tests/preview';
 import { loadNameLookup } from './names';
+import { isRecountDue } from './releasedData';
 import { getStaffScope, type StaffScope } from './staffScope';
 
-type QuestionInsights = Pick<TestResults, 'teachAgainTopics' | 'suspectKeys'>;
+type QuestionInsights = Pick<TestResults, 'isRecounting' | 'teachAgainTopics' | 'suspectKeys'>;
 
 function findTeachAgainTopics(
   key: PaperKey,
@@ -63,13 +64,14 @@ export async function getQuestionInsights(
   { actor, test, group }: StaffScope,
 ): Promise<QuestionInsights> {
   if (!canReadPaper(actor, test, context.clock.now())) {
-    return { teachAgainTopics: [], suspectKeys: [] };
+    return { isRecounting: false, teachAgainTopics: [], suspectKeys: [] };
   }
   const key = await getPaperKey(context.db, test.id);
   const getName = await loadNameLookup(context.db, key);
   const testStats = await getQuestionStats(context, test.id);
   const groupStats = group ? await getQuestionStats(context, test.id, [group.id]) : testStats;
   return {
+    isRecounting: await isRecountDue(context.db, test.id),
     teachAgainTopics: groupStats ? findTeachAgainTopics(key, groupStats, getName) : [],
     suspectKeys: testStats ? findSuspectKeys(key, testStats) : [],
   };

@@ -1,7 +1,18 @@
 import type { ReleasedData } from '@ankpath/core/rules/analysis/result';
 import type { ServerContext } from '../context';
+import type { Database } from '../database/connection';
 import { getCorrections } from '../scoring/corrections';
 import { getQuestionStats } from '../scoring/questionStats';
+
+/** Call it after `getQuestionStats`, which refreshes the statistics of a small cohort itself. */
+export async function isRecountDue(db: Database, testId: string): Promise<boolean> {
+  const { revision, statsRevision } = await db
+    .selectFrom('scoreRevisions')
+    .select(['revision', 'statsRevision'])
+    .where('testId', '=', testId)
+    .executeTakeFirstOrThrow();
+  return statsRevision < revision;
+}
 
 /** The caller checks that solutions are out. */
 export async function getReleasedData(
@@ -12,5 +23,5 @@ export async function getReleasedData(
     getQuestionStats(context, testId),
     getCorrections(context.db, testId),
   ]);
-  return { stats, corrections };
+  return { stats, corrections, isRecounting: await isRecountDue(context.db, testId) };
 }

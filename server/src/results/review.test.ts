@@ -1,7 +1,12 @@
 import { resultRoutes } from '@ankpath/core/contract/results';
 import { toPlainText } from '@ankpath/core/rules/richText';
 import { test } from '@ankpath/dev/testing/fixtures';
-import { publishTestPaper, releaseSolutions, sitTest } from '@ankpath/dev/testing/tests';
+import {
+  publishTestPaper,
+  releaseSolutions,
+  sitTest,
+  startTestAttempt,
+} from '@ankpath/dev/testing/tests';
 import { describe, expect } from 'vitest';
 
 const getReview = (student, { id }) => student.call(resultRoutes.getReview, { params: { id } });
@@ -55,6 +60,33 @@ describe('Review', () => {
       { accepted: [0], outcome: 'blank', marks: 0 },
     ]);
     expect(toPlainText(questions[0].feedback.solution)).toBe('It follows from the definition.');
+  });
+});
+
+describe('a question that is reused in a later test', () => {
+  async function startLaterTest(server, college) {
+    const paper = await publishTestPaper(server, college, { questions: 2 });
+    const attempt = await sitTest(server, college.student, paper, [1, 1]);
+    await releaseSolutions(server, paper);
+    const questionIds = paper.questionIds.slice(0, 1);
+    const laterPaper = await publishTestPaper(server, college, { questionIds });
+    await startTestAttempt(college.student, laterPaper);
+    return { paper, attempt, laterPaper };
+  }
+
+  test('has no feedback while the student sits that test', async ({ server, college }) => {
+    const { paper, attempt } = await startLaterTest(server, college);
+    const expected = { questions: [{ feedback: null }, { feedback: { accepted: [0] } }] };
+
+    expect(await getReview(college.student, attempt)).toMatchObject(expected);
+    expect(await getSolutions(college.student, paper)).toMatchObject(expected);
+  });
+
+  test('has its feedback again after the submit', async ({ server, college }) => {
+    const { attempt, laterPaper } = await startLaterTest(server, college);
+    await sitTest(server, college.student, laterPaper, [0]);
+
+    expect((await getReview(college.student, attempt)).questions[0].feedback).not.toBeNull();
   });
 });
 

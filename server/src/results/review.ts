@@ -32,25 +32,46 @@ async function getPaperFeedback(
   context: ServerContext,
   { key, questions }: AnswerSheet,
 ): Promise<PaperFeedback> {
-  const [{ stats, corrections }, getName] = await Promise.all([
+  const [released, getName] = await Promise.all([
     getReleasedData(context, key.id),
     loadNameLookup(context.db, key),
   ]);
-  return {
-    comparedCount: stats?.attemptCount ?? 0,
-    questions: classifyQuestions(questions, key.durationMin, stats).map(question => ({
-      accepted: question.accepted,
-      dropped: question.dropped,
-      outcome: question.outcome,
-      marks: getMarks(question.outcome, key),
-      lossClass: question.lossClass,
-      firstChoice: getReplacedChoice(question.answer),
-      topicName: getName(question.topicId),
-      parTimeSec: question.baseline.parTimeSec,
-      correctCount: question.baseline.correctCount,
-      corrections: listCorrectionEffects(question, corrections, key),
-    })),
-  };
+  const questionFeedback = classifyQuestions(questions, key.durationMin, released.stats).map(
+    question => {
+      const corrections = listCorrectionEffects(question, released.corrections, key);
+      const mayCountOldKey = released.isRecounting && corrections.length > 0;
+      const isCounted = released.stats !== null && !question.dropped && !mayCountOldKey;
+      return {
+        accepted: question.accepted,
+        dropped: question.dropped,
+        outcome: question.outcome,
+        marks: getMarks(question.outcome, key),
+        lossClass: question.lossClass,
+        firstChoice: getReplacedChoice(question.answer),
+        topicName: getName(question.topicId),
+        parTimeSec: question.baseline.parTimeSec,
+        correctCount: isCounted ? question.baseline.correctCount : null,
+        corrections,
+      };
+    },
+  );
+  return { comparedCount: released.stats?.attemptCount ?? 0, questions: questionFeedback };
+}
+
+/** The questions of the tests that the student is sitting now. An older paper may hold them too. */
+async function getActiveQuestionIds(
+  { db, clock }: ServerContext,
+  student: Actor,
+): Promise<Set<string>> {
+  const rows = await db
+    .selectFrom('attempts')
+    .innerJoin('testQuestions', 'testQuestions.testId', 'attempts.testId')
+    .select('questionId')
+    .where('studentId', '=', student.id)
+    .where('status', '=', 'inProgress')
+    .where('deadline', '>', clock.now())
+    .execute();
+  return new Set(rows.map(row => row.questionId));
 }
 
 function buildEmptyReview({ key, solutionsAt, areSolutionsOut }: AnswerSheet): Review {
@@ -59,15 +80,20 @@ function buildEmptyReview({ key, solutionsAt, areSolutionsOut }: AnswerSheet): R
   return { ...header, solutionsAt, areSolutionsOut, comparedCount: 0, questions: [], glyphs: {} };
 }
 
-async function buildReview(context: ServerContext, sheet: AnswerSheet): Promise<Review> {
-  const [contents, paperFeedback] = await Promise.all([
+async function buildReview(
+  context: ServerContext,
+  student: Actor,
+  sheet: AnswerSheet,
+): Promise<Review> {
+  const [activeQuestionIds, contents, paperFeedback] = await Promise.all([
+    getActiveQuestionIds(context, student),
     getPaperContents(context.db, sheet.key.id),
     sheet.areSolutionsOut ? getPaperFeedback(context, sheet) : null,
   ]);
   const questions = contents.map((content, index): ReviewQuestion => {
     const { id, type, subjectId, stem, options, solution } = content;
     const { value = null, timeSec = 0, marked = false } = sheet.questions[index]?.answer ?? {};
-    const questionFeedback = paperFeedback?.questions[index];
+    const questionFeedback = activeQuestionIds.has(id) ? null : paperFeedback?.questions[index];
     const feedback = questionFeedback ? { ...questionFeedback, solution } : null;
     return { id, type, subjectId, stem, options, value, timeSec, marked, feedback };
   });
@@ -81,7 +107,10 @@ export async function getReview(
   attemptId: string,
 ): Promise<Review> {
   const markedAttempt = await getMarkedAttempt(context, student, attemptId);
-  return buildReview(context, { ...markedAttempt, solutionsAt: markedAttempt.attempt.solutionsAt });
+  return buildReview(context, student, {
+    ...markedAttempt,
+    solutionsAt: markedAttempt.attempt.solutionsAt,
+  });
 }
 
 /** The review of a blank paper. A student who has not sat it gets no question before release. */
@@ -99,5 +128,5 @@ export async function getTestSolutions(
   }));
   const areSolutionsOut = context.clock.now() >= new Date(solutionsAt);
   const sheet = { key, questions, solutionsAt, areSolutionsOut };
-  return areSolutionsOut ? buildReview(context, sheet) : buildEmptyReview(sheet);
+  return areSolutionsOut ? buildReview(context, student, sheet) : buildEmptyReview(sheet);
 }

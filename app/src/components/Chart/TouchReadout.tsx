@@ -8,7 +8,7 @@ import {
 } from 'react-native-gesture-handler';
 import { createStylesHook, radii, spacing } from '../../theme';
 import { Text } from '../Text';
-import { findPointIndex, PLOT_HEIGHT } from './plot';
+import { findPointIndex } from './plot';
 
 /** A drag must move this far sideways to be taken from the page's vertical scroll. */
 const DRAG_THRESHOLD = 8;
@@ -21,10 +21,11 @@ export interface PointDescription {
 interface TouchReadoutProps {
   points: PointDescription[];
   plotWidth: number;
+  plotHeight: number;
 }
 
 /** Covers the plot, and describes the point that was last tapped or dragged over. */
-export function TouchReadout({ points, plotWidth }: TouchReadoutProps): ReactElement {
+export function TouchReadout({ points, plotWidth, plotHeight }: TouchReadoutProps): ReactElement {
   const styles = useStyles();
   const [selectedIndex, setSelectedIndex] = useState(-1);
   const tap = useTapGesture({
@@ -47,7 +48,7 @@ export function TouchReadout({ points, plotWidth }: TouchReadoutProps): ReactEle
     cursorX < plotWidth / 2 ? { left: cursorX } : { right: plotWidth - cursorX };
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false} style={styles.touchArea}>
+      <View collapsable={false} style={{ height: plotHeight }}>
         {point && (
           <>
             <View style={[styles.cursor, { left: cursorX }]} />
@@ -67,7 +68,6 @@ export function TouchReadout({ points, plotWidth }: TouchReadoutProps): ReactEle
 }
 
 const useStyles = createStylesHook(colors => ({
-  touchArea: { height: PLOT_HEIGHT },
   cursor: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: colors.textMuted },
   tooltip: {
     position: 'absolute',

@@ -8,7 +8,14 @@ import { Column, Row } from '../Layout';
 import { Spinner } from '../Spinner';
 import { Text } from '../Text';
 import { GridLines, PointLabels, ValueLabels } from './Axes';
-import { computeValueAxis, getValueOffset, PLOT_HEIGHT, type Domain, type PlotProps } from './plot';
+import {
+  COMPACT_PLOT_HEIGHT,
+  computeValueAxis,
+  getValueOffset,
+  PLOT_HEIGHT,
+  type Domain,
+  type PlotProps,
+} from './plot';
 import { TouchReadout, type PointDescription } from './TouchReadout';
 
 const ANNOTATION_WIDTH = 80;
@@ -24,6 +31,8 @@ export interface ChartOptions {
   formatValue?: (value: number) => string;
   /** The least that the value axis spans. */
   domain?: Domain;
+  /** A low plot without axes, where only the shape matters. */
+  compact?: boolean;
 }
 
 interface ChartProps extends ChartOptions, Pick<PlotProps, 'kind' | 'series'> {
@@ -39,6 +48,7 @@ export function Chart({
   kind,
   series,
   domain,
+  compact,
   formatValue,
   xLabels,
   points,
@@ -52,12 +62,13 @@ export function Chart({
   }
 
   const axis = computeValueAxis(values, domain);
+  const plotHeight = compact ? COMPACT_PLOT_HEIGHT : PLOT_HEIGHT;
   const textEquivalent = points
     .map(({ title, lines }) => `${title}: ${lines.join(', ')}`)
     .join('\n');
   const annotationPosition = annotation && {
     left: ((annotation.index + 0.5) / points.length) * plotWidth - ANNOTATION_WIDTH / 2,
-    bottom: PLOT_HEIGHT - getValueOffset(Math.max(0, annotation.value), axis.domain),
+    bottom: plotHeight - getValueOffset(Math.max(0, annotation.value), axis.domain, plotHeight),
   };
   return (
     <ErrorBoundary fallback={<Text>{textEquivalent}</Text>}>
@@ -69,10 +80,10 @@ export function Chart({
         align="flex-start"
         style={annotation && styles.annotated}
       >
-        <ValueLabels {...axis} formatValue={formatValue} />
+        {!compact && <ValueLabels {...axis} formatValue={formatValue} />}
         <Column gap="none" grow onLayout={event => setPlotWidth(event.nativeEvent.layout.width)}>
-          <View style={styles.plot}>
-            <GridLines {...axis} />
+          <View style={{ height: plotHeight }}>
+            {!compact && <GridLines {...axis} />}
             <View style={[StyleSheet.absoluteFill, styles.canvas]}>
               <Suspense fallback={<Spinner />}>
                 <PlotCanvas
@@ -93,9 +104,9 @@ export function Chart({
                 {annotation.label}
               </Text>
             )}
-            <TouchReadout points={points} plotWidth={plotWidth} />
+            <TouchReadout points={points} plotWidth={plotWidth} plotHeight={plotHeight} />
           </View>
-          <PointLabels labels={xLabels} plotWidth={plotWidth} />
+          {!compact && <PointLabels labels={xLabels} plotWidth={plotWidth} />}
         </Column>
       </Row>
     </ErrorBoundary>
@@ -103,7 +114,6 @@ export function Chart({
 }
 
 const styles = StyleSheet.create({
-  plot: { height: PLOT_HEIGHT },
   canvas: { justifyContent: 'center', pointerEvents: 'none' },
   annotated: { paddingTop: spacing.sm },
   annotation: { position: 'absolute', width: ANNOTATION_WIDTH },

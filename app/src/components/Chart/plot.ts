@@ -2,6 +2,7 @@ import { nice, range, ticks } from 'd3-array';
 import type { ScatterShape } from 'victory-native';
 
 export const PLOT_HEIGHT = 148;
+export const COMPACT_PLOT_HEIGHT = 76;
 /** Room for a point's radius and half a tick label, above and below the value range. */
 export const PLOT_PADDING = 9;
 const TICK_COUNT = 4;
@@ -42,8 +43,12 @@ export function computeValueAxis(values: (number | null)[], minimumDomain?: Doma
 }
 
 /** The distance of `value` from the top of the plot. */
-export function getValueOffset(value: number, [min, max]: Domain): number {
-  return PLOT_PADDING + ((max - value) / (max - min)) * (PLOT_HEIGHT - 2 * PLOT_PADDING);
+export function getValueOffset(
+  value: number,
+  [min, max]: Domain,
+  plotHeight: number = PLOT_HEIGHT,
+): number {
+  return PLOT_PADDING + ((max - value) / (max - min)) * (plotHeight - 2 * PLOT_PADDING);
 }
 
 /** The index of the point nearest to `x`. Each point has an equal share of `plotWidth`. */

@@ -36,7 +36,7 @@ function getResultRefetchDelay({ test, attempt, rankStatus, analysis }: Result):
     const nextStatusAt = rankStatus === 'pending' ? endAt : getTestSolutionsAt({ endAt });
     delaysMs.push(getDelayUntil(nextStatusAt, pollIntervalMs));
   }
-  if (analysis === null || analysis.comparedCount === 0) {
+  if (analysis === null || analysis.isRecounting) {
     delaysMs.push(getDelayUntil(attempt.solutionsAt, pollIntervalMs));
   }
   if (attempt.heldAnswers?.status === 'pending') {

@@ -14,6 +14,7 @@ import {
 } from '@ankpath/core/contract/testResults';
 import { MINUTE_MS, SECOND_MS } from '@ankpath/core/rules/time';
 import {
+  keepPreviousData,
   useMutation,
   useQuery,
   type UseMutationResult,
@@ -25,7 +26,7 @@ import { showErrorNotice } from '../../services/notices';
 import { queryClient } from '../../services/queryClient';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
-const LIVE_REFETCH_INTERVAL_MS = 5 * SECOND_MS;
+const LIVE_INTERVALS_MS = { summary: 5 * SECOND_MS, list: 20 * SECOND_MS };
 
 const testResultKeys = {
   test: (testId: string) => ['testResults', testId] as const,
@@ -34,8 +35,11 @@ const testResultKeys = {
 };
 
 /** Final ranks still change with late submits and corrections, but rarely. */
-function getRefetchInterval({ rankStatus }: TestResults): number {
-  return rankStatus === 'final' ? MINUTE_MS : LIVE_REFETCH_INTERVAL_MS;
+function getRefetchInterval(
+  { rankStatus, isRecounting }: TestResults,
+  part: keyof typeof LIVE_INTERVALS_MS,
+): number {
+  return rankStatus === 'final' && !isRecounting ? MINUTE_MS : LIVE_INTERVALS_MS[part];
 }
 
 export function invalidateTestResults(testId: string): Promise<void> {
@@ -47,7 +51,8 @@ export function useTestResults(testId: string, input: GroupFilter): UseQueryResu
     queryKey: testResultKeys.part(testId, 'overview', input),
     queryFn: ({ signal }) =>
       api.call(testResultRoutes.getTestResults, { params: { id: testId }, input, signal }),
-    refetchInterval: ({ state }) => state.data && getRefetchInterval(state.data),
+    refetchInterval: ({ state }) => state.data && getRefetchInterval(state.data, 'summary'),
+    placeholderData: keepPreviousData,
   });
 }
 
@@ -57,10 +62,13 @@ export function useQuestionResults(
 ): UseQueryResult<QuestionResults> {
   const { id } = results.test;
   return useQuery({
-    queryKey: testResultKeys.part(id, 'questions', input),
+    queryKey: testResultKeys.part(id, 'questions', {
+      ...input,
+      isRecounting: results.isRecounting,
+    }),
     queryFn: ({ signal }) =>
       api.call(testResultRoutes.getQuestionResults, { params: { id }, input, signal }),
-    refetchInterval: getRefetchInterval(results),
+    refetchInterval: getRefetchInterval(results, 'list'),
   });
 }
 
@@ -78,7 +86,7 @@ export function useStudentResults(
         input: { ...filters, cursor },
         signal,
       }),
-    refetchInterval: getRefetchInterval(results),
+    refetchInterval: getRefetchInterval(results, 'list'),
   });
 }
 
@@ -98,6 +106,7 @@ export function useLateSubmits(testId: string): PagedQuery<LateSubmit> {
 export function useLateSubmitSummary(testId: string): UseQueryResult<LateSubmitList> {
   return useQuery({
     queryKey: testResultKeys.part(testId, 'lateSubmitSummary'),
+    refetchInterval: MINUTE_MS,
     queryFn: ({ signal }) =>
       api.call(attemptRoutes.listLateSubmits, {
         params: { id: testId },

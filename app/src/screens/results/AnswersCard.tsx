@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { formatNumber } from '../../utils/formatNumber';
 import { formatMarks } from '../../utils/formatResults';
 import { formatDateTime } from '../../utils/formatTime';
+import { joinDetails } from '../../utils/joinDetails';
 
 const OUTCOMES = ['correct', 'wrong', 'blank', 'dropped'] as const;
 
@@ -23,10 +24,7 @@ export function AnswersCard({ result }: { result: Result }): ReactElement {
     }),
   );
   const submitKey = attempt.status === 'autoSubmitted' ? 'autoSubmitted' : 'submitted';
-  const submitDetails = [
-    t(`results.answers.${submitKey}`),
-    attempt.submittedAt && formatDateTime(attempt.submittedAt),
-  ];
+  const submitTime = attempt.submittedAt && formatDateTime(attempt.submittedAt);
   return (
     <Card title={t('results.answers.title')}>
       <StatRow stats={stats} />
@@ -39,7 +37,7 @@ export function AnswersCard({ result }: { result: Result }): ReactElement {
       <ListRow
         icon={CloudCheck}
         title={t('results.answers.receipt', { count: attempt.answeredCount })}
-        subtitle={submitDetails.join(' · ')}
+        subtitle={joinDetails(t(`results.answers.${submitKey}`), submitTime)}
       />
     </Card>
   );

@@ -4,9 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { BarChart } from '../../components/BarChart';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
 import { formatScore } from '../../utils/formatResults';
+import { joinDetails } from '../../utils/joinDetails';
 import { MeterRow } from './MeterRow';
 import type { ResultPartProps } from './resultPartProps';
+
+/** As many bars as can each have a label on a narrow phone. */
+const MAX_BAR_COUNT = 8;
 
 export function ChaptersTab({ result, onOpenQuestions }: ResultPartProps): ReactElement {
   const { t } = useTranslation();
@@ -21,7 +26,7 @@ export function ChaptersTab({ result, onOpenQuestions }: ResultPartProps): React
         title: isPool
           ? t('results.chapters.pool', { count: chapterNames.length, subjects })
           : chapterNames.join(),
-        subtitle: isPool ? chapterNames.join(', ') : subjects,
+        details: isPool ? chapterNames : subjectNames,
         marksLost: subtractMarks(chapter.maxScore, chapter.score),
       };
     })
@@ -32,9 +37,12 @@ export function ChaptersTab({ result, onOpenQuestions }: ResultPartProps): React
         <Notice message={t('results.chapters.pooled')} />
       )}
       <Card title={t('results.chapters.chart')}>
+        <Text variant="caption" color="textMuted">
+          {t('results.chapters.chartIntro')}
+        </Text>
         <BarChart
           label={t('results.chapters.chart')}
-          bars={chapters.map(({ title, marksLost }, index) => ({
+          bars={chapters.slice(0, MAX_BAR_COUNT).map(({ title, marksLost }, index) => ({
             label: String(index + 1),
             title,
             value: marksLost,
@@ -50,7 +58,7 @@ export function ChaptersTab({ result, onOpenQuestions }: ResultPartProps): React
             value={formatScore(chapter)}
             fraction={chapter.score / chapter.maxScore}
             color="right"
-            detail={`${chapter.subtitle} · ${t('results.outcomeCounts', { ...chapter })}`}
+            detail={joinDetails(t('results.outcomeCounts', { ...chapter }), ...chapter.details)}
             onPress={() =>
               onOpenQuestions({ label: chapter.title, questionIds: chapter.questionIds })
             }

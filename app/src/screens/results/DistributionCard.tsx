@@ -35,6 +35,7 @@ export function DistributionCard({
     <Card title={title}>
       <BarChart
         label={t('results.standing.chart')}
+        compact={ownScore !== undefined}
         bars={buckets.map(bucket => ({
           label: formatNumber(bucket.minScore),
           title: describeBucket(bucket),

@@ -27,12 +27,12 @@ export function LossesCard({ result, onOpenQuestions }: ResultPartProps): ReactE
   if (!result.analysis) {
     return null;
   }
-  const { losses, comparedCount } = result.analysis;
+  const { losses, isRecounting } = result.analysis;
   if (losses.length === 0) {
     return <Notice tone="right" message={t('results.losses.none')} />;
   }
   const marksLostList = losses.map(loss => loss.marksLost);
-  const mayChange = result.rankStatus === 'pending' || comparedCount === 0;
+  const mayChange = result.rankStatus === 'pending' || isRecounting;
   return (
     <Card title={t('results.losses.title', { marks: formatMarks(sumMarks(marksLostList)) })}>
       <Column gap="none">

@@ -25,16 +25,20 @@ export function MeterRow({
   detail,
   onPress,
 }: MeterRowProps): ReactElement {
+  const hasDetail = detail !== undefined;
+  const style = [styles.row, hasDetail && styles.detailed];
   const content = (
     <>
       <Row align="flex-end">
-        <Text grow>{label}</Text>
+        <Text variant={hasDetail ? 'label' : 'body'} grow>
+          {label}
+        </Text>
         <Text weight="bold">{value}</Text>
       </Row>
       <View aria-hidden>
         <ProgressBar fraction={fraction} label={label} color={color} />
       </View>
-      {detail !== undefined && (
+      {hasDetail && (
         <Text variant="caption" color="textMuted">
           {detail}
         </Text>
@@ -42,11 +46,11 @@ export function MeterRow({
     </>
   );
   return onPress ? (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <Touchable onPress={() => onPress()} style={style}>
       {content}
     </Touchable>
   ) : (
-    <View accessible style={styles.row}>
+    <View accessible style={style}>
       {content}
     </View>
   );
@@ -54,4 +58,5 @@ export function MeterRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', gap: spacing.xs },
+  detailed: { paddingVertical: spacing.xs },
 });

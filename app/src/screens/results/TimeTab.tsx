@@ -66,11 +66,11 @@ function WorkOrderCard({ result, onOpenQuestions }: ResultPartProps): ReactEleme
     <Card title={t('results.time.order')}>
       <BarChart
         label={t('results.time.orderChart')}
-        formatValue={formatDuration}
+        formatValue={minutes => formatDuration(minutes * 60)}
         bars={questions.map(({ label, outcome, timeSec }, position) => ({
           label: String(position + 1),
           title: `${label} · ${t(`results.outcomes.${outcome}`)}`,
-          value: timeSec,
+          value: timeSec / 60,
           color: OUTCOME_STYLES[outcome].tone,
         }))}
       />
@@ -107,7 +107,7 @@ export function TimeTab(props: ResultPartProps): ReactElement {
   return (
     <>
       <Card title={t('results.time.bySubject')}>
-        <Text color="textMuted">
+        <Text variant="caption" color="textMuted">
           {t('results.time.total', {
             time: formatDuration(summary.timeSec),
             duration: formatMinutes(test.durationMin),

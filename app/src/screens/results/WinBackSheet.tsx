@@ -36,7 +36,7 @@ export function WinBackSheet({
 
   const footer = costliestTopic ? (
     <Button
-      label={t('results.winBack.practise', { topic: costliestTopic.topicName })}
+      label={t('results.winBack.practise')}
       variant="gold"
       onPress={() => openPractice(costliestTopic)}
     />

@@ -24,6 +24,8 @@ const HIGH_ACCURACY_PERCENT = 60;
 
 export interface LabelledQuestion extends QuestionResult {
   label: string;
+  /** From 1, within its section. */
+  number: number;
   /** Of all finished attempts, blanks included. */
   correctPercent: number;
 }
@@ -85,9 +87,10 @@ export function QuestionStatsCard(props: QuestionStatsCardProps): ReactElement {
         wrongCount: formatNumber(question.wrongCount),
         blankCount: formatNumber(question.blankCount),
       }),
-    meanTimeSec !== null &&
-      t('testResults.questions.meanTime', { time: formatDuration(meanTimeSec) }),
   );
+  const meanTime =
+    meanTimeSec !== null &&
+    t('testResults.questions.meanTime', { time: formatDuration(meanTimeSec) });
   return (
     <Card accessibilityLabel={label}>
       <Row>
@@ -96,7 +99,7 @@ export function QuestionStatsCard(props: QuestionStatsCardProps): ReactElement {
             {label}
           </Text>
           <Text variant="caption" color="textMuted">
-            {question.topicName}
+            {joinDetails(question.topicName, meanTime)}
           </Text>
         </Column>
         {dropped && <Badge tone="teal" label={t('results.outcomes.dropped')} />}

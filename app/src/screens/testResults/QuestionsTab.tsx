@@ -8,12 +8,14 @@ import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { Row } from '../../components/Layout';
 import { ListPage } from '../../components/ListPage';
+import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { useQuestionResults } from '../../hooks/queries/useTestResults';
 import { formatPercent } from '../../utils/formatNumber';
-import { formatQuestionLabel } from '../../utils/formatResults';
+import { formatQuestionLabel, locateQuestion } from '../../utils/formatResults';
 import { formatDateTime } from '../../utils/formatTime';
 import { CorrectionSheet } from '../challenges/CorrectionSheet';
+import { SubjectChip } from '../results/SubjectChip';
 import { getAccuracyTone, QuestionStatsCard, type LabelledQuestion } from './QuestionStatsCard';
 import type { ResultsTabProps } from './resultsTabProps';
 
@@ -22,8 +24,9 @@ function AccuracyChartCard({ questions }: { questions: LabelledQuestion[] }): Re
   const title = t('testResults.questions.chart');
   const bars = questions
     .filter(question => !question.dropped)
-    .map(({ label, correctPercent }) => ({
-      label,
+    .map(({ label, number, correctPercent }) => ({
+      label: String(number),
+      title: label,
       value: correctPercent,
       color: getAccuracyTone(correctPercent),
     }));
@@ -40,13 +43,16 @@ function QuestionList(props: ResultsTabProps): ReactElement {
   const { data, error, refetch } = useQuestionResults(results, filter);
   const [isHardestFirst, setIsHardestFirst] = useState(false);
   const [correctedId, setCorrectedId] = useState<string>();
+  const [subjectId, setSubjectId] = useState<string>();
   const attemptCount = data?.attemptCount ?? 0;
   const questions = data?.questions
     .map((question, index) => ({
       ...question,
       label: formatQuestionLabel(results.test.sections, index),
+      number: locateQuestion(results.test.sections, index).number,
       correctPercent: (100 * question.correctCount) / Math.max(1, attemptCount),
     }))
+    .filter(question => !subjectId || question.subjectId === subjectId)
     .filter(question => !selection || selection.questionIds.includes(question.id));
   if (isHardestFirst) {
     questions?.sort((left, right) => left.correctCount - right.correctCount);
@@ -56,6 +62,11 @@ function QuestionList(props: ResultsTabProps): ReactElement {
     <>
       <Row wrap>
         {groupChip}
+        <SubjectChip
+          sections={results.test.sections}
+          subjectId={subjectId}
+          onChange={setSubjectId}
+        />
         <Chip
           label={t('testResults.questions.hardestFirst')}
           selected={isHardestFirst}
@@ -71,6 +82,7 @@ function QuestionList(props: ResultsTabProps): ReactElement {
           />
         )}
       </Row>
+      {results.isRecounting && <Notice message={t('testResults.recounting')} />}
       {questions && attemptCount > 0 && !selection && <AccuracyChartCard questions={questions} />}
     </>
   );

@@ -103,6 +103,7 @@ export function SummaryTab(props: ResultsTabProps): ReactElement {
   return (
     <Page {...pageProps}>
       {groupChip && <Row>{groupChip}</Row>}
+      <ParticipationCard results={results} />
       {heldCount > 0 && (
         <Notice
           tone="caution"
@@ -114,7 +115,6 @@ export function SummaryTab(props: ResultsTabProps): ReactElement {
       {results.suspectKeys.length > 0 && <SuspectKeysNotice {...props} />}
       <Columns gap="gap" align="stretch">
         <Column gap="gap" grow={isWide}>
-          <ParticipationCard results={results} />
           {results.distribution ? (
             <DistributionCard
               title={t(

@@ -4,6 +4,7 @@ import { FilterChip } from '../../components/FilterChip';
 import { Page } from '../../components/Page';
 import { QueryState } from '../../components/QueryState';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
+import { Skeleton } from '../../components/Skeleton';
 import { invalidateTestResults, useTestResults } from '../../hooks/queries/useTestResults';
 import type { ScreenProps } from '../../types/navigation';
 import type { QuestionSelection } from '../../types/routes/results';
@@ -28,10 +29,11 @@ export function TestResultsScreen({ route }: ScreenProps<'TestResults'>): ReactE
   const [groupId, setGroupId] = useState<string>();
   const query = useTestResults(testId, { groupId });
   const results = query.data;
-  if (!results) {
+  // Placeholder data is the previous group's. It keeps a list's filters mounted, and shows no figure.
+  if (!results || (query.isPlaceholderData && tab.name === 'summary')) {
     return (
       <Page title={t('testResults.title')} width="wide">
-        <QueryState query={query}>{() => null}</QueryState>
+        <QueryState query={query}>{() => <Skeleton />}</QueryState>
       </Page>
     );
   }

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Chip } from '../../../components/Chip';
-import { FilterChip } from '../../../components/FilterChip';
 import { Row } from '../../../components/Layout';
+import { SubjectChip } from '../SubjectChip';
 import { ANSWER_FILTERS, filterQuestions, type ReviewFilter } from './reviewFilter';
 
 interface ReviewFilterBarProps {
@@ -41,17 +41,11 @@ export function ReviewFilterBar({
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false}>
       <Row>
-        {review.sections.length > 1 && (
-          <FilterChip
-            label={t('results.review.subject')}
-            options={review.sections.map(({ subjectId, name }) => ({
-              value: subjectId,
-              label: name,
-            }))}
-            value={filter.subjectId}
-            onChange={subjectId => onChange({ ...filter, subjectId })}
-          />
-        )}
+        <SubjectChip
+          sections={review.sections}
+          subjectId={filter.subjectId}
+          onChange={subjectId => onChange({ ...filter, subjectId })}
+        />
         {answerFilters.map(answer => {
           const isSelected = filter.answer === answer;
           const matchCount = filterQuestions(review.questions, { ...filter, answer }).length;

@@ -15,6 +15,7 @@ import { Text } from '../../../components/Text';
 import { formatNumber, formatPercent } from '../../../utils/formatNumber';
 import { formatAnswerValue, formatQuestionLabel } from '../../../utils/formatResults';
 import { formatDateTime, formatDuration } from '../../../utils/formatTime';
+import { joinDetails } from '../../../utils/joinDetails';
 import { ChallengeButton } from '../../challenges/ChallengeButton';
 import { CorrectionNotice } from '../CorrectionNotice';
 import { OutcomeBadge } from '../OutcomeBadge';
@@ -36,7 +37,7 @@ function QuestionFigures({ review, question, hasAttempt }: ReviewedQuestionProps
   if (feedback) {
     stats.push({ value: formatDuration(feedback.parTimeSec), label: t('results.review.parTime') });
   }
-  if (feedback && !feedback.dropped && review.comparedCount > 0) {
+  if (feedback && feedback.correctCount !== null) {
     stats.push({
       value: formatPercent((100 * feedback.correctCount) / review.comparedCount),
       label: t('results.review.gotItRight', { total: formatNumber(review.comparedCount) }),
@@ -77,7 +78,7 @@ export function ReviewedQuestion(props: ReviewedQuestionProps): ReactElement {
         </Row>
         {feedback && (
           <Text variant="caption" color="textMuted">
-            {lossName ? `${feedback.topicName} · ${lossName}` : feedback.topicName}
+            {joinDetails(feedback.topicName, lossName)}
           </Text>
         )}
       </Column>
@@ -98,7 +99,11 @@ export function ReviewedQuestion(props: ReviewedQuestionProps): ReactElement {
       {!feedback && (
         <Notice
           icon={LockKeyhole}
-          message={t('results.review.solutionsAt', { time: formatDateTime(review.solutionsAt) })}
+          message={
+            review.areSolutionsOut
+              ? t('results.review.inActiveTest')
+              : t('results.review.solutionsAt', { time: formatDateTime(review.solutionsAt) })
+          }
         />
       )}
       <QuestionFigures {...props} />
