@@ -30,6 +30,12 @@ test('inputs with the same exclusion key run in separate batches, in order', asy
   expect(listBatches()).toEqual([[1, 2], [3], [5]]);
 });
 
+test('many calls with one key do not delay another key', async () => {
+  const { callOperation, listBatches } = defineDoubling({ getExclusionKey: input => input % 2 });
+  await Promise.all([1, 3, 5, 7, 9, 11, 2].map(callOperation));
+  expect(listBatches()[0]).toEqual([1, 2]);
+});
+
 test('a failed batch fails only its own calls', async () => {
   const { callOperation, runBatch } = defineDoubling({ maxBatchSize: 1 });
   runBatch.mockRejectedValueOnce(new Error('Connection lost'));

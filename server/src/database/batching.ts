@@ -2,6 +2,7 @@ import type { ServerContext } from '../context';
 import { OverloadedError } from '../http/errors';
 
 const OVERLOAD_RETRY_SECONDS = 2;
+const MAX_CALLS_PER_KEY = 200;
 /** A batch stuck on a lock or a dead connection delays later calls by no more than this. */
 const STALL_TIMEOUT_MS = 1_000;
 
@@ -9,7 +10,7 @@ interface BatchingOptions<Input, Output> {
   /** Returns the outputs in input order (none if void). If it throws, every call fails. */
   runBatch(context: ServerContext, inputs: Input[]): Promise<Output[]>;
   maxBatchSize: number;
-  /** Further calls are refused at once with OverloadedError. */
+  /** Further calls are refused at once with OverloadedError. Calls that share a key count once. */
   maxQueueLength: number;
   /** Inputs with the same key never share a batch. */
   getExclusionKey?(input: Input): string;
@@ -39,24 +40,23 @@ function waitWithTimeout(operation: Promise<void>, timeoutMs: number): Promise<v
 export function defineBatchedOperation<Input, Output>(
   options: BatchingOptions<Input, Output>,
 ): (context: ServerContext, input: Input) => Promise<Output> {
-  type Queue = QueuedCall<Input, Output>[];
+  type Call = QueuedCall<Input, Output>;
+  /** The waiting calls by exclusion key. Keys take turns, so no key can starve the others. */
+  type Queue = Map<unknown, Call[]>;
   // A context has an entry exactly while drainQueue is scheduled or running for it.
   const queues = new WeakMap<ServerContext, Queue>();
 
-  function takeBatch(queue: Queue): Queue {
-    const batch: Queue = [];
-    const deferred: Queue = [];
-    const keys = new Set<unknown>();
-    for (const call of queue.splice(0, options.maxBatchSize)) {
-      const key = options.getExclusionKey?.(call.input) ?? call;
-      (keys.has(key) ? deferred : batch).push(call);
-      keys.add(key);
-    }
-    queue.unshift(...deferred);
-    return batch;
+  function takeBatch(queue: Queue): Call[] {
+    return [...queue].slice(0, options.maxBatchSize).flatMap(([key, calls]) => {
+      queue.delete(key);
+      if (calls.length > 1) {
+        queue.set(key, calls.slice(1));
+      }
+      return calls.slice(0, 1);
+    });
   }
 
-  async function settleCalls(context: ServerContext, batch: Queue): Promise<void> {
+  async function settleCalls(context: ServerContext, batch: Call[]): Promise<void> {
     const inputs = batch.map(call => call.input);
     try {
       const outputs = await options.runBatch(context, inputs);
@@ -67,7 +67,7 @@ export function defineBatchedOperation<Input, Output>(
   }
 
   async function drainQueue(context: ServerContext, queue: Queue): Promise<void> {
-    while (queue.length > 0) {
+    while (queue.size > 0) {
       await waitWithTimeout(settleCalls(context, takeBatch(queue)), STALL_TIMEOUT_MS);
     }
     queues.delete(context);
@@ -76,7 +76,7 @@ export function defineBatchedOperation<Input, Output>(
   function getQueue(context: ServerContext): Queue {
     let queue = queues.get(context);
     if (!queue) {
-      queue = [];
+      queue = new Map();
       queues.set(context, queue);
       setImmediate(drainQueue, context, queue);
     }
@@ -86,10 +86,13 @@ export function defineBatchedOperation<Input, Output>(
   return (context, input) =>
     new Promise((resolve, reject) => {
       const queue = getQueue(context);
-      if (queue.length >= options.maxQueueLength) {
+      const call = { input, resolve, reject };
+      const key = options.getExclusionKey?.(input) ?? call;
+      const earlierCalls = queue.get(key) ?? [];
+      if (queue.size >= options.maxQueueLength || earlierCalls.length >= MAX_CALLS_PER_KEY) {
         reject(new OverloadedError(OVERLOAD_RETRY_SECONDS));
       } else {
-        queue.push({ input, resolve, reject });
+        queue.set(key, [...earlierCalls, call]);
       }
     });
 }

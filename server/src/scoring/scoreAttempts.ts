@@ -7,6 +7,7 @@ import {
   type ResponsesByAttempt,
 } from '../attempts/readAnswers';
 import type { AttemptRow } from '../attempts/tables';
+import { anyUuid } from '../database/arrays';
 import type { Database } from '../database/connection';
 import type { PaperKey } from '../tests/paperKey';
 import { updateScoreCounts } from './updateScoreCounts';
@@ -48,7 +49,8 @@ async function updateAttempts(db: Database, attempts: AttemptRow[]): Promise<voi
       id, status, submitted_at, submit_received_at, solutions_at, held_status, held_count,
       held_received_at, key_revision, score, score_with_held, subject_scores
     )
-    where attempts.id = next.id`.execute(db);
+    -- The second condition keeps the planner from scanning the whole table for the join.
+    where attempts.id = next.id and attempts.id = ${anyUuid(listColumn('id'))}`.execute(db);
 }
 
 /**
