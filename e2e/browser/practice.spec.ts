@@ -1,5 +1,5 @@
 import { statRoutes } from '@ankpath/core/contract/stats';
-import { DAY_MS } from '@ankpath/core/rules/time';
+import { DAY_MS, MINUTE_MS } from '@ankpath/core/rules/time';
 import {
   createPracticeTopic,
   publishTopicTest,
@@ -100,6 +100,22 @@ test('a double tap on an answer counts once', async ({ page, server, college }) 
   await getOption(page, 'A').dblclick();
   await expect(getVisibleText(page, 'Question 1 · 1 right')).toBeVisible();
   expect(await getTopicStats(college.student)).toMatchObject([{ attempted: 1 }]);
+});
+
+test('a double tap on Skip stays on the solution', async ({ page, server, college }) => {
+  await openSession(page, college.student, await createPracticeTopic(server, college.teacher, 2));
+  // The paused clock puts the second tap just after the reply, however slow the machine is.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + MINUTE_MS);
+  await clickButton(page, 'Skip');
+  await expect(async () => {
+    await page.clock.runFor(1);
+    expect(await getButton(page, 'Next question').count()).toBe(1);
+  }).toPass();
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.clock.resume();
+  await expect(getVisibleText(page, 'Skipped, and not counted')).toBeVisible();
 });
 
 test('an answer given offline is kept and sent on reconnecting', async ({

@@ -49,8 +49,8 @@ export function HomeScreen({ navigation }: TabScreenProps<'HomeTab'>): ReactElem
           <MistakesRow dueCount={overview.dueMistakeCount} />
         </Card>
       )}
-      <ModeTiles />
       <PasswordReminder />
+      <ModeTiles />
     </Page>
   );
 }

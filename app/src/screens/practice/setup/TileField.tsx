@@ -5,7 +5,6 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createStylesHook, radii, spacing } from '../../../theme';
 import type { Option } from '../../../types/option';
-import { useGridCellStyle } from '../useGridCellStyle';
 
 interface TileFieldProps<Value> {
   label: string;
@@ -24,7 +23,7 @@ export function TileField<Value extends string>({
 }: TileFieldProps<Value>): ReactElement {
   const styles = useStyles();
   // Four options in three columns would leave one alone on its row.
-  const cellStyle = useGridCellStyle(options.length === 4 ? 2 : 3);
+  const widthStyle = options.length === 4 ? styles.half : styles.third;
   return (
     <Field {...fieldProps}>
       <Row role="radiogroup" aria-label={fieldProps.label} align="stretch" wrap>
@@ -36,7 +35,7 @@ export function TileField<Value extends string>({
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
-              style={[styles.tile, cellStyle, isSelected && styles.selected]}
+              style={[styles.tile, widthStyle, isSelected && styles.selected]}
             >
               <Text variant="label" align="center" color={isSelected ? 'onPrimary' : 'text'}>
                 {option.label}
@@ -53,7 +52,11 @@ export function TileField<Value extends string>({
 }
 
 const useStyles = createStylesHook(colors => ({
+  // Minimums, so that a tile widens for a long word instead of breaking it.
+  half: { minWidth: '44%' },
+  third: { minWidth: '28%' },
   tile: {
+    flexGrow: 1,
     paddingHorizontal: spacing.xs,
     paddingVertical: 6,
     borderRadius: radii.tile,
