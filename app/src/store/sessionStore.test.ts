@@ -28,6 +28,15 @@ test('a 401 for an older token leaves the current session', async () => {
   expect(useSessionStore.getState().session.token).toBe('current-token');
 });
 
+test("a 401 in an old tab leaves another tab's stored session", async () => {
+  useSessionStore.setState({ session: { token: 'old-token', user: STUDENT } });
+
+  await expect(api.call(authRoutes.getCurrentUser)).rejects.toMatchObject({ status: 401 });
+  await restoreSession();
+
+  expect(useSessionStore.getState().session.token).toBe('current-token');
+});
+
 test('a restart restores the stored user', async () => {
   useSessionStore.setState({ session: null });
 

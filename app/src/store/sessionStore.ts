@@ -27,6 +27,11 @@ function getSession(): Session | null {
   return useSessionStore.getState().session;
 }
 
+async function readStoredSession(): Promise<Session | null> {
+  const json = await durableStorage.getItem(SESSION_KEY);
+  return json === null ? null : (JSON.parse(json) as Session);
+}
+
 async function clearCachedData(): Promise<void> {
   queryClient.clear();
   await Promise.all([cacheStorage.clear(), getAdapters().fileCache.clearFiles()]).catch(
@@ -36,15 +41,18 @@ async function clearCachedData(): Promise<void> {
 
 /** The only path out of a session. Unsent answers are in durableStorage, and stay there. */
 async function endSession(wasRevoked: boolean): Promise<void> {
-  const removal = durableStorage.removeItem(SESSION_KEY).catch(reportError);
+  const endedToken = getSession()?.token;
   useSessionStore.setState({ session: null, wasRevoked });
-  await removal;
-  await clearCachedData();
+  queryClient.clear();
+  // Browser tabs share storage, and another tab may have signed in since this one did.
+  if ((await readStoredSession())?.token === endedToken) {
+    await durableStorage.removeItem(SESSION_KEY);
+    await clearCachedData();
+  }
 }
 
 export async function restoreSession(): Promise<void> {
-  const json = await durableStorage.getItem(SESSION_KEY);
-  useSessionStore.setState({ session: json === null ? null : (JSON.parse(json) as Session) });
+  useSessionStore.setState({ session: await readStoredSession() });
 }
 
 export async function signIn(credentials: Credentials): Promise<void> {
