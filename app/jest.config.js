@@ -15,5 +15,7 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup', './test/nativeModules.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+  // On a cold cache, every worker would transform all of React Native for itself.
+  maxWorkers: 1,
   testTimeout: 120_000,
 };

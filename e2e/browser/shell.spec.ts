@@ -47,6 +47,18 @@ test('appearance and language survive a restart', async ({ page, college }) => {
   await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(18, 18, 18)');
 });
 
+test('a long list loads further pages as it scrolls', async ({ page, college }) => {
+  const names = Array.from({ length: 60 }, (_, index) => `Zoya ${100 + index}`);
+  await Promise.all(names.map(name => college.addStudent({ name })));
+  await signIn(page, college.admin);
+  await page.mouse.move(180, 500);
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    expect(await page.getByText('Zoya 159').isVisible()).toBe(true);
+  }).toPass({ intervals: [100] });
+});
+
 test('Help opens before sign-in', async ({ page }) => {
   await page.goto('/app/');
   await page.getByRole('button', { name: 'Help' }).click();

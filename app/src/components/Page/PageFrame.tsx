@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_MAX_WIDTH, createStylesHook, spacing, useTheme, WIDE_MAX_WIDTH } from '../../theme';
 import { Gradient } from '../Gradient';
 import { Column } from '../Layout';
+import { FooterHeightContext } from '../ScrollArea';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 
 const WASH_LOCATIONS = [0, 0.3, 1];
@@ -40,6 +41,7 @@ export function PageFrame({
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const [footerHeight, setFooterHeight] = useState(0);
   const defaultButton = tabBarHeight === undefined ? 'back' : 'menu';
   const bounds = [styles.centred, styles[width]];
   const bottomClearance = { paddingBottom: (tabBarHeight ?? insets.bottom) + spacing.md };
@@ -64,8 +66,17 @@ export function PageFrame({
           )}
           {toolbar}
         </Column>
-        {children([bounds, styles.content, !footer && bottomClearance])}
-        {footer ? <Column style={[bounds, styles.footer, bottomClearance]}>{footer}</Column> : null}
+        <FooterHeightContext value={footerHeight}>
+          {children([bounds, styles.content, !footer && bottomClearance])}
+        </FooterHeightContext>
+        {footer ? (
+          <Column
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[bounds, styles.footer, bottomClearance]}
+          >
+            {footer}
+          </Column>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );

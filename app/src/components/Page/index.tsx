@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { spacing } from '../../theme';
+import { ScrollArea } from '../ScrollArea';
 import { PageFrame, type PageFrameProps } from './PageFrame';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -25,15 +26,13 @@ export function Page({
     <PageFrame {...frameProps}>
       {contentStyle =>
         scroll ? (
-          <ScrollView
+          <ScrollArea
             ref={scrollRef}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[contentStyle, styles.content]}
           >
             {children}
-          </ScrollView>
+          </ScrollArea>
         ) : (
           <View style={[contentStyle, styles.content, styles.fill]}>{children}</View>
         )
