@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import type { Section } from './attempts';
 import { idSchema, pageQueryKeys, type List, type PageQuery, type Timestamp } from './common';
 import type { RichDocument, WithGlyphs } from './richText';
 import { declareReply, defineRoute, STAFF, STUDENTS, type EmptyReply } from './route';
@@ -13,8 +14,8 @@ export interface ChallengedQuestion {
   questionId: string;
   /** The start of the stem. */
   excerpt: RichDocument;
-  /** Null for a practice question. `questionNumber` counts from 1, in paper order. */
-  test: { id: string; title: string; questionNumber: number } | null;
+  /** Null for a practice question. `questionIndex` counts from 0, in paper order. */
+  test: { id: string; title: string; sections: Section[]; questionIndex: number } | null;
   status: ChallengeStatus;
   /** Null while open. */
   decisionReason: string | null;

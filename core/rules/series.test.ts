@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { findStanding } from './ranks';
-import { findPercentileTargets, getRequiredTestCount, listScoreStandings } from './series';
+import { countHigherAttempts, findPercentileTargets, getRequiredTestCount } from './series';
 
 const scoresArbitrary = fc.array(fc.integer({ min: -20, max: 60 }), {
   minLength: 1,
@@ -27,14 +27,11 @@ test.for([
   expect(getRequiredTestCount(closedCount)).toBe(expectedCount);
 });
 
-test('listScoreStandings agrees with findStanding for every score', () => {
+test('countHigherAttempts agrees with a plain count for every score', () => {
   fc.assert(
     fc.property(scoresArbitrary, scores => {
-      const scoreCounts = countScores(scores);
-      const expected = scoreCounts
-        .map(({ score }) => ({ score, ...findStanding(scoreCounts, score) }))
-        .sort((a, b) => b.score - a.score);
-      expect(listScoreStandings(scoreCounts)).toEqual(expected);
+      const expected = scores.map(score => [score, scores.filter(other => other > score).length]);
+      expect(countHigherAttempts(countScores(scores))).toEqual(new Map(expected));
     }),
   );
 });

@@ -23,7 +23,9 @@ export const CHALLENGED_QUESTION_COLUMNS = [
     (select stem_document from question_contents where question_id = challenge_groups.question_id)
   )`.as('stem'),
   sql<ChallengedQuestion['test']>`(
-    select json_build_object('id', tests.id, 'title', title, 'questionNumber', question_index + 1)
+    select json_build_object(
+      'id', tests.id, 'title', title, 'sections', sections, 'questionIndex', question_index
+    )
     from paper_questions join tests on tests.id = paper_questions.test_id
     where ${IS_FROZEN_COPY}
   )`.as('test'),

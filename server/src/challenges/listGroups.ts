@@ -17,21 +17,17 @@ import { getDecidableGroup, isGroupDecidableBy } from './groupAccess';
 
 type GroupQuery = SelectQueryBuilder<Tables, 'challengeGroups', object>;
 
-const GROUP_CHALLENGES = sql`challenges where group_id = challenge_groups.id`;
+const CHALLENGE_COUNT = sql<number>`(
+  select count(*) from challenges where group_id = challenge_groups.id
+)`.as('challengeCount');
 
-/** Leaves out the groups that erasures have emptied. */
 function selectGroups({ db, clock }: ServerContext, actor: Actor): GroupQuery {
-  return db
-    .selectFrom('challengeGroups')
-    .where(isGroupDecidableBy(actor, clock.now()))
-    .where(sql<boolean>`exists (select from ${GROUP_CHALLENGES})`);
+  return db.selectFrom('challengeGroups').where(isGroupDecidableBy(actor, clock.now()));
 }
 
 async function fetchGroups(query: GroupQuery, pageQuery: PageQuery): Promise<List<ChallengeGroup>> {
   const { items: rows, next } = await fetchPage(
-    query
-      .select(['id', 'openedAt', ...CHALLENGED_QUESTION_COLUMNS])
-      .select(sql<number>`(select count(*) from ${GROUP_CHALLENGES})`.as('challengeCount')),
+    query.select(['id', 'openedAt', CHALLENGE_COUNT, ...CHALLENGED_QUESTION_COLUMNS]),
     pageQuery,
   );
   const items = rows.map(row => ({

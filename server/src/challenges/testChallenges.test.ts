@@ -41,7 +41,7 @@ describe('raising', () => {
         id: expect.any(String),
         questionId: paper.questionIds[1],
         excerpt: expect.any(Array),
-        test: { id: paper.id, title: paper.title, questionNumber: 2 },
+        test: { id: paper.id, title: paper.title, sections: paper.sections, questionIndex: 1 },
         reason: 'B is right.',
         createdAt: server.clock.now().toISOString(),
         status: 'open',
@@ -83,8 +83,8 @@ describe('triage', () => {
     const classmates = await Promise.all([1, 2, 3].map(() => college.addStudent()));
     await Promise.all(classmates.map(user => user.call(raiseChallenge, buildChallenge(paper, 2))));
     expect(await listGroups(college.teacher)).toMatchObject([
-      { test: { questionNumber: 3 }, challengeCount: 3 },
-      { test: { questionNumber: 1 }, challengeCount: 1 },
+      { test: { questionIndex: 2 }, challengeCount: 3 },
+      { test: { questionIndex: 0 }, challengeCount: 1 },
     ]);
     expect(await college.teacher.call(challengeRoutes.countOpenGroups)).toEqual({ openCount: 2 });
   });

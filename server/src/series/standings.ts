@@ -1,4 +1,5 @@
-import { getRequiredTestCount, listScoreStandings } from '@ankpath/core/rules/series';
+import { computeStanding, countAttempts } from '@ankpath/core/rules/ranks';
+import { countHigherAttempts, getRequiredTestCount } from '@ankpath/core/rules/series';
 import { SECOND_MS } from '@ankpath/core/rules/time';
 import { sql, type RawBuilder } from 'kysely';
 import type { ServerContext } from '../context';
@@ -44,6 +45,16 @@ export async function findDueSeriesIds({ db, clock }: ServerContext): Promise<st
         where tests.series_id = series.id and ${isTestClosed(now)}
       )`.execute(db);
   return rows.map(row => row.id);
+}
+
+async function getScorePercentiles(db: Database, testId: string): Promise<ScorePercentile[]> {
+  const scoreCounts = (await getScoreCounts(db, testId, [testId])).get(testId) ?? [];
+  const rankedCount = countAttempts(scoreCounts);
+  return [...countHigherAttempts(scoreCounts)].map(([score, higherCount]) => ({
+    testId,
+    score,
+    percentile: computeStanding(higherCount, rankedCount).percentile,
+  }));
 }
 
 /** Returns the number of ranked students. */
@@ -102,10 +113,7 @@ export function rebuildStandings(context: ServerContext, seriesId: string): Prom
 
     const percentiles: ScorePercentile[] = [];
     for (const { testId } of tests) {
-      const scoreCounts = (await getScoreCounts(db, testId, [testId])).get(testId) ?? [];
-      for (const { score, percentile } of listScoreStandings(scoreCounts)) {
-        percentiles.push({ testId, score, percentile });
-      }
+      percentiles.push(...(await getScorePercentiles(db, testId)));
     }
     const requiredTestCount = getRequiredTestCount(tests.length);
     const rankedCount = await replaceStandings(db, seriesId, percentiles, requiredTestCount);

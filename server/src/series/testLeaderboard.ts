@@ -6,8 +6,8 @@ import {
 } from '@ankpath/core/contract/series';
 import type { Actor } from '@ankpath/core/rules/access';
 import { multiplyMarks } from '@ankpath/core/rules/marks';
-import { countAttempts, type Standing } from '@ankpath/core/rules/ranks';
-import { findPercentileTargets, listScoreStandings } from '@ankpath/core/rules/series';
+import { computeStanding, countAttempts } from '@ankpath/core/rules/ranks';
+import { countHigherAttempts, findPercentileTargets } from '@ankpath/core/rules/series';
 import { sql, type NotNull, type RawBuilder } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
@@ -53,14 +53,14 @@ function keepNeighbours(entries: LeaderboardEntry[]): LeaderboardEntry[] {
 /** `db` must be a snapshot, so that the score counts agree with the attempts. */
 async function getRanking(db: Database, student: Actor, testId: string): Promise<Ranking> {
   const scoreCounts = (await getScoreCounts(db, testId, [testId])).get(testId) ?? [];
-  const standings = new Map(listScoreStandings(scoreCounts).map(entry => [entry.score, entry]));
+  const higherCounts = countHigherAttempts(scoreCounts);
 
-  function getStanding(score: number): Standing {
-    const standing = standings.get(score);
-    if (!standing) {
+  function getHigherCount(score: number): number {
+    const higherCount = higherCounts.get(score);
+    if (higherCount === undefined) {
       throw new Error(`score_counts has no row for testId=${testId}, score=${score}`);
     }
-    return standing;
+    return higherCount;
   }
 
   async function getEntries(attemptIds: RawBuilder<string>): Promise<LeaderboardEntry[]> {
@@ -76,7 +76,7 @@ async function getRanking(db: Database, student: Actor, testId: string): Promise
       .execute();
     return rows.map(({ studentId, ...entry }) => ({
       ...entry,
-      rank: getStanding(entry.score).rank,
+      rank: getHigherCount(entry.score) + 1,
       isOwn: studentId === student.id,
     }));
   }
@@ -93,7 +93,7 @@ async function getRanking(db: Database, student: Actor, testId: string): Promise
     return { ...EMPTY_RANKING, rankedCount, top };
   }
   const { id, score } = attempt;
-  const { rank, percentile } = getStanding(score);
+  const { rank, percentile } = computeStanding(getHigherCount(score), rankedCount);
   return {
     rankedCount,
     top,

@@ -21,6 +21,7 @@ import { queryClient } from '../../services/queryClient';
 
 type SelectedQuestions = WithGlyphs<List<SelectedQuestion>>;
 
+const SELECTION_KEY = 'selectedQuestions';
 /** Every edit of a paper makes a new cache entry, so unused ones are dropped soon. */
 const SELECTION_CACHE_MS = 30_000;
 
@@ -31,10 +32,14 @@ function getSelectionOptions({
 }: PaperSelection): UseQueryOptions<SelectedQuestions> {
   const input = { testId, questionIds: [...questionIds].sort() };
   return {
-    queryKey: ['selectedQuestions', input],
+    queryKey: [SELECTION_KEY, input],
     queryFn: ({ signal }) => api.call(paperRoutes.listSelectedQuestions, { input, signal }),
     gcTime: SELECTION_CACHE_MS,
   };
+}
+
+export function invalidateSelectedQuestions(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: [SELECTION_KEY] });
 }
 
 /** The items are not in the order of `selection`. */

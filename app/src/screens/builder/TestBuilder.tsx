@@ -1,3 +1,4 @@
+import type { FillReply } from '@ankpath/core/contract/papers';
 import { multiplyMarks } from '@ankpath/core/rules/marks';
 import { PAPER_PATTERNS } from '@ankpath/core/rules/patterns';
 import Plus from 'lucide-react-native/icons/plus';
@@ -10,13 +11,14 @@ import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
+import { invalidateSelectedQuestions } from '../../hooks/queries/usePapers';
 import { useIsWideScreen } from '../../theme';
 import { formatNumber } from '../../utils/formatNumber';
 import { BuilderFooter } from './BuilderFooter';
 import { DetailsPane } from './DetailsPane';
-import { DEFAULT_FILL_VALUES } from './fill/fillForm';
+import { DEFAULT_FILL_VALUES, type FillValues } from './fill/fillForm';
 import { FillReport } from './fill/FillReport';
-import { FillSheet, type Fill } from './fill/FillSheet';
+import { FillSheet } from './fill/FillSheet';
 import { PaperPane } from './paper/PaperPane';
 import { QuestionPicker } from './paper/QuestionPicker';
 import { applyPatternSettings, updateQuestionIds } from './testForm';
@@ -32,7 +34,8 @@ export function TestBuilder(options: TestFormOptions): ReactElement {
   const { form, isRestored, discardChanges, saveDraft } = useTestForm(options);
   const [pane, setPane] = useState<(typeof PANES)[number]>('details');
   const [openTool, setOpenTool] = useState<'picker' | 'fill' | null>(null);
-  const [lastFill, setLastFill] = useState<Fill | null>(null);
+  const [fillValues, setFillValues] = useState(DEFAULT_FILL_VALUES);
+  const [fillReply, setFillReply] = useState<FillReply | null>(null);
   const [questionIds, correctMarks] = form.watch(['questionIds', 'correctMarks']);
 
   const { errors, submitCount } = form.formState;
@@ -43,12 +46,13 @@ export function TestBuilder(options: TestFormOptions): ReactElement {
     }
   }, [invalidField, submitCount]);
 
-  function applyFill(fill: Fill): void {
-    updateQuestionIds(form, ids => [...ids, ...fill.reply.addedQuestionIds]);
-    if (fill.values.pattern !== 'custom') {
-      applyPatternSettings(form, PAPER_PATTERNS[fill.values.pattern]);
+  function applyFill(values: FillValues, reply: FillReply): void {
+    updateQuestionIds(form, ids => [...ids, ...reply.addedQuestionIds]);
+    if (values.pattern !== 'custom') {
+      applyPatternSettings(form, PAPER_PATTERNS[values.pattern]);
     }
-    setLastFill(fill);
+    setFillValues(values);
+    setFillReply(reply);
     setOpenTool(null);
   }
 
@@ -82,7 +86,7 @@ export function TestBuilder(options: TestFormOptions): ReactElement {
           onPress={() => setOpenTool('fill')}
         />
       </Row>
-      {lastFill && <FillReport reply={lastFill.reply} />}
+      {fillReply && <FillReport reply={fillReply} onClose={() => setFillReply(null)} />}
     </>
   );
   return (
@@ -95,6 +99,7 @@ export function TestBuilder(options: TestFormOptions): ReactElement {
       background="plain"
       width="wide"
       scroll={false}
+      onRefresh={invalidateSelectedQuestions}
       toolbar={
         !isWide && (
           <SegmentedTabs
@@ -121,7 +126,7 @@ export function TestBuilder(options: TestFormOptions): ReactElement {
       {openTool === 'fill' && (
         <FillSheet
           selection={{ questionIds, testId }}
-          initialValues={lastFill?.values ?? DEFAULT_FILL_VALUES}
+          initialValues={fillValues}
           onFill={applyFill}
           onClose={() => setOpenTool(null)}
         />

@@ -26,13 +26,13 @@ function GroupOverview({ group }: { group: ChallengeGroup }): ReactElement {
   return (
     <>
       {group.status !== 'open' && <ChallengeOutcome challenge={group} />}
+      {/* An edit in the bank changes nothing in a test, so it is offered only after the correction. */}
+      {(!test || group.status === 'accepted') && <BankCopyLink questionId={questionId} />}
       {test ? (
         <FrozenQuestion testId={test.id} questionId={questionId} />
       ) : (
         <BankQuestion questionId={questionId} />
       )}
-      {/* An edit in the bank changes nothing in a test, so it is offered only after the correction. */}
-      {(!test || group.status === 'accepted') && <BankCopyLink questionId={questionId} />}
       <SectionHeading
         title={t('challenges.challengeCount', {
           count: challengeCount,

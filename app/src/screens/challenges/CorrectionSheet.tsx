@@ -17,6 +17,7 @@ import { useTestPreview } from '../../hooks/queries/useStaffTests';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { showSuccessNotice } from '../../services/notices';
 import { formatNumber } from '../../utils/formatNumber';
+import { formatQuestionLabel } from '../../utils/formatResults';
 import { AcceptedKeysField } from './AcceptedKeysField';
 import {
   createCorrectionFormSchema,
@@ -33,7 +34,7 @@ interface CorrectionSheetProps {
 
 interface CorrectionFormProps extends Omit<CorrectionSheetProps, 'questionId'> {
   question: PreviewQuestion;
-  questionNumber: number;
+  questionLabel: string;
 }
 
 function PreviewNotice({ preview }: { preview: CorrectionPreview }): ReactElement {
@@ -58,7 +59,7 @@ function PreviewNotice({ preview }: { preview: CorrectionPreview }): ReactElemen
 function CorrectionForm({
   testId,
   question,
-  questionNumber,
+  questionLabel,
   onClose,
 }: CorrectionFormProps): ReactElement {
   const { t } = useTranslation();
@@ -99,9 +100,9 @@ function CorrectionForm({
     >
       <Text>
         {question.dropped
-          ? t('challenges.correction.currentlyDropped', { questionNumber })
+          ? t('challenges.correction.currentlyDropped', { questionLabel })
           : t('challenges.correction.currentKey', {
-              questionNumber,
+              questionLabel,
               key: describeKeys(question.accepted, t),
             })}
       </Text>
@@ -133,13 +134,13 @@ export function CorrectionSheet({
 }: CorrectionSheetProps): ReactElement {
   const { t } = useTranslation();
   const paper = useTestPreview(testId);
-  const questions = paper.data?.questions ?? [];
+  const { questions = [], sections = [] } = paper.data ?? {};
   const question = questions.find(({ id }) => id === questionId);
   return question ? (
     <CorrectionForm
       testId={testId}
       question={question}
-      questionNumber={questions.indexOf(question) + 1}
+      questionLabel={formatQuestionLabel(sections, questions.indexOf(question))}
       onClose={onClose}
     />
   ) : (

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StatRow } from '../../components/StatRow';
 import { Text } from '../../components/Text';
 import { formatNumber } from '../../utils/formatNumber';
-
-const NO_FIGURE = '–';
+import { formatPercentile, NO_FIGURE } from '../../utils/formatResults';
 
 /** The content of a series' ink card. */
 export function SeriesFigures({ series }: { series: SeriesSummary }): ReactElement {
@@ -18,7 +17,7 @@ export function SeriesFigures({ series }: { series: SeriesSummary }): ReactEleme
       }
     : { value: NO_FIGURE, label: t('series.seriesRank') };
   const meanPercentile = {
-    value: standing ? formatNumber(standing.meanPercentile) : NO_FIGURE,
+    value: standing ? formatPercentile(standing.meanPercentile) : NO_FIGURE,
     label: t('series.meanPercentile'),
   };
   const taken = {

@@ -4,10 +4,8 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useSeriesLeaderboard } from '../../hooks/queries/useSeries';
 import type { ScreenProps } from '../../types/navigation';
+import { formatPercentile } from '../../utils/formatResults';
 import { LeaderboardPage } from './LeaderboardPage';
-
-/** Enough to tell neighbours apart among 100,000 students. */
-const PERCENTILE_DECIMALS = 3;
 
 export function SeriesLeaderboardScreen({ route }: ScreenProps<'SeriesLeaderboard'>): ReactElement {
   const { t } = useTranslation();
@@ -17,7 +15,7 @@ export function SeriesLeaderboardScreen({ route }: ScreenProps<'SeriesLeaderboar
       title={t('series.leaderboard.seriesTitle')}
       query={query}
       scoreHeading={t('series.meanPercentile')}
-      formatScore={percentile => percentile.toFixed(PERCENTILE_DECIMALS)}
+      formatScore={formatPercentile}
       emptyMessage={t('series.leaderboard.nobodyRanked')}
     >
       <Text>{t('series.leaderboard.seriesRule')}</Text>

@@ -7,6 +7,7 @@ import { StatRow } from '../../components/StatRow';
 import { useTestLeaderboard } from '../../hooks/queries/useSeries';
 import type { ScreenProps } from '../../types/navigation';
 import { formatNumber } from '../../utils/formatNumber';
+import { formatPercentile } from '../../utils/formatResults';
 import { LeaderboardPage } from './LeaderboardPage';
 import { PercentileTargets } from './PercentileTargets';
 
@@ -21,7 +22,7 @@ function OwnStanding({ board }: { board: TestLeaderboard }): ReactElement | null
       value: formatNumber(own.rank),
       label: t('series.rankOf', { rankedCount: formatNumber(rankedCount) }),
     },
-    { value: formatNumber(own.percentile), label: t('series.percentile') },
+    { value: formatPercentile(own.percentile), label: t('series.percentile') },
     {
       value: formatNumber(own.score),
       label: t('series.leaderboard.scoreOutOf', { maxScore: formatNumber(maxScore) }),

@@ -22,7 +22,12 @@ function ShortageText({ shortage }: { shortage: Shortage }): ReactElement {
   );
 }
 
-export function FillReport({ reply }: { reply: FillReply }): ReactElement {
+interface FillReportProps {
+  reply: FillReply;
+  onClose: () => void;
+}
+
+export function FillReport({ reply, onClose }: FillReportProps): ReactElement {
   const { t } = useTranslation();
   const { addedQuestionIds, reusedCount, shortages } = reply;
   const isShort = shortages.some(shortage => shortage.missingCount > 0);
@@ -31,6 +36,7 @@ export function FillReport({ reply }: { reply: FillReply }): ReactElement {
       tone={shortages.length > 0 ? 'caution' : 'right'}
       title={t('builder.fill.added', { count: addedQuestionIds.length })}
       message={t(isShort ? 'builder.fill.incomplete' : 'builder.fill.complete')}
+      action={{ label: t('common.close'), onPress: onClose }}
     >
       {reusedCount > 0 && <Text>{t('builder.fill.reused', { count: reusedCount })}</Text>}
       {shortages.map(shortage => (

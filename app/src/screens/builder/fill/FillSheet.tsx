@@ -10,15 +10,10 @@ import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { FillFields } from './FillFields';
 import { fillFormSchema, toFillCriteria, type FillValues } from './fillForm';
 
-export interface Fill {
-  values: FillValues;
-  reply: FillReply;
-}
-
 interface FillSheetProps {
   selection: PaperSelection;
   initialValues: FillValues;
-  onFill: (fill: Fill) => void;
+  onFill: (values: FillValues, reply: FillReply) => void;
   onClose: () => void;
 }
 
@@ -37,7 +32,7 @@ export function FillSheet({
     async onSubmit(values) {
       if (syllabus.data) {
         const criteria = toFillCriteria(values, syllabus.data.subjects);
-        onFill({ values, reply: await fillPaper.mutateAsync({ ...selection, ...criteria }) });
+        onFill(values, await fillPaper.mutateAsync({ ...selection, ...criteria }));
       }
     },
   });

@@ -8,13 +8,12 @@ import { ErrorState } from '../../../components/ErrorState';
 import { ErrorText } from '../../../components/ErrorText';
 import { Column } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
-import { Sheet } from '../../../components/Sheet';
 import { Spinner } from '../../../components/Spinner';
 import { spacing } from '../../../theme';
-import { BankQuestion } from '../../challenges/KeyedQuestion';
 import type { TestFormValues } from '../testForm';
 import { PaperRow } from './PaperRow';
 import { PaperWarnings } from './PaperWarnings';
+import { QuestionSheet, type OpenQuestion } from './QuestionSheet';
 import { SectionHeader } from './SectionHeader';
 import { usePaperEditor } from './usePaperEditor';
 
@@ -31,14 +30,14 @@ interface PaperPaneProps {
 export function PaperPane({ form, testId, header }: PaperPaneProps): ReactElement {
   const { t } = useTranslation();
   const editor = usePaperEditor(form, testId);
-  const [openQuestion, setOpenQuestion] = useState<{ id: string; title: string } | null>(null);
+  const [openQuestion, setOpenQuestion] = useState<OpenQuestion | null>(null);
   const { query, questions, unavailableIds } = editor;
   const isEmpty = form.watch('questionIds').length === 0;
 
   const listHeader = (
     <Column>
-      {header}
       <ErrorText message={form.formState.errors.questionIds?.message} />
+      {header}
       {unavailableIds.length > 0 && (
         <Notice
           tone="wrong"
@@ -79,16 +78,12 @@ export function PaperPane({ form, testId, header }: PaperPaneProps): ReactElemen
               question={item}
               index={index}
               glyphs={query.data?.glyphs ?? {}}
-              onOpen={title => setOpenQuestion({ id: item.id, title })}
+              onOpen={title => setOpenQuestion({ question: item, title })}
             />
           </Column>
         )}
       />
-      {openQuestion && (
-        <Sheet visible title={openQuestion.title} onClose={() => setOpenQuestion(null)}>
-          <BankQuestion questionId={openQuestion.id} />
-        </Sheet>
-      )}
+      {openQuestion && <QuestionSheet {...openQuestion} onClose={() => setOpenQuestion(null)} />}
     </>
   );
 }

@@ -32,7 +32,7 @@ export function PaperRow({ editor, question, index, glyphs, onOpen }: PaperRowPr
     ({ subjectId }) => subjectId === question.subjectId,
   );
   const number = index - sectionStartIndex + 1;
-  const title = t('builder.paper.questionTitle', { subjectName: question.subjectName, number });
+  const title = t('results.subjectQuestion', { subject: question.subjectName, number });
   const moves = [
     { icon: ArrowUp, label: t('builder.paper.moveUp'), neighbour: editor.questions[index - 1] },
     { icon: ArrowDown, label: t('builder.paper.moveDown'), neighbour: editor.questions[index + 1] },
