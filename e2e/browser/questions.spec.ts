@@ -115,6 +115,22 @@ test("a teacher copies another campus's question", async ({ page, server, colleg
   });
 });
 
+test('the next question keeps the topic and starts with empty text', async ({
+  page,
+  server,
+  college,
+}) => {
+  const { id } = await createTestQuestion(server, college.teacher);
+  await signIn(page, college.teacher);
+  await openScreen(page, 'QuestionEditor', { questionId: id, isCopy: true });
+  await pressButton(page, 'Add option');
+  await getField(page, 'Option E').fill('Fifth');
+  await pressButton(page, 'Save and add another');
+  await expect(getField(page, 'Question')).toHaveValue('');
+  await expect(getField(page, 'Option E')).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Topic: Rolling motion' })).toBeAttached();
+});
+
 test('a formula wider than the screen shows that it scrolls', async ({ page, server, college }) => {
   const stem = `Short $x$, wide $\\sqrt{${'a+'.repeat(20)}b}$ and $$${'a+'.repeat(20)}b$$`;
   const { id } = await createTestQuestion(server, college.admin, { stem });
