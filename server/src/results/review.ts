@@ -9,9 +9,9 @@ import { getMarks, markQuestion } from '@ankpath/core/rules/scoring';
 import { getMarkedAttempt } from '../attempts/markedAttempt';
 import type { ServerContext } from '../context';
 import { getBriefing } from '../tests/listTests';
-import { getPaperContents } from '../tests/paperContent';
 import { getPaperKey, type PaperKey } from '../tests/paperKey';
 import { attachGlyphs } from '../typesetting/glyphs';
+import { getCachedContents } from './cachedContents';
 import { loadNameLookup } from './names';
 import { getReleasedData } from './releasedData';
 
@@ -87,7 +87,7 @@ async function buildReview(
 ): Promise<Review> {
   const [activeQuestionIds, contents, paperFeedback] = await Promise.all([
     getActiveQuestionIds(context, student),
-    getPaperContents(context.db, sheet.key.id),
+    getCachedContents(context.db, sheet.key.id),
     sheet.areSolutionsOut ? getPaperFeedback(context, sheet) : null,
   ]);
   const questions = contents.map((content, index): ReviewQuestion => {
