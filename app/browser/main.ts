@@ -8,7 +8,7 @@ import { loadChartEngine } from './chartEngine';
 import { DatePicker } from './DatePicker';
 import { fileCache } from './fileCache';
 import { pickFile } from './filePicker';
-import { fileSaver } from './fileSaver';
+import { saveDownload } from './fileSaver';
 import { Gradient } from './Gradient';
 import { subscribeToKeys } from './keyboard';
 import { keepScreenAwake } from './wakeLock';
@@ -36,7 +36,7 @@ const App = createApp({
   DatePicker,
   Gradient,
   fileCache,
-  fileSaver,
+  saveDownload,
   // Crashlytics serves the phone apps only, so a browser's errors stay in its console.
   crashReporter: { setUserId() {}, reportError: error => console.error(error) },
   pickFile,

@@ -4,7 +4,7 @@ import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-k
 import { createApp } from '../src/createApp';
 import { createCrashReporter } from './crashReporter';
 import { DatePicker } from './DatePicker';
-import { fileSaver, pickFile } from './documents';
+import { saveDownload, pickFile } from './documents';
 import { fileCache } from './fileCache';
 import { Gradient } from './Gradient';
 import { PdfView } from './PdfView';
@@ -16,7 +16,7 @@ export const App = createApp({
   DatePicker,
   Gradient,
   fileCache,
-  fileSaver,
+  saveDownload,
   crashReporter: createCrashReporter(),
   pickFile,
   keepScreenAwake() {

@@ -4,7 +4,7 @@ import { getCrashlytics } from '@react-native-firebase/crashlytics';
 import Config from 'react-native-config';
 import { storedFiles } from '../test/blobUtilMock';
 import { createCrashReporter } from './crashReporter';
-import { fileSaver, pickFile } from './documents';
+import { pickFile, saveDownload } from './documents';
 import { readSettings } from './settings';
 
 afterEach(() => jest.restoreAllMocks());
@@ -32,7 +32,8 @@ test('cancelling the file picker returns null', async () => {
 
 test('saving a file leaves no temporary copy', async () => {
   jest.mocked(saveDocuments).mockResolvedValueOnce([{ uri: 'content://saved', error: null }]);
+  const download = { url: 'https://college.test/export', signal: new AbortController().signal };
 
-  expect(await fileSaver.saveText('passwords.csv', 'id,password')).toBe(true);
+  expect(await saveDownload('passwords.csv', download)).toBe(true);
   expect(storedFiles.size).toBe(0);
 });

@@ -6,7 +6,7 @@ import {
   types,
 } from '@react-native-documents/picker';
 import BlobUtil from 'react-native-blob-util';
-import type { FileKind, FileSaver, PickedFile } from '../src/types/adapters';
+import type { Download, FileKind, PickedFile } from '../src/types/adapters';
 import { downloadToPath, removePath, toFileUri } from './download';
 
 const DOCUMENT_TYPES: Record<FileKind, string[]> = {
@@ -33,14 +33,11 @@ export async function pickFile(kind: FileKind): Promise<PickedFile | null> {
   return { name: descriptor.name, sizeBytes: size, formPart: descriptor as unknown as Blob };
 }
 
-async function saveFile(
-  requestedName: string,
-  writeFile: (path: string) => Promise<unknown>,
-): Promise<boolean> {
+export async function saveDownload(requestedName: string, download: Download): Promise<boolean> {
   const fileName = requestedName.replace(/[\\/:*?"<>|]/g, '-');
   const temporaryPath = `${BlobUtil.fs.dirs.CacheDir}/${fileName}`;
   try {
-    await writeFile(temporaryPath);
+    await downloadToPath(temporaryPath, download);
     const sourceUris = [toFileUri(temporaryPath)];
     const results = await saveDocuments({ sourceUris, fileName, copy: true }).catch(
       ignoreCancellation,
@@ -53,9 +50,3 @@ async function saveFile(
     await removePath(temporaryPath);
   }
 }
-
-export const fileSaver: FileSaver = {
-  saveDownload: (fileName, download) => saveFile(fileName, path => downloadToPath(path, download)),
-  saveText: (fileName, text) =>
-    saveFile(fileName, path => BlobUtil.fs.writeFile(path, text, 'utf8')),
-};

@@ -27,7 +27,6 @@ export const blobUtilMock = {
     dirs: { DocumentDir: '/documents', CacheDir: '/cache' },
     exists: async path => findPaths(path).length > 0,
     unlink: async path => findPaths(path).forEach(match => storedFiles.delete(match)),
-    writeFile: async (path, text) => storedFiles.set(path, text),
     async mv(source, destination) {
       storedFiles.set(destination, storedFiles.get(source));
       storedFiles.delete(source);

@@ -81,5 +81,5 @@ export function removeCachedFile(path: string): Promise<void> {
 
 /** Downloads the file at `path` to a location that the user chooses. False if they cancel. */
 export function saveExport(path: string, fileName: string): Promise<boolean> {
-  return runDownload(path, download => getAdapters().fileSaver.saveDownload(fileName, download));
+  return runDownload(path, download => getAdapters().saveDownload(fileName, download));
 }

@@ -53,12 +53,6 @@ export interface FileCache {
   clearFiles(): Promise<void>;
 }
 
-/** Both methods resolve to false if the user cancels. */
-export interface FileSaver {
-  saveDownload(fileName: string, download: Download): Promise<boolean>;
-  saveText(fileName: string, text: string): Promise<boolean>;
-}
-
 export type FileKind = 'image' | 'pdf' | 'spreadsheet';
 
 export interface PickedFile {
@@ -80,10 +74,11 @@ export interface Adapters {
   DatePicker: ComponentType<DatePickerProps>;
   Gradient: ComponentType<GradientProps>;
   fileCache: FileCache;
-  fileSaver: FileSaver;
   crashReporter: CrashReporter;
   /** Resolves to null if the user cancels. */
   pickFile(kind: FileKind): Promise<PickedFile | null>;
+  /** Resolves to false if the user cancels. */
+  saveDownload(fileName: string, download: Download): Promise<boolean>;
   /** Returns the function that lets the screen sleep again. */
   keepScreenAwake(): () => void;
   /**
