@@ -1,8 +1,12 @@
 import type { PercentileTarget } from '../contract/series';
 import { subtractMarks } from './marks';
-import { countAttempts, type ScoreCount } from './ranks';
+import { computeStanding, countAttempts, type ScoreCount, type Standing } from './ranks';
 
 const TARGET_PERCENTILES = [90, 95, 99];
+
+export interface ScoreStanding extends Standing {
+  score: number;
+}
 
 /** How many of a series' closed tests a student must have sat to get a series rank. */
 export function getRequiredTestCount(closedTestCount: number): number {
@@ -18,6 +22,15 @@ export function countHigherAttempts(scoreCounts: readonly ScoreCount[]): Map<num
     higherCount += attemptCount;
   }
   return higherCounts;
+}
+
+/** The standing of every score in `scoreCounts`, highest score first. */
+export function listScoreStandings(scoreCounts: readonly ScoreCount[]): ScoreStanding[] {
+  const rankedCount = countAttempts(scoreCounts);
+  return [...countHigherAttempts(scoreCounts)].map(([score, higherCount]) => ({
+    score,
+    ...computeStanding(higherCount, rankedCount),
+  }));
 }
 
 /** The marks between `score`, which `scoreCounts` includes, and each target percentile. */

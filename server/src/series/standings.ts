@@ -1,5 +1,4 @@
-import { computeStanding, countAttempts } from '@ankpath/core/rules/ranks';
-import { countHigherAttempts, getRequiredTestCount } from '@ankpath/core/rules/series';
+import { getRequiredTestCount, listScoreStandings } from '@ankpath/core/rules/series';
 import { SECOND_MS } from '@ankpath/core/rules/time';
 import { sql, type RawBuilder } from 'kysely';
 import type { ServerContext } from '../context';
@@ -49,12 +48,7 @@ export async function findDueSeriesIds({ db, clock }: ServerContext): Promise<st
 
 async function getScorePercentiles(db: Database, testId: string): Promise<ScorePercentile[]> {
   const scoreCounts = (await getScoreCounts(db, testId, [testId])).get(testId) ?? [];
-  const rankedCount = countAttempts(scoreCounts);
-  return [...countHigherAttempts(scoreCounts)].map(([score, higherCount]) => ({
-    testId,
-    score,
-    percentile: computeStanding(higherCount, rankedCount).percentile,
-  }));
+  return listScoreStandings(scoreCounts).map(standing => ({ testId, ...standing }));
 }
 
 /** Returns the number of ranked students. */
