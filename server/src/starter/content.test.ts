@@ -6,6 +6,7 @@ import { test } from '@ankpath/dev/testing/fixtures';
 import { describe, expect } from 'vitest';
 import { CONTENT_DIRECTORY } from '../paths';
 import { computeFingerprint } from '../questions/prepareQuestion';
+import { typesetWithProblems } from '../typesetting/typesetText';
 import { loadStarter } from './loadStarter';
 import { readStarterChapters, SUBJECT_NAMES } from './readContent';
 import { FIGURE_REFERENCE } from './starterFigures';
@@ -38,6 +39,18 @@ test(
     expect(summary.addedQuestionCount).toBe(questions.length);
   },
 );
+
+test('every formula and note typesets', { timeout: FULL_LOAD_TIMEOUT_MS }, async ({ server }) => {
+  const sources = chapters.flatMap(({ note, formulas }) => [
+    note,
+    ...formulas.flatMap(formula => [formula.expression, formula.note]),
+  ]);
+  const problems = [];
+  for (const source of sources) {
+    problems.push(...(await typesetWithProblems(server.context, source)).problems);
+  }
+  expect(problems).toEqual([]);
+});
 
 describe('the syllabus', () => {
   test.for([

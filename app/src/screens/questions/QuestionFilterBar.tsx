@@ -5,11 +5,9 @@ import {
 } from '@ankpath/core/contract/questions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { FilterBar } from '../../components/FilterBar';
 import { FilterChip } from '../../components/FilterChip';
-import { Row } from '../../components/Layout';
 import { useSyllabus } from '../../hooks/queries/useSyllabus';
-import { useIsWideScreen } from '../../theme';
 import { findSyllabusPath, toSyllabusOptions } from '../../utils/syllabus';
 import { DIFFICULTY_OPTIONS, getModeOptions, getTypeOptions } from './questionOptions';
 
@@ -20,13 +18,12 @@ interface QuestionFilterBarProps {
 
 export function QuestionFilterBar({ filters, onChange }: QuestionFilterBarProps): ReactElement {
   const { t } = useTranslation();
-  const isWide = useIsWideScreen();
   const subjects = useSyllabus().data?.subjects ?? [];
   const { subject, chapter } = findSyllabusPath(subjects, filters.chapterId ?? filters.subjectId);
   const changeFilters = (changes: QuestionFilters): void => onChange({ ...filters, ...changes });
 
-  const chips = (
-    <Row wrap={isWide}>
+  return (
+    <FilterBar>
       <FilterChip
         label={t('questions.fields.subject')}
         options={toSyllabusOptions(subjects)}
@@ -84,17 +81,6 @@ export function QuestionFilterBar({ filters, onChange }: QuestionFilterBarProps)
         value={filters.origin}
         onChange={origin => changeFilters({ origin })}
       />
-    </Row>
-  );
-  return isWide ? (
-    chips
-  ) : (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-    >
-      {chips}
-    </ScrollView>
+    </FilterBar>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { Row } from '../../../components/Layout';
+import { ScrollArea } from '../../../components/ScrollArea';
 import { SegmentedTabs } from '../../../components/SegmentedTabs';
 import { spacing, useIsWideScreen } from '../../../theme';
 
@@ -30,16 +31,14 @@ export function EditorPanes({
       <Row align="stretch" gap="lg" grow>
         {PANES.map(pane => (
           // A hidden pane stays mounted, so that its fields stay registered with the form.
-          <ScrollView
-            key={pane}
-            ref={pane === 'write' ? writeScrollRef : undefined}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            style={[styles.pane, !isWide && pane !== activePane && styles.hidden]}
-            contentContainerStyle={styles.content}
-          >
-            {contents[pane]}
-          </ScrollView>
+          <View key={pane} style={[styles.pane, !isWide && pane !== activePane && styles.hidden]}>
+            <ScrollArea
+              ref={pane === 'write' ? writeScrollRef : undefined}
+              contentContainerStyle={styles.content}
+            >
+              {contents[pane]}
+            </ScrollArea>
+          </View>
         ))}
       </Row>
     </>
