@@ -3,6 +3,7 @@ import { createTestQuestions } from '@ankpath/dev/testing/questions';
 import { createPracticeTopic } from '@ankpath/dev/testing/practice';
 import { createDraftPaper, publishTestPaper } from '@ankpath/dev/testing/tests';
 import {
+  checkOption,
   chooseOption,
   expect,
   expectAccessible,
@@ -13,12 +14,6 @@ import {
 } from './support';
 import { pickQuestions, publishDraft } from './support/builder';
 import { getButton, getOption } from './support/player';
-
-async function checkOption(page, label, option) {
-  await page.getByRole('button', { name: `${label}: ` }).click();
-  await page.getByRole('checkbox', { name: option }).click();
-  await getButton(page, 'Done').click();
-}
 
 async function openDraftQuestions(page, teacher) {
   await signIn(page, teacher);

@@ -2,9 +2,10 @@ import { SOLUTION_POLICIES } from '@ankpath/core/contract/tests';
 import type { ReactElement, ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { FormChoiceField, FormDateTimeField, FormTextField } from '../../components/FormFields';
 import { Row } from '../../components/Layout';
+import { ScrollArea } from '../../components/ScrollArea';
 import { spacing } from '../../theme';
 import { AudienceFields } from './AudienceFields';
 import type { TestFormValues } from './testForm';
@@ -19,7 +20,7 @@ export function DetailsPane({ control, header }: DetailsPaneProps): ReactElement
   const { t } = useTranslation();
   const [scope, solutions] = useWatch({ control, name: ['scope', 'solutions'] });
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollArea contentContainerStyle={styles.content}>
       {header}
       <FormTextField control={control} name="title" label={t('builder.fields.title')} />
       <AudienceFields control={control} />
@@ -62,7 +63,7 @@ export function DetailsPane({ control, header }: DetailsPaneProps): ReactElement
           }))}
         />
       )}
-    </ScrollView>
+    </ScrollArea>
   );
 }
 

@@ -12,8 +12,9 @@ export function NationwideTestsScreen({
   route,
 }: TabScreenProps<'NationwideTab'>): ReactElement {
   const { t } = useTranslation();
-  const seriesId = route.params?.seriesId;
   const seriesList = useSeriesList().data ?? [];
+  // The route can still name a series that has been deleted.
+  const seriesId = seriesList.find(({ id }) => id === route.params?.seriesId)?.id;
   return (
     <StaffTestList
       title={t('common.tabs.nationwide')}
