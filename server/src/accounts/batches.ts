@@ -62,16 +62,25 @@ export async function listBatches(
   { db }: ServerContext,
   actor: Actor,
 ): Promise<List<BatchSummary>> {
-  const studentCount = sql<number>`(
-    select count(*) from batch_members m join users u on u.id = m.user_id
-    where m.batch_id = batches.id and u.role = 'student' and u.active
-  )`;
+  const batchIds = selectAccessibleBatchIds(db, actor);
+  const studentCounts = db
+    .selectFrom('batchMembers')
+    .innerJoin('users', 'users.id', 'batchMembers.userId')
+    .select(eb => ['batchId', eb.fn.countAll<number>().as('studentCount')])
+    .where('batchId', 'in', batchIds)
+    .where(eb => eb.and({ role: 'student', active: true }))
+    .groupBy('batchId')
+    .as('counts');
   const items = await db
     .selectFrom('batches')
     .innerJoin('campuses', 'campuses.id', 'batches.campusId')
+    .leftJoin(studentCounts, 'counts.batchId', 'batches.id')
     .selectAll('batches')
-    .select(['campuses.name as campusName', studentCount.as('studentCount')])
-    .where('batches.id', 'in', selectAccessibleBatchIds(db, actor))
+    .select([
+      'campuses.name as campusName',
+      sql<number>`coalesce(student_count, 0)`.as('studentCount'),
+    ])
+    .where('batches.id', 'in', batchIds)
     .orderBy('campuses.name')
     .orderBy('batches.name')
     .execute();

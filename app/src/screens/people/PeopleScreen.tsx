@@ -68,13 +68,13 @@ export function PeopleScreen(): ReactElement {
         <Row wrap>
           <Button
             compact
-            variant="gold"
+            variant="outline"
             label={t('people.campuses.title')}
             onPress={openCampuses}
           />
           <Button
             compact
-            variant="gold"
+            variant="outline"
             icon={Upload}
             label={t('people.import')}
             onPress={() => navigation.navigate('Import', { kind: 'users' })}
