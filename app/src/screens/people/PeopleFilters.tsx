@@ -1,9 +1,8 @@
 import type { UserFilters } from '@ankpath/core/contract/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { FilterBar } from '../../components/FilterBar';
 import { FilterChip } from '../../components/FilterChip';
-import { spacing } from '../../theme';
 import { usePeopleOptions } from './usePeopleOptions';
 
 interface PeopleFiltersProps {
@@ -19,13 +18,7 @@ export function PeopleFilters({ filters, onChange }: PeopleFiltersProps): ReactE
     { value: false, label: t('people.deactivated') },
   ];
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}
-    >
+    <FilterBar>
       {options.campuses.length > 1 && (
         <FilterChip
           label={t('people.fields.campus')}
@@ -58,12 +51,6 @@ export function PeopleFilters({ filters, onChange }: PeopleFiltersProps): ReactE
         value={filters.active}
         onChange={active => onChange({ ...filters, active })}
       />
-    </ScrollView>
+    </FilterBar>
   );
 }
-
-const styles = StyleSheet.create({
-  // The chips scroll to the edges of the screen, past the page's padding.
-  scroller: { marginHorizontal: -spacing.md },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.md },
-});
