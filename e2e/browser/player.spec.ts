@@ -152,10 +152,28 @@ test('going back asks first, and the test resumes on the same question', async (
   await expectQuestion(page, 2);
 });
 
+test('Back closes the palette and stays on the question chosen in it', async ({
+  page,
+  server,
+  college,
+}) => {
+  await enterNewTest(page, server, college);
+  await getButton(page, 'Question palette').click();
+  await getButton(page, 'Question 3: Not visited').click();
+
+  await getButton(page, 'Question palette').click();
+  await page.goBack();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expectQuestion(page, 3);
+});
+
 test('warnings show at 10 minutes and at 1 minute', async ({ page, server, college }) => {
   await page.clock.install();
   const { getServerAttempt } = await enterNewTest(page, server, college);
   const deadlineMs = Date.parse((await getServerAttempt()).deadline);
+  // A reply in flight during a jump would correct the exam clock back to before it.
+  await page.context().setOffline(true);
 
   for (const [minutes, warning] of [
     [10, '10 minutes left'],

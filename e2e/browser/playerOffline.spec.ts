@@ -20,6 +20,21 @@ import {
   submitTest,
 } from './support/player';
 
+const FIGURE_WIDTH = 320;
+
+async function buildFigureQuestion(teacher) {
+  const file = await createPictureFile(FIGURE_WIDTH);
+  const figure = await teacher.call(figureRoutes.uploadFigure, { file });
+  return { stem: `![A pulley](figure:${figure.id})` };
+}
+
+/** Allows for the longest back-off. */
+async function expectFigure(page) {
+  await expect(page.locator('img[src^="blob:"]')).toHaveJSProperty('naturalWidth', FIGURE_WIDTH, {
+    timeout: 30_000,
+  });
+}
+
 test('acceptance 6: answers given offline reach the server on reconnect', async ({
   page,
   context,
@@ -74,6 +89,21 @@ test('after a 401, signing in returns to the test and sends its queue', async ({
   await expect(getVisibleText(page, 'Saved on server')).toBeVisible();
 });
 
+test('a figure that fails to download does not block the paper, and appears later', async ({
+  page,
+  server,
+  college,
+}) => {
+  const questions = [await buildFigureQuestion(college.teacher)];
+  await page.route('**/figures/*', route => route.abort());
+  await enterNewTest(page, server, college, { questions });
+  await expect(getVisibleText(page, '1 figure is not on this phone yet')).toBeVisible();
+
+  await page.unroute('**/figures/*');
+
+  await expectFigure(page);
+});
+
 test.describe('on a phone in India whose clock is five hours fast', () => {
   test.use({ serviceWorkers: 'allow', timezoneId: 'Asia/Kolkata' });
 
@@ -84,10 +114,7 @@ test.describe('on a phone in India whose clock is five hours fast', () => {
     college,
   }) => {
     await context.clock.install({ time: server.clock.now().getTime() + 5 * HOUR_MS });
-    const figure = await college.teacher.call(figureRoutes.uploadFigure, {
-      file: await createPictureFile(),
-    });
-    const questions = [{}, {}, { stem: `![A pulley](figure:${figure.id})` }];
+    const questions = [{}, {}, await buildFigureQuestion(college.teacher)];
     const { getServerValues } = await enterNewTest(page, server, college, { questions });
     await waitForOfflineSupport(page);
     await context.setOffline(true);
@@ -103,10 +130,7 @@ test.describe('on a phone in India whose clock is five hours fast', () => {
     await expect(getOption(reopenedPage, 'D')).toBeChecked();
     await expect(reopenedPage.getByRole('timer')).toHaveText(/^5[89]:\d\d$/);
     await openNextQuestion(reopenedPage);
-    await expect(reopenedPage.locator('img[src^="blob:"]')).toHaveJSProperty(
-      'naturalWidth',
-      figure.width,
-    );
+    await expectFigure(reopenedPage);
     await context.setOffline(false);
     await expect.poll(getServerValues).toEqual([null, 3, null]);
   });

@@ -4,7 +4,8 @@ import { getAdapters } from '../services/adapters';
 
 /**
  * Calls `onKey` with each `KeyboardEvent.key` while the screen is focused, no sheet is open and
- * no text field has focus. `onKey` returns whether it handled the key.
+ * no text field has focus. Escape passes an open sheet too.
+ * `onKey` returns whether it handled the key.
  */
 export function useHardwareKeys(onKey: (key: string) => boolean): void {
   const isFocused = useIsFocused();

@@ -1,112 +1,53 @@
-import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStylesHook, radii, spacing, useIsWideScreen } from '../../theme';
-import { IconButton } from '../IconButton';
-import { Column, Row } from '../Layout';
-import { Text } from '../Text';
+import { createStylesHook } from '../../theme';
+import { SheetPanel, type SheetProps } from './SheetPanel';
 
-const SLIDE_IN: CSSAnimationProperties = {
-  animationName: {
-    from: { transform: [{ translateY: 48 }] },
-    to: { transform: [{ translateY: 0 }] },
-  },
-  animationDuration: 140,
-  animationTimingFunction: 'ease-out',
-};
-
-interface SheetProps {
-  visible: boolean;
-  title: string;
-  onClose: () => void;
-  /** Stays below the scrolling content. */
-  footer?: ReactNode;
-  /** Pass false when `children` hold a list that scrolls by itself. */
-  scroll?: boolean;
-  children: ReactNode;
-}
-
-function OpenSheet({ title, onClose, footer, scroll = true, children }: SheetProps): ReactElement {
-  const { t } = useTranslation();
+/** A bottom sheet on phones, and a centred dialog on wide screens. */
+export function Sheet(props: SheetProps): ReactElement | null {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const isWide = useIsWideScreen();
-  const isMotionReduced = useReducedMotion();
-  const safeArea = {
-    marginTop: insets.top + spacing.xl,
-    paddingBottom: insets.bottom + spacing.md,
-  };
+  if (!props.visible) {
+    return null;
+  }
   return (
     <Modal
-      aria-label={title}
+      aria-label={props.title}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={onClose}
+      onRequestClose={props.onClose}
     >
       <GestureHandlerRootView style={styles.scrim}>
-        <KeyboardAvoidingView behavior="padding" style={[styles.frame, isWide && styles.wideFrame]}>
-          <Animated.View
-            style={[
-              styles.panel,
-              isWide && styles.widePanel,
-              safeArea,
-              !isMotionReduced && SLIDE_IN,
-            ]}
-          >
-            <Row style={styles.header}>
-              <Text role="heading" variant="heading" grow>
-                {title}
-              </Text>
-              <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-            </Row>
-            {scroll ? (
-              <ScrollView
-                tabIndex={0}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
-            ) : (
-              <View style={[styles.content, styles.shrink]}>{children}</View>
-            )}
-            {footer ? <Column style={styles.footer}>{footer}</Column> : null}
-          </Animated.View>
-          {/* After the panel, so that focus starts inside the panel. */}
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <SheetPanel {...props} />
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>
   );
 }
 
-/** A bottom sheet on phones, and a centred dialog on wide screens. */
-export function Sheet(props: SheetProps): ReactElement | null {
-  return props.visible ? <OpenSheet {...props} /> : null;
+/**
+ * A Sheet that stays mounted while closed, so that large content opens at once. It covers only
+ * its own screen, which must close it on Back and hide its other content from screen readers.
+ */
+export function PersistentSheet(props: SheetProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View
+      role="dialog"
+      aria-label={props.title}
+      aria-modal={props.visible}
+      style={[StyleSheet.absoluteFill, styles.scrim, !props.visible && styles.closed]}
+    >
+      <SheetPanel {...props} />
+    </View>
+  );
 }
 
 const useStyles = createStylesHook(colors => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  frame: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', overflow: 'hidden' },
-  wideFrame: { justifyContent: 'center' },
-  panel: {
-    zIndex: 1,
-    width: '100%',
-    maxWidth: 560,
-    flexShrink: 1,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.card,
-  },
-  widePanel: { borderRadius: radii.sheet, marginBottom: spacing.xl },
-  header: { paddingLeft: spacing.md, paddingRight: spacing.sm, paddingTop: spacing.gap },
-  content: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs, gap: spacing.gap },
-  shrink: { flexShrink: 1 },
-  footer: { paddingHorizontal: spacing.md, paddingTop: spacing.gap },
+  fill: { flex: 1 },
+  closed: { display: 'none' },
 }));

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row } from '../../components/Layout';
@@ -7,7 +7,11 @@ import { countStatus, QUESTION_STATUSES, type QuestionStatus } from './questionS
 import { StatusShape } from './StatusShape';
 
 /** Shows the count of each status among `statuses`, or only the shapes without them. */
-export function PaletteLegend({ statuses }: { statuses?: QuestionStatus[] }): ReactElement {
+export const PaletteLegend = memo(function PaletteLegendContent({
+  statuses,
+}: {
+  statuses?: QuestionStatus[];
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <Row role="list" wrap>
@@ -21,7 +25,7 @@ export function PaletteLegend({ statuses }: { statuses?: QuestionStatus[] }): Re
       ))}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   item: { flexBasis: '45%', flexGrow: 1 },

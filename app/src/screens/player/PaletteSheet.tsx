@@ -1,25 +1,21 @@
-import type { ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
-import { Sheet } from '../../components/Sheet';
+import { PersistentSheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { getAdapters } from '../../services/adapters';
 import type { LocalAttempt } from '../../services/attemptSync/localAttempt';
-import { createStylesHook, spacing, useIsWideScreen } from '../../theme';
-import type { PaperSection } from './paperSections';
+import { useIsWideScreen } from '../../theme';
+import { PaletteGrid } from './PaletteGrid';
 import { PaletteLegend } from './PaletteLegend';
-import { getQuestionStatuses } from './questionStatus';
-import { StatusShapeContent, useStatusShapeStyles } from './StatusShape';
+import type { PaperSection } from './paperSections';
+import { getQuestionStatuses, type QuestionStatus } from './questionStatus';
 
-/** Six cells fill a row of a 360-point screen. */
-const CELL_SIZE = 47;
-
-interface PaletteSheetProps {
-  attempt: LocalAttempt;
+interface PaletteProps {
+  visible: boolean;
   section: PaperSection;
   questionIndex: number;
   onSelect: (questionIndex: number) => void;
@@ -28,22 +24,24 @@ interface PaletteSheetProps {
   onClose: () => void;
 }
 
-export function PaletteSheet({
-  attempt,
+const Palette = memo(function PaletteContent({
+  visible,
   section,
   questionIndex,
+  statuses,
   onSelect,
   onSubmit,
   onLeave,
   onClose,
-}: PaletteSheetProps): ReactElement {
+}: PaletteProps & { statuses: QuestionStatus[] }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const shapeStyles = useStatusShapeStyles();
   const hasKeyboard = useIsWideScreen() && getAdapters().subscribeToKeys !== undefined;
-  const statuses = useStore(
-    attempt.store,
-    useShallow(state => getQuestionStatuses(state.queue, section.questions)),
+  const selectCell = useCallback(
+    (index: number) => {
+      onClose();
+      onSelect(section.startIndex + index);
+    },
+    [onClose, onSelect, section],
   );
   const footer = (
     <Row>
@@ -52,43 +50,44 @@ export function PaletteSheet({
     </Row>
   );
   return (
-    <Sheet visible title={section.name} onClose={onClose} footer={footer}>
+    <PersistentSheet
+      visible={visible}
+      title={section.name}
+      onClose={onClose}
+      footer={footer}
+      scroll={false}
+    >
       <PaletteLegend statuses={statuses} />
-      <Row wrap style={styles.grid}>
-        {statuses.map((status, index) => {
-          const isCurrent = section.startIndex + index === questionIndex;
-          return (
-            <Touchable
-              key={index}
-              aria-label={t('player.palette.cell', {
-                number: index + 1,
-                status: t(`player.status.${status}`),
-              })}
-              aria-current={isCurrent}
-              onPress={() => onSelect(section.startIndex + index)}
-              style={[
-                shapeStyles.shape,
-                shapeStyles[status],
-                styles.cell,
-                isCurrent && styles.current,
-              ]}
-            >
-              <StatusShapeContent status={status} number={index + 1} />
-            </Touchable>
-          );
-        })}
-      </Row>
+      <PaletteGrid
+        statuses={statuses}
+        currentIndex={questionIndex - section.startIndex}
+        isVisible={visible}
+        onSelect={selectCell}
+      />
       {hasKeyboard && (
         <Text variant="caption" color="textMuted">
           {t('player.palette.keys')}
         </Text>
       )}
-    </Sheet>
+    </PersistentSheet>
   );
-}
+});
 
-const useStyles = createStylesHook(colors => ({
-  grid: { paddingVertical: spacing.xs },
-  cell: { minWidth: CELL_SIZE, minHeight: CELL_SIZE },
-  current: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: 2, outlineColor: colors.text },
-}));
+/** Follows the attempt at low priority, so that keeping it current never delays a tap. */
+export function PaletteSheet({
+  attempt,
+  section,
+  questionIndex,
+  ...props
+}: PaletteProps & { attempt: LocalAttempt }): ReactElement {
+  const statuses = useStore(
+    attempt.store,
+    useShallow(state => getQuestionStatuses(state.queue, section.questions)),
+  );
+  const deferredProps = {
+    section: useDeferredValue(section),
+    questionIndex: useDeferredValue(questionIndex),
+    statuses: useDeferredValue(statuses),
+  };
+  return <Palette {...props} {...deferredProps} />;
+}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Text } from '../../components/Text';
-import { createStylesHook, radii } from '../../theme';
+import { Text, View } from 'react-native';
+import { createStylesHook, fonts, radii, typography } from '../../theme';
 import type { QuestionStatus } from './questionStatus';
 
 const LEGEND_SHAPE_SIZE = 30;
@@ -16,7 +15,10 @@ export function StatusShapeContent({ status, number }: StatusShapeProps): ReactE
   const styles = useStatusShapeStyles();
   return (
     <>
-      <Text variant="label" weight="bold" color={status === 'notVisited' ? 'text' : 'onFill'}>
+      <Text
+        maxFontSizeMultiplier={1.6}
+        style={[styles.number, status === 'notVisited' && styles.notVisitedNumber]}
+      >
         {number}
       </Text>
       {status === 'answeredAndMarked' && <View style={styles.answeredDot} />}
@@ -43,6 +45,8 @@ export const useStatusShapeStyles = createStylesHook(colors => ({
     paddingHorizontal: 2,
     borderRadius: 5,
   },
+  number: { ...typography.label, ...fonts.bold, color: colors.onFill },
+  notVisitedNumber: { color: colors.text },
   notVisited: { backgroundColor: colors.field },
   answered: {
     backgroundColor: colors.tones.right.fill,

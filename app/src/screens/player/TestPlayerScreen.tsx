@@ -12,7 +12,6 @@ import { useAttemptStore } from '../../store/attemptStore';
 import type { ScreenProps } from '../../types/navigation';
 import { AttemptDelivery } from './AttemptDelivery';
 import { AttemptInProgress } from './AttemptInProgress';
-import { LeaveGuard } from './LeaveGuard';
 
 type PlayerNavigation = ScreenProps<'TestPlayer'>['navigation'];
 
@@ -25,14 +24,10 @@ function LocalAttemptView({ attempt }: { attempt: LocalAttempt }): ReactElement 
     }
   }, [phase, attempt, navigation]);
 
-  if (phase !== 'answering') {
-    return <AttemptDelivery attempt={attempt} />;
-  }
-  return (
-    <>
-      <AttemptInProgress attempt={attempt} />
-      <LeaveGuard />
-    </>
+  return phase === 'answering' ? (
+    <AttemptInProgress attempt={attempt} />
+  ) : (
+    <AttemptDelivery attempt={attempt} />
   );
 }
 

@@ -4,7 +4,7 @@ import type { LocalAttempt } from '../../services/attemptSync/localAttempt';
 import { getPaperSections, type PaperSection } from './paperSections';
 
 /** The functions keep their identity, so memoised controls do not render with each question. */
-interface PaperPosition {
+export interface PaperPosition {
   sections: PaperSection[];
   section: PaperSection;
   question: PaperQuestion;

@@ -6,17 +6,17 @@ import { QuestionView } from '../../components/QuestionView';
 import type { LocalAttempt } from '../../services/attemptSync/localAttempt';
 import { usePreferencesStore } from '../../store/preferencesStore';
 
-interface CurrentQuestionProps {
+interface AttemptQuestionProps {
   attempt: LocalAttempt;
   paper: Paper;
   question: PaperQuestion;
 }
 
-export const CurrentQuestion = memo(function CurrentQuestionContent({
+export const AttemptQuestion = memo(function AttemptQuestionContent({
   attempt,
   paper,
   question,
-}: CurrentQuestionProps): ReactElement {
+}: AttemptQuestionProps): ReactElement {
   const textScale = usePreferencesStore(state => state.questionTextScale);
   const value = useStore(attempt.store, state => state.queue[question.id]?.answer.value ?? null);
   return (
