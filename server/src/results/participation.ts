@@ -10,8 +10,6 @@ interface ParticipationCount {
   studentCount: number;
 }
 
-const ATTEMPT_STATUS = sql`case when score is null then 'inProgress' else 'submitted' end`;
-
 function isInAudience(test: TestRow): RawBuilder<boolean> {
   if (test.scope === 'college') {
     return sql`users.id in (
@@ -33,8 +31,12 @@ export function isAbsentFrom(test: TestRow): RawBuilder<boolean> {
 
 async function countByCampus(db: Database, test: TestRow): Promise<ParticipationCount[]> {
   const { rows } = await sql<ParticipationCount>`
-    select campus_id as group_id, ${ATTEMPT_STATUS} as status, count(*) as student_count
-    from attempts where test_id = ${test.id} group by 1, 2
+    select group_id, 'submitted' as status, sum(attempt_count) as student_count
+    from score_counts join campuses on campuses.id = group_id
+    where test_id = ${test.id} group by 1
+    union all
+    select campus_id, 'inProgress', count(*)
+    from attempts where test_id = ${test.id} and status = 'inProgress' group by 1
     union all
     select campus_id, 'absent', count(*)
     from users where ${isAbsentFrom(test)} group by 1`.execute(db);
@@ -50,9 +52,13 @@ async function countByBatch(
     return [];
   }
   const { rows } = await sql<ParticipationCount>`
-    select batch_id as group_id, ${ATTEMPT_STATUS} as status, count(*) as student_count
+    select group_id, 'submitted' as status, sum(attempt_count) as student_count
+    from score_counts where test_id = ${test.id} and group_id = ${anyUuid(batchIds)} group by 1
+    union all
+    select batch_id, 'inProgress', count(*)
     from attempts, unnest(batch_ids) as batch_id
-    where test_id = ${test.id} and batch_ids && ${batchIds}::uuid[] group by 1, 2
+    where test_id = ${test.id} and status = 'inProgress' and batch_ids && ${batchIds}::uuid[]
+    group by 1
     union all
     select batch_id, 'absent', count(*)
     from users join batch_members on user_id = users.id

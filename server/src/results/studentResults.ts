@@ -139,7 +139,9 @@ export async function listStudentResults(
   const query =
     filters.status === 'submitted'
       ? attempts.where('score', 'is not', null).orderBy('score', 'desc').orderBy('attempts.id')
-      : attempts.where('score', 'is', null).orderBy('searchText', order => order.collate('C'));
+      : attempts
+          .where('status', '=', 'inProgress')
+          .orderBy('searchText', order => order.collate('C'));
   const [{ items, next }, standings] = await Promise.all([
     fetchPage(query, filters),
     loadStandingIndex(db, scope),
