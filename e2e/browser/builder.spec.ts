@@ -1,5 +1,5 @@
 import { testRoutes } from '@ankpath/core/contract/tests';
-import { createTestQuestions } from '@ankpath/dev/testing/questions';
+import { createTestQuestions, createTestSyllabus } from '@ankpath/dev/testing/questions';
 import { createPracticeTopic } from '@ankpath/dev/testing/practice';
 import { createDraftPaper, publishTestPaper } from '@ankpath/dev/testing/tests';
 import {
@@ -106,6 +106,16 @@ test('moved, swapped and removed questions are saved', async ({ page, server, co
   await getButton(getRow(2), 'Move up').click();
   await getButton(getRow(3), 'Remove').click();
   expect((await saveDraft(page, teacher, draft)).questionIds).toEqual([questionIds[1], spareId]);
+});
+
+test('a section can be put first', async ({ page, server, college }) => {
+  const { chemistry } = await createTestSyllabus(server);
+  const questions = [{}, { topicId: chemistry.chapters[0].topics[0].id }];
+  const draft = await createDraftPaper(server, college, { questions });
+  await openDraftQuestions(page, college.teacher);
+  await getButton(page, 'Put Chemistry first').click();
+  const { questionIds } = await saveDraft(page, college.teacher, draft);
+  expect(questionIds).toEqual(draft.questionIds.toReversed());
 });
 
 test('a pattern says what the bank lacks', async ({ page, server, college }) => {

@@ -1,4 +1,3 @@
-import type { List } from '@ankpath/core/contract/common';
 import {
   paperRoutes,
   type FillInput,
@@ -16,16 +15,17 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useState } from 'react';
 import { api } from '../../services/api';
 import { queryClient } from '../../services/queryClient';
+import { attachPageGlyphs } from './usePagedQuery';
 
-type SelectedQuestions = WithGlyphs<List<SelectedQuestion>>;
+type SelectedQuestions = WithGlyphs<SelectedQuestion>[];
 
 const SELECTION_KEY = 'selectedQuestions';
-/** Every edit of a paper makes a new cache entry, so unused ones are dropped soon. */
+/** Every addition to a paper makes a new cache entry, so unused ones are dropped soon. */
 const SELECTION_CACHE_MS = 30_000;
 
-/** The IDs are sorted, so that reordering a paper fetches nothing. */
 function getSelectionOptions({
   testId,
   questionIds,
@@ -33,8 +33,11 @@ function getSelectionOptions({
   const input = { testId, questionIds: [...questionIds].sort() };
   return {
     queryKey: [SELECTION_KEY, input],
-    queryFn: ({ signal }) => api.call(paperRoutes.listSelectedQuestions, { input, signal }),
+    queryFn: async ({ signal }) =>
+      attachPageGlyphs(await api.call(paperRoutes.listSelectedQuestions, { input, signal })).items,
     gcTime: SELECTION_CACHE_MS,
+    // It would compare and copy the one glyph table once per item.
+    structuralSharing: false,
   };
 }
 
@@ -42,9 +45,20 @@ export function invalidateSelectedQuestions(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: [SELECTION_KEY] });
 }
 
-/** The items are not in the order of `selection`. */
-export function useSelectedQuestions(selection: PaperSelection): UseQueryResult<SelectedQuestions> {
-  return useQuery({ ...getSelectionOptions(selection), placeholderData: keepPreviousData });
+/**
+ * Only adding a question fetches. So the items are in no particular order, and can include
+ * questions that have been removed since the caller was mounted.
+ */
+export function useSelectedQuestions({
+  testId,
+  questionIds,
+}: PaperSelection): UseQueryResult<SelectedQuestions> {
+  const [fetchedIds, setFetchedIds] = useState(() => new Set(questionIds));
+  if (questionIds.some(id => !fetchedIds.has(id))) {
+    setFetchedIds(new Set(questionIds));
+  }
+  const options = getSelectionOptions({ testId, questionIds: [...fetchedIds] });
+  return useQuery({ ...options, placeholderData: keepPreviousData });
 }
 
 export function useFillPaper(): UseMutationResult<FillReply, Error, FillInput> {

@@ -43,7 +43,7 @@ export function PublishDialog({ test, onPublished, onCancel }: PublishDialogProp
         <Notice tone="caution" message={t('builder.publish.shortWindow', { windowMin })} />
       )}
       <QueryState query={questions} skeleton={<Spinner />}>
-        {({ items }) => <PaperWarnings questions={items} />}
+        {items => <PaperWarnings questions={items} />}
       </QueryState>
     </ConfirmDialog>
   );

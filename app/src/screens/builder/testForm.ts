@@ -19,6 +19,8 @@ export interface TestFormValues extends Required<Omit<TestInput, 'wrongMarks'>> 
   deductedMarks: number;
 }
 
+export type TestFormAccessors = Pick<UseFormReturn<TestFormValues>, 'getValues' | 'setValue'>;
+
 export const testFormSchema = testSchema
   .fork('wrongMarks', field => field.optional())
   .append<TestFormValues>({
@@ -75,17 +77,14 @@ export function toTestInput({
 }
 
 export function updateQuestionIds(
-  form: UseFormReturn<TestFormValues>,
+  form: TestFormAccessors,
   update: (questionIds: string[]) => string[],
 ): void {
   const questionIds = [...new Set(update(form.getValues('questionIds')))];
   form.setValue('questionIds', questionIds, EDIT_OPTIONS);
 }
 
-export function applyPatternSettings(
-  form: UseFormReturn<TestFormValues>,
-  pattern: PaperPattern,
-): void {
+export function applyPatternSettings(form: TestFormAccessors, pattern: PaperPattern): void {
   form.setValue('durationMin', pattern.durationMin, EDIT_OPTIONS);
   form.setValue('correctMarks', pattern.correctMarks, EDIT_OPTIONS);
   form.setValue('deductedMarks', subtractMarks(0, pattern.wrongMarks), EDIT_OPTIONS);

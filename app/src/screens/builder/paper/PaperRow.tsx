@@ -1,10 +1,10 @@
 import type { SelectedQuestion } from '@ankpath/core/contract/papers';
-import type { GlyphTable } from '@ankpath/core/contract/richText';
+import type { WithGlyphs } from '@ankpath/core/contract/richText';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
@@ -14,28 +14,35 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createStylesHook, radii, spacing, useIsWideScreen } from '../../../theme';
 import { QuestionBadges } from '../../questions/QuestionBadges';
-import type { PaperEditor } from './usePaperEditor';
+import type { OpenQuestion } from './QuestionSheet';
+import type { PaperActions } from './usePaperActions';
 
 interface PaperRowProps {
-  editor: PaperEditor;
-  question: SelectedQuestion;
-  index: number;
-  glyphs: GlyphTable;
-  onOpen: (title: string) => void;
+  question: WithGlyphs<SelectedQuestion>;
+  /** From 1, within the section. */
+  number: number;
+  /** The neighbours within the section. */
+  previousId: string | undefined;
+  nextId: string | undefined;
+  actions: PaperActions;
+  onOpen: (question: OpenQuestion) => void;
 }
 
-export function PaperRow({ editor, question, index, glyphs, onOpen }: PaperRowProps): ReactElement {
+export const PaperRow = memo(function PaperRowContent({
+  question,
+  number,
+  previousId,
+  nextId,
+  actions,
+  onOpen,
+}: PaperRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useIsWideScreen();
-  const sectionStartIndex = editor.questions.findIndex(
-    ({ subjectId }) => subjectId === question.subjectId,
-  );
-  const number = index - sectionStartIndex + 1;
   const title = t('results.subjectQuestion', { subject: question.subjectName, number });
   const moves = [
-    { icon: ArrowUp, label: t('builder.paper.moveUp'), neighbour: editor.questions[index - 1] },
-    { icon: ArrowDown, label: t('builder.paper.moveDown'), neighbour: editor.questions[index + 1] },
+    { icon: ArrowUp, label: t('builder.paper.moveUp'), neighbourId: previousId },
+    { icon: ArrowDown, label: t('builder.paper.moveDown'), neighbourId: nextId },
   ];
   return (
     <Column
@@ -45,24 +52,24 @@ export function PaperRow({ editor, question, index, glyphs, onOpen }: PaperRowPr
       style={[styles.row, isWide && styles.wideRow]}
     >
       <Touchable
-        onPress={() => onOpen(title)}
+        onPress={() => onOpen({ question, title })}
         style={[styles.summary, isWide && styles.wideSummary]}
       >
         <Text variant="caption" color="textMuted">
           <Text variant="label" weight="bold">{`${number}.  `}</Text>
           {`${question.chapterName} · ${t('builder.paper.useCount', { count: question.useCount })}`}
         </Text>
-        <RichText document={question.excerpt} glyphs={glyphs} size="small" />
+        <RichText document={question.excerpt} glyphs={question.glyphs} size="small" />
         <QuestionBadges question={question} />
       </Touchable>
       <Row gap="none" style={styles.actions}>
-        {moves.map(({ icon, label, neighbour }) => (
+        {moves.map(({ icon, label, neighbourId }) => (
           <IconButton
             key={label}
             icon={icon}
             label={label}
-            disabled={neighbour?.subjectId !== question.subjectId}
-            onPress={() => neighbour && editor.exchangeQuestions(question.id, neighbour.id)}
+            disabled={neighbourId === undefined}
+            onPress={() => neighbourId && actions.exchangeQuestions(question.id, neighbourId)}
           />
         ))}
         <Button
@@ -70,20 +77,20 @@ export function PaperRow({ editor, question, index, glyphs, onOpen }: PaperRowPr
           variant="plain"
           icon={RefreshCw}
           label={t('builder.paper.swap')}
-          loading={editor.swappingId === question.id}
-          disabled={editor.swappingId !== undefined}
+          loading={actions.swappingId === question.id}
+          disabled={actions.swappingId !== undefined}
           style={styles.swap}
-          onPress={() => editor.swapQuestion(question.id)}
+          onPress={() => actions.swapQuestion(question.id)}
         />
         <IconButton
           icon={Trash}
           label={t('common.remove')}
-          onPress={() => editor.removeQuestions([question.id])}
+          onPress={() => actions.removeQuestions([question.id])}
         />
       </Row>
     </Column>
   );
-}
+});
 
 const useStyles = createStylesHook(colors => ({
   row: {

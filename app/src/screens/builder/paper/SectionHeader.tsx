@@ -6,20 +6,22 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
-import type { PaperEditor } from './usePaperEditor';
 
 interface SectionHeaderProps {
-  editor: PaperEditor;
-  firstQuestion: SelectedQuestion;
+  subjectName: string;
+  questions: SelectedQuestion[];
+  /** Left out for the first section. */
+  onMoveFirst?: (questionIds: string[]) => void;
 }
 
-export function SectionHeader({ editor, firstQuestion }: SectionHeaderProps): ReactElement {
+export function SectionHeader({
+  subjectName,
+  questions,
+  onMoveFirst,
+}: SectionHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const { subjectId, subjectName } = firstQuestion;
   const typeCounts = QUESTION_TYPES.flatMap(type => {
-    const count = editor.questions.filter(
-      question => question.subjectId === subjectId && question.type === type,
-    ).length;
+    const count = questions.filter(question => question.type === type).length;
     return count > 0 ? `${t(`questions.types.${type}`)}: ${count}` : [];
   });
   return (
@@ -32,11 +34,11 @@ export function SectionHeader({ editor, firstQuestion }: SectionHeaderProps): Re
           {typeCounts.join(' · ')}
         </Text>
       </Column>
-      {editor.questions[0] !== firstQuestion && (
+      {onMoveFirst && (
         <IconButton
           icon={ArrowUpToLine}
           label={t('builder.paper.moveSectionFirst', { subjectName })}
-          onPress={() => editor.moveSubjectFirst(subjectId)}
+          onPress={() => onMoveFirst(questions.map(question => question.id))}
         />
       )}
     </Row>
