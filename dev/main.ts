@@ -11,6 +11,7 @@ import { ensureCurrentTests } from './demo/currentTests';
 import { loadDemoCollege } from './demo/loadDemoCollege';
 import { DEMO_LOGINS, DEMO_PASSWORD } from './demo/logins';
 import { DEV_FILES_DIRECTORY, openDevDatabase, saveDevDatabase } from './devDatabase';
+import { parseStandInMode, startModelStandIn } from './modelStandIn/server';
 import { getDatabaseUrl } from './postgres';
 
 const BROWSER_APP_PORT = 5173;
@@ -26,12 +27,15 @@ function printInstructions(appUrl: string, apiUrl: string): void {
 async function startDevEnvironment(): Promise<void> {
   const database = await openDevDatabase();
   const settings = readSettings({ ...process.env, DATABASE_URL: getDatabaseUrl(database.name) });
+  const modelSettings =
+    settings.model ??
+    (await startModelStandIn(parseStandInMode(process.env.MODEL_STAND_IN))).settings;
   const clock = createRunningClock();
   const context = await createDevContext({
     databaseName: database.name,
     filesDirectory: DEV_FILES_DIRECTORY,
     clock,
-    model: settings.model && createModelClient(settings.model),
+    model: createModelClient(modelSettings),
   });
   await prepareDatabase(context);
   if (!database.hasDemoCollege) {

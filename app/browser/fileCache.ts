@@ -23,6 +23,13 @@ export const fileCache: FileCache = {
     await cache.put(key, new Response(blob));
     return getObjectUrl(key, blob);
   },
+  async readText(key) {
+    const response = await window.caches.match(key, { cacheName: CACHE_NAME });
+    if (!response) {
+      throw new Error(`No cached file has the key ${key}`);
+    }
+    return response.text();
+  },
   async removeFile(key) {
     URL.revokeObjectURL(objectUrls.get(key) ?? '');
     objectUrls.delete(key);

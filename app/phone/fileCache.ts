@@ -24,6 +24,7 @@ export const fileCache: FileCache = {
     }
     return toFileUri(getPath(key));
   },
+  readText: key => BlobUtil.fs.readFile(getPath(key), 'utf8'),
   removeFile: key => removePath(getPath(key)),
   clearFiles: () => removePath(CACHE_DIRECTORY),
 };

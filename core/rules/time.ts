@@ -28,3 +28,8 @@ export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
 export function listLastDates(lastDate: CalendarDate, dayCount: number): CalendarDate[] {
   return Array.from({ length: dayCount }, (_, index) => addDays(lastDate, index + 1 - dayCount));
 }
+
+/** Whether `text` is `YYYY-MM-DD` and names a day that exists. */
+export function isCalendarDate(text: string): boolean {
+  return !Number.isNaN(Date.parse(text)) && /^\d{4}-/.test(text) && addDays(text, 0) === text;
+}

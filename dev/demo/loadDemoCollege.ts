@@ -5,6 +5,7 @@ import { getIndiaTime } from './calendar';
 import type { DemoContext } from './demoContext';
 import { HISTORY_DAY_COUNT, simulateHistory } from './history';
 import { createDemoPeople } from './people';
+import { addStudyTools } from './studyTools';
 
 /** Fills an empty database. No worker may run meanwhile, because the clock moves about. */
 export async function loadDemoCollege(context: DemoContext): Promise<void> {
@@ -16,4 +17,5 @@ export async function loadDemoCollege(context: DemoContext): Promise<void> {
   await simulateHistory(context, people, today);
   context.clock.setTime(new Date());
   await runDueJobs(context);
+  await addStudyTools(context, people);
 }

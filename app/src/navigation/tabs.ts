@@ -17,8 +17,8 @@ import { PracticeHubScreen } from '../screens/practice/PracticeHubScreen';
 import { ProgressScreen } from '../screens/progress/ProgressScreen';
 import { QuestionBankScreen } from '../screens/questions/QuestionBankScreen';
 import { RequestsScreen } from '../screens/requests/RequestsScreen';
-import { StaffFormulasScreen } from '../screens/study/StaffFormulasScreen';
-import { StaffMaterialScreen } from '../screens/study/StaffMaterialScreen';
+import { FormulaSheetScreen } from '../screens/study/formulas/FormulaSheetScreen';
+import { StudyMaterialScreen } from '../screens/study/material/StudyMaterialScreen';
 import { StudyHubScreen } from '../screens/study/StudyHubScreen';
 import { TestListScreen } from '../screens/tests/TestListScreen';
 import type { TabRoutes } from '../types/navigation';
@@ -33,10 +33,10 @@ export const TABS = {
   ProgressTab: { component: ProgressScreen, icon: ChartLine, labelKey: 'progress' },
   StaffTestsTab: { component: StaffTestsScreen, icon: ClipboardList, labelKey: 'tests' },
   QuestionsTab: { component: QuestionBankScreen, icon: FileQuestionMark, labelKey: 'questions' },
-  FormulasTab: { component: StaffFormulasScreen, icon: Sigma, labelKey: 'formulas' },
+  FormulasTab: { component: FormulaSheetScreen, icon: Sigma, labelKey: 'formulas' },
   PeopleTab: { component: PeopleScreen, icon: Users, labelKey: 'people' },
   NationwideTab: { component: NationwideTestsScreen, icon: Trophy, labelKey: 'nationwide' },
-  MaterialTab: { component: StaffMaterialScreen, icon: BookOpen, labelKey: 'material' },
+  MaterialTab: { component: StudyMaterialScreen, icon: BookOpen, labelKey: 'material' },
   RequestsTab: { component: RequestsScreen, icon: Inbox, labelKey: 'requests' },
 } as const;
 

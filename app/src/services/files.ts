@@ -75,6 +75,10 @@ export function loadCachedFile(path: string, onProgress?: Download['onProgress']
   return load;
 }
 
+export function readCachedText(path: string): Promise<string> {
+  return getAdapters().fileCache.readText(toCacheKey(path));
+}
+
 export function removeCachedFile(path: string): Promise<void> {
   return getAdapters().fileCache.removeFile(toCacheKey(path));
 }

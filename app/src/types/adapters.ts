@@ -49,6 +49,8 @@ export interface FileCache {
   findFile(key: string): Promise<string | null>;
   /** Stores the file only once it is complete, and returns its local URI. Throws ApiError. */
   downloadFile(key: string, download: Download): Promise<string>;
+  /** Decodes the file stored under `key` as UTF-8. Throws if there is none. */
+  readText(key: string): Promise<string>;
   removeFile(key: string): Promise<void>;
   clearFiles(): Promise<void>;
 }

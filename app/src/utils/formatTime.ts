@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@ankpath/core/contract/common';
 import {
   countDaysBetween,
   DAY_MS,
@@ -24,6 +25,11 @@ function toIndiaTime(time: TimeInput): Dayjs {
 
 function countIndiaDays(from: TimeInput, to: TimeInput): number {
   return countDaysBetween(toIndiaDate(new Date(from)), toIndiaDate(new Date(to)));
+}
+
+/** The date in India by the server's clock. */
+export function getToday(): CalendarDate {
+  return toIndiaDate(new Date(serverClock.getTimeMs()));
 }
 
 /** `17 Jan 2027`. */

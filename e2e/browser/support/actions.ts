@@ -61,7 +61,11 @@ export async function confirmDialog(page: Page, name: string): Promise<void> {
 }
 
 /** Checks `option` in the multi-select field named `label`. */
-export async function checkOption(page: Page, label: string, option: string): Promise<void> {
+export async function checkOption(
+  page: Page,
+  label: string,
+  option: string | RegExp,
+): Promise<void> {
   await page.getByRole('button', { name: `${label}: ` }).click();
   const dialog = page.getByRole('dialog', { name: label, exact: true });
   await dialog.getByRole('checkbox', { name: option }).click();

@@ -1,7 +1,8 @@
 import { createRunningClock } from '@ankpath/dev/clock';
+import { startModelStandIn, type ModelStandIn } from '@ankpath/dev/modelStandIn/server';
 import { createTestCollege, type TestCollege } from '@ankpath/dev/testing/accounts';
 import { startTestServer, type TestServer } from '@ankpath/dev/testing/testServer';
-import type { ModelClient } from '@ankpath/server/coach/modelClient';
+import { createModelClient } from '@ankpath/server/coach/modelClient';
 import { startWorker } from '@ankpath/server/jobs/worker';
 import { BROWSER_BUILD_DIRECTORY } from '@ankpath/server/paths';
 import { test as baseTest, expect } from '@playwright/test';
@@ -17,19 +18,26 @@ interface TestFixtures {
 }
 
 interface WorkerFixtures {
-  /** The server's language model. None, unless a spec overrides this fixture. */
-  model: ModelClient | undefined;
+  /** The server's language model. A spec that changes its `mode` restores it afterwards. */
+  model: ModelStandIn;
   /** The API with a running, adjustable clock, its job worker and the browser build. */
   server: TestServer;
 }
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
-  model: [({}, use) => use(undefined), { scope: 'worker' }],
+  model: [
+    async ({}, use) => {
+      const standIn = await startModelStandIn();
+      await use(standIn);
+      await standIn.stop();
+    },
+    { scope: 'worker' },
+  ],
   server: [
     async ({ model }, use) => {
       const server = await startTestServer({
         clock: createRunningClock(),
-        model,
+        model: createModelClient(model.settings),
         browserBuildDirectory: BROWSER_BUILD_DIRECTORY,
       });
       const worker = await startWorker(server.context);

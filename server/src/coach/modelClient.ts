@@ -1,5 +1,5 @@
 import { createOpenAICompatible } from '@ai-sdk/openai-compatible';
-import { generateText } from 'ai';
+import { extractReasoningMiddleware, generateText, wrapLanguageModel } from 'ai';
 
 /** Below the app's 15 s timeout, so the app always receives the server's own failure reply. */
 const MODEL_TIMEOUT_MS = 12_000;
@@ -27,11 +27,16 @@ export function createModelClient(settings: ModelSettings): ModelClient {
     baseURL: settings.url,
     apiKey: settings.key,
   });
+  const model = wrapLanguageModel({
+    model: provider.chatModel(settings.name),
+    // Self-hosted reasoning models put a <think> block before their reply.
+    middleware: extractReasoningMiddleware({ tagName: 'think' }),
+  });
   return {
     async generateReply(request) {
       const { text } = await generateText({
         ...request,
-        model: provider.chatModel(settings.name),
+        model,
         maxRetries: 0,
         abortSignal: AbortSignal.timeout(settings.timeoutMs ?? MODEL_TIMEOUT_MS),
       });

@@ -1,11 +1,14 @@
 import type { CalendarDate } from '@ankpath/core/contract/common';
-import type { Generated } from 'kysely';
+import type { PlanKind, TaskActivity } from '@ankpath/core/contract/plans';
+import type { RichDocument } from '@ankpath/core/contract/richText';
+import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 
 export interface CoachTables {
   plans: {
     id: Generated<string>;
     studentId: string;
-    kind: 'revision' | 'backlog';
+    kind: PlanKind;
+    dailyHours: number;
     targetDate: CalendarDate | null;
     createdAt: Date;
     replacedAt: Date | null;
@@ -17,7 +20,22 @@ export interface CoachTables {
     day: number;
     dueDate: CalendarDate;
     chapterId: string;
+    topicId: string | null;
+    activity: TaskActivity;
+    minutes: number;
     text: string;
     doneAt: Date | null;
+  };
+  mentorExchanges: {
+    id: Generated<string>;
+    studentId: string;
+    messageId: string;
+    sequenceNumber: GeneratedAlways<number>;
+    sentAt: Date;
+    pendingUntil: Date;
+    repliedAt: Date | null;
+    text: string;
+    replyText: Generated<string>;
+    replyDocument: ColumnType<RichDocument, undefined, string>;
   };
 }

@@ -7,6 +7,9 @@ await runCommand(async context => {
       console.log(`[${doneChapterCount}/${chapterCount}] ${chapterName}`);
     },
   });
-  console.log(`Added ${summary.addedQuestionCount} questions.`);
+  console.log(
+    `Added ${summary.addedQuestionCount} questions, ${summary.addedFormulaCount} formulas ` +
+      `and ${summary.addedNoteCount} notes.`,
+  );
   console.log('The starter content is model-written and not yet reviewed by teachers.');
 });

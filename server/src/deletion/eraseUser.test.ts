@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { attemptRoutes } from '@ankpath/core/contract/attempts';
 import { authRoutes } from '@ankpath/core/contract/auth';
 import { challengeRoutes } from '@ankpath/core/contract/challenges';
@@ -152,14 +153,28 @@ async function addStudyRecords(server, studentId, questionId) {
     .values({ studentId, questionId, dueDate, wrongCount: 1 })
     .onConflict(conflict => conflict.doNothing())
     .execute();
-  const plan = await insertRow(server, 'plans', { studentId, kind: 'backlog', createdAt: now });
+  const plan = await insertRow(server, 'plans', {
+    studentId,
+    kind: 'backlog',
+    dailyHours: 2,
+    createdAt: now,
+  });
   await insertRow(server, 'planTasks', {
     planId: plan.id,
     position: 0,
     day: 1,
     dueDate,
     chapterId,
+    activity: 'notes',
+    minutes: 60,
     text: 'Read the notes',
+  });
+  await insertRow(server, 'mentorExchanges', {
+    studentId,
+    messageId: randomUUID(),
+    sentAt: now,
+    pendingUntil: now,
+    text: 'What should I study next?',
   });
 }
 

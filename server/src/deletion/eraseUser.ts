@@ -8,6 +8,7 @@ const STUDENT_TABLES = [
   'practiceSessions',
   'mistakes',
   'plans',
+  'mentorExchanges',
   'challenges',
   'seriesStandings',
 ] as const;

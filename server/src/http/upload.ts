@@ -9,6 +9,15 @@ export interface UploadedFile {
   content: Buffer;
 }
 
+function createTooLargeError(maxBytes: number): HttpError {
+  const message = `The file is larger than ${maxBytes / BYTES_PER_MEGABYTE} MB.`;
+  return new HttpError(413, 'too_large', message, { field: 'file' });
+}
+
+function createIncompleteFileError(): HttpError {
+  return new InvalidInputError('No complete file arrived. Choose the file again.', 'file');
+}
+
 /** Reads the file of a multipart request into memory, and refuses one over `maxBytes`. */
 export async function readUploadedFile(
   request: FastifyRequest,
@@ -21,9 +30,27 @@ export async function readUploadedFile(
     }
   } catch (error) {
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      const message = `The file is larger than ${maxBytes / BYTES_PER_MEGABYTE} MB.`;
-      throw new HttpError(413, 'too_large', message, { field: 'file' });
+      throw createTooLargeError(maxBytes);
     }
   }
-  throw new InvalidInputError('No complete file arrived. Choose the file again.', 'file');
+  throw createIncompleteFileError();
+}
+
+/** Yields the file of a multipart request, then throws if it was cut off or over `maxBytes`. */
+export async function* streamUploadedFile(
+  request: FastifyRequest,
+  maxBytes: number,
+): AsyncIterable<Buffer> {
+  const part = await request.file({ limits: { fileSize: maxBytes } }).catch(() => undefined);
+  if (!part) {
+    throw createIncompleteFileError();
+  }
+  try {
+    yield* part.file;
+  } catch {
+    throw createIncompleteFileError();
+  }
+  if (part.file.truncated) {
+    throw createTooLargeError(maxBytes);
+  }
 }

@@ -36,7 +36,11 @@ test(
   { timeout: FULL_LOAD_TIMEOUT_MS },
   async ({ server }) => {
     const summary = await loadStarter(server.context);
-    expect(summary.addedQuestionCount).toBe(questions.length);
+    expect(summary).toEqual({
+      addedQuestionCount: questions.length,
+      addedFormulaCount: chapters.flatMap(chapter => chapter.formulas).length,
+      addedNoteCount: chapters.length,
+    });
   },
 );
 

@@ -1,4 +1,5 @@
 import type { ServerContext } from '../context';
+import { loadChapterFormulas, loadChapterNote } from './loadLibrary';
 import { loadChapterQuestions } from './loadQuestions';
 import { loadSyllabus } from './loadSyllabus';
 import { readStarterChapters } from './readContent';
@@ -17,6 +18,8 @@ export interface StarterOptions {
 
 export interface StarterSummary {
   addedQuestionCount: number;
+  addedFormulaCount: number;
+  addedNoteCount: number;
 }
 
 /** Adds the starter content that the database lacks. It never changes an existing record. */
@@ -27,7 +30,11 @@ export async function loadStarter(
   await loadSyllabus(context);
   const allChapters = await readStarterChapters();
   const chapters = allChapters.filter(chapter => chapterNames?.includes(chapter.name) ?? true);
-  const summary: StarterSummary = { addedQuestionCount: 0 };
+  const summary: StarterSummary = {
+    addedQuestionCount: 0,
+    addedFormulaCount: 0,
+    addedNoteCount: 0,
+  };
   for (const [index, chapter] of chapters.entries()) {
     const { id: chapterId } = await context.db
       .selectFrom('chapters')
@@ -37,6 +44,8 @@ export async function loadStarter(
         () => new Error(`The syllabus has no chapter ${chapter.starterKey}`),
       );
     summary.addedQuestionCount += await loadChapterQuestions(context, chapter, chapterId);
+    summary.addedFormulaCount += await loadChapterFormulas(context, chapter, chapterId);
+    summary.addedNoteCount += await loadChapterNote(context, chapter, chapterId);
     onProgress?.({
       chapterName: chapter.name,
       doneChapterCount: index + 1,

@@ -21,13 +21,13 @@ async function insertCompletedPlan(server, college) {
   const { chapterId } = await createPracticeTopic(server, college.teacher, 0);
   const { id: planId } = await db
     .insertInto('plans')
-    .values({ studentId: college.student.id, kind: 'backlog', createdAt: now })
+    .values({ studentId: college.student.id, kind: 'backlog', dailyHours: 2, createdAt: now })
     .returning('id')
     .executeTakeFirstOrThrow();
   const task = { position: 0, day: 1, dueDate: toIndiaDate(now), text: 'Read the notes' };
   await db
     .insertInto('planTasks')
-    .values({ ...task, planId, chapterId, doneAt: now })
+    .values({ ...task, planId, chapterId, activity: 'notes', minutes: 60, doneAt: now })
     .execute();
 }
 

@@ -8,6 +8,8 @@ interface CardProps {
   /** `ink` is a screen's one headline card. `highlight` is the panel of a solution or remedy. */
   variant?: 'plain' | 'ink' | 'highlight';
   title?: string;
+  /** Less vertical padding, for ListRows, which have their own. */
+  compact?: boolean;
   /** Makes the whole card one button, so it must hold no other control. */
   onPress?: () => void;
   accessibilityLabel?: string;
@@ -19,6 +21,7 @@ interface CardProps {
 export function Card({
   variant = 'plain',
   title,
+  compact,
   onPress,
   accessibilityLabel,
   testID,
@@ -29,7 +32,7 @@ export function Card({
   const props = {
     'aria-label': accessibilityLabel,
     testID,
-    style: [styles.card, styles[variant], style],
+    style: [styles.card, styles[variant], compact && styles.compact, style],
   };
   const content = (
     <>
@@ -58,6 +61,7 @@ export function Card({
 
 const useStyles = createStylesHook(colors => ({
   card: { padding: spacing.md, gap: spacing.sm, borderRadius: radii.card },
+  compact: { gap: 0, paddingVertical: spacing.xs },
   plain: { backgroundColor: colors.card, boxShadow: shadows.card },
   ink: { backgroundColor: colors.ink, boxShadow: shadows.card },
   highlight: {

@@ -1,4 +1,4 @@
-interface QueryResult<Data> {
+export interface QueryResult<Data> {
   data: Data | undefined;
   error: unknown;
   refetch: () => unknown;

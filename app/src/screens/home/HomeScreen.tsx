@@ -7,6 +7,7 @@ import { Page } from '../../components/Page';
 import { QueryState } from '../../components/QueryState';
 import { Skeleton } from '../../components/Skeleton';
 import { Touchable } from '../../components/Touchable';
+import { usePlans } from '../../hooks/queries/usePlans';
 import { useStudyOverview } from '../../hooks/queries/useStats';
 import { useStudentTests } from '../../hooks/queries/useStudentTests';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
@@ -14,6 +15,7 @@ import type { TabScreenProps } from '../../types/navigation';
 import { MistakesRow } from '../practice/MistakesRow';
 import { ModeTiles } from '../practice/ModeTiles';
 import { PasswordReminder } from '../profile/PasswordReminder';
+import { TodayTasks } from '../study/plans/TodayTasks';
 import { RatingCard } from './RatingCard';
 import { TopDangerTopics } from './TopDangerTopics';
 import { UpcomingTests } from './UpcomingTests';
@@ -23,6 +25,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'HomeTab'>): ReactElem
   const user = useCurrentUser();
   const overviewQuery = useStudyOverview();
   const testsQuery = useStudentTests('upcoming');
+  const plansQuery = usePlans();
   const overview = overviewQuery.data;
   // Skips leading initials, as in "K. S. Ananya".
   const givenName = user.name.split(/[\s.]+/).find(word => word.length > 1) ?? user.name;
@@ -37,7 +40,9 @@ export function HomeScreen({ navigation }: TabScreenProps<'HomeTab'>): ReactElem
           <Avatar name={user.name} background="card" />
         </Touchable>
       }
-      onRefresh={() => Promise.all([overviewQuery.refetch(), testsQuery.refetch()])}
+      onRefresh={() =>
+        Promise.all([overviewQuery.refetch(), testsQuery.refetch(), plansQuery.refetch()])
+      }
     >
       <QueryState query={overviewQuery} skeleton={<Skeleton cardCount={1} />}>
         {({ rating }) => <RatingCard rating={rating} />}
@@ -49,6 +54,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'HomeTab'>): ReactElem
           <MistakesRow dueCount={overview.dueMistakeCount} />
         </Card>
       )}
+      <TodayTasks plans={plansQuery.data ?? []} />
       <PasswordReminder />
       <ModeTiles />
     </Page>

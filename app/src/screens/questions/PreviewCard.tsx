@@ -19,7 +19,7 @@ export function PreviewCard({ query, children }: PreviewCardProps): ReactElement
     <Card title={t('questions.editor.preview')} accessibilityLabel={t('questions.editor.preview')}>
       <QueryState query={query} skeleton={<Spinner />}>
         {preview =>
-          preview.documents.stem.length > 0 ? (
+          preview.documents.stem.length > 0 || preview.documents.solution.length > 0 ? (
             children(preview)
           ) : (
             <Text color="textMuted">{t('questions.editor.previewEmpty')}</Text>

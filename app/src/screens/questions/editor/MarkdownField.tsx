@@ -1,7 +1,7 @@
 import { FIGURE_URL_PREFIX, type Figure } from '@ankpath/core/contract/figures';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useState, type ReactElement } from 'react';
-import { useController, type UseFormReturn } from 'react-hook-form';
+import { useController, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
@@ -11,27 +11,27 @@ import { showErrorNotice } from '../../../services/notices';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, typography, useTheme } from '../../../theme';
 import type { QuestionFormValues } from './questionForm';
 
-export interface EditorFieldProps {
-  form: UseFormReturn<QuestionFormValues>;
+export interface EditorFieldProps<Values extends FieldValues = QuestionFormValues> {
+  form: UseFormReturn<Values>;
   /** The live preview's faults. */
   problems: { field: string; message: string }[];
 }
 
-interface MarkdownFieldProps extends EditorFieldProps {
-  name: 'stem' | 'solution' | `options.${number}`;
+interface MarkdownFieldProps<Values extends FieldValues> extends EditorFieldProps<Values> {
+  name: Path<Values>;
   label: string;
   hint?: string;
   compact?: boolean;
 }
 
-export function MarkdownField({
+export function MarkdownField<Values extends FieldValues>({
   form,
   problems,
   name,
   label,
   hint,
   compact,
-}: MarkdownFieldProps): ReactElement {
+}: MarkdownFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { field, fieldState } = useController({ control: form.control, name });

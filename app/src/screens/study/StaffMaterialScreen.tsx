@@ -1,8 +1,0 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Page } from '../../components/Page';
-
-export function StaffMaterialScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <Page title={t('common.tabs.material')} />;
-}
