@@ -44,16 +44,21 @@ async function prepareNextRows(context: ServerContext, record: ImportRecord): Pr
     .orderBy('rowNumber')
     .limit(ROWS_PER_JOB_RUN)
     .execute();
-  for (const row of rows) {
-    const input = JSON.stringify(await IMPORTERS[record.kind].prepareInput(context, row.input));
-    // Inserts nothing if an erasure or a concurrent run has deleted the row meanwhile.
-    await sql`
-      insert into prepared_import_rows (import_id, row_number, input)
-      select import_id, row_number, ${input}::json from import_rows
-      where import_id = ${record.id} and row_number = ${row.rowNumber}
-      for key share
-      on conflict do nothing`.execute(context.db);
+  const preparedRows: object[] = [];
+  for (const { rowNumber, input } of rows) {
+    preparedRows.push({
+      rowNumber,
+      input: await IMPORTERS[record.kind].prepareInput(context, input),
+    });
   }
+  // The join skips rows that an erasure or a concurrent run has deleted meanwhile.
+  await sql`
+    insert into prepared_import_rows (import_id, row_number, input)
+    select import_id, row_number, prepared.input
+    from json_to_recordset(${JSON.stringify(preparedRows)}) as prepared ("rowNumber" int, input json)
+    join import_rows on import_id = ${record.id} and row_number = "rowNumber"
+    for key share of import_rows
+    on conflict do nothing`.execute(context.db);
   const { remainingCount } = await selectUnpreparedRows(context.db, record.id)
     .select(eb => eb.fn.countAll<number>().as('remainingCount'))
     .executeTakeFirstOrThrow();

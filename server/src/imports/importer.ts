@@ -25,15 +25,19 @@ export interface RowComparison<Row> {
   conflicts: ImportProblem[];
 }
 
+/**
+ * Throws InvalidInputError for a row with a problem. It returns `prepared` if checking the row
+ * has already done the work of `Importer.prepareInput`.
+ */
+export type RowParser<Input, Prepared = never> = (
+  getCell: CellReader,
+) => Promise<{ input: Input; prepared?: Prepared }>;
+
 /** What differs between the kinds of import. */
 export interface Importer<Input extends object = object, Prepared extends Input = Input> {
   kind: ImportKind;
   columns: Column[];
-  /** The parser throws InvalidInputError for a row with a problem. */
-  createRowParser(
-    context: ServerContext,
-    actor: Actor,
-  ): Promise<(getCell: CellReader) => Input | Promise<Input>>;
+  createRowParser(context: ServerContext, actor: Actor): Promise<RowParser<Input, Prepared>>;
   getRowKey(input: Input): string;
   /** What equal keys mean to the user, as in "Row 4 has the same college ID". */
   rowKeyLabel: string;

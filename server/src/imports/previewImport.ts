@@ -7,6 +7,7 @@ import {
 import type { Actor } from '@ankpath/core/rules/access';
 import { splitIntoChunks } from '@ankpath/core/rules/collections';
 import type { ServerContext } from '../context';
+import type { Database } from '../database/connection';
 import { InvalidInputError } from '../http/errors';
 import { INSERT_CHUNK_SIZE, type Importer, type ImportRow } from './importer';
 import { getExpiryTime } from './importRecords';
@@ -14,21 +15,25 @@ import { createCellReader, readTable, type Table } from './spreadsheets/readTabl
 
 const ROWS_BETWEEN_YIELDS = 50;
 
+interface ParsedRow<Input> extends ImportRow<Input> {
+  prepared?: object;
+}
+
 async function parseRows<Input extends object>(
   context: ServerContext,
   actor: Actor,
   importer: Importer<Input>,
   table: Table,
-): Promise<{ rows: ImportRow<Input>[]; problems: ImportProblem[] }> {
+): Promise<{ rows: ParsedRow<Input>[]; problems: ImportProblem[] }> {
   const parseRow = await importer.createRowParser(context, actor);
-  const rowsByKey = new Map<string, ImportRow<Input>>();
+  const rowsByKey = new Map<string, ParsedRow<Input>>();
   const problems: ImportProblem[] = [];
   for (const [index, sheetRow] of table.rows.entries()) {
     if (index % ROWS_BETWEEN_YIELDS === 0) {
       await setImmediate();
     }
     try {
-      const input = await parseRow(createCellReader(table.header, sheetRow));
+      const { input, prepared } = await parseRow(createCellReader(table.header, sheetRow));
       const rowKey = importer.getRowKey(input);
       const earlierRow = rowsByKey.get(rowKey);
       if (earlierRow) {
@@ -36,7 +41,7 @@ async function parseRows<Input extends object>(
           `Row ${earlierRow.rowNumber} has the same ${importer.rowKeyLabel}.`,
         );
       }
-      rowsByKey.set(rowKey, { rowNumber: sheetRow.rowNumber, rowKey, input });
+      rowsByKey.set(rowKey, { rowNumber: sheetRow.rowNumber, rowKey, input, prepared });
     } catch (error) {
       if (!(error instanceof InvalidInputError)) {
         throw error;
@@ -45,6 +50,26 @@ async function parseRows<Input extends object>(
     }
   }
   return { rows: [...rowsByKey.values()], problems };
+}
+
+async function storeRows(db: Database, importId: string, rows: ParsedRow<object>[]): Promise<void> {
+  await db
+    .insertInto('importRows')
+    .values(
+      rows.map(({ rowNumber, rowKey, input }) => ({
+        importId,
+        rowNumber,
+        rowKey,
+        input: JSON.stringify(input),
+      })),
+    )
+    .execute();
+  const preparedRows = rows.flatMap(({ rowNumber, prepared }) =>
+    prepared ? { importId, rowNumber, input: JSON.stringify(prepared) } : [],
+  );
+  if (preparedRows.length > 0) {
+    await db.insertInto('preparedImportRows').values(preparedRows).execute();
+  }
 }
 
 /** Checks every row of a file. If none has a problem, it stores the new ones for `applyImport`. */
@@ -78,10 +103,7 @@ export async function previewImport<Input extends object>(
       .returning('id')
       .executeTakeFirstOrThrow();
     for (const chunk of splitIntoChunks(problems.length === 0 ? newRows : [], INSERT_CHUNK_SIZE)) {
-      await db
-        .insertInto('importRows')
-        .values(chunk.map(row => ({ ...row, importId: id, input: JSON.stringify(row.input) })))
-        .execute();
+      await storeRows(db, id, chunk);
     }
     return id;
   });

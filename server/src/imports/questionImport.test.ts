@@ -108,7 +108,7 @@ describe('apply', () => {
     });
   });
 
-  test('of a long file reports progress and stores nothing before its last run', async ({
+  test('of many unprepared rows reports progress and stores nothing before its last run', async ({
     server,
     college,
   }) => {
@@ -123,6 +123,8 @@ describe('apply', () => {
     const { id } = await teacher.call(importRoutes.previewQuestions, {
       file: createCsvFile(Papa.unparse(rows)),
     });
+    // As after a database crash, which empties this unlogged table.
+    await server.context.db.deleteFrom('preparedImportRows').execute();
     await teacher.call(importRoutes.applyImport, { params: { id } });
 
     await applyImportJob.run(server.context, id);

@@ -10,9 +10,10 @@ import type { Actor } from '@ankpath/core/rules/access';
 import { getOptionLetter, parseAnswerKey } from '@ankpath/core/rules/answerKeyText';
 import type { ServerContext } from '../context';
 import { InvalidInputError } from '../http/errors';
-import { prepareQuestion } from '../questions/prepareQuestion';
+import { prepareQuestion, type PreparedQuestion } from '../questions/prepareQuestion';
 import { getSyllabus } from '../syllabus/syllabus';
 import { quoteCell, readChoiceCell, readRequiredCell, type Spellings } from './cells';
+import type { RowParser } from './importer';
 import type { CellReader } from './spreadsheets/readTable';
 import { normalizeLabel, type Column } from './spreadsheets/sheet';
 
@@ -159,12 +160,12 @@ function readAnswerKey(getCell: CellReader, type: QuestionType): AnswerKey {
 export async function createQuestionRowParser(
   context: ServerContext,
   actor: Actor,
-): Promise<(getCell: CellReader) => Promise<QuestionInput>> {
+): Promise<RowParser<QuestionInput, PreparedQuestion>> {
   const { subjects } = await getSyllabus(context, actor);
   return async getCell => {
     const type = readChoiceCell(getCell, 'Type', TYPE_SPELLINGS);
     // Typesetting here lets the preview report broken TeX.
-    const { documents, ...question } = await prepareQuestion(context, {
+    const prepared = await prepareQuestion(context, {
       type,
       stem: readRequiredCell(getCell, 'Question'),
       options: readOptions(getCell),
@@ -174,6 +175,7 @@ export async function createQuestionRowParser(
       difficulty: readRequiredCell(getCell, 'Difficulty'),
       mode: getCell('Mode') ? readChoiceCell(getCell, 'Mode', MODE_SPELLINGS) : 'standard',
     });
-    return question;
+    const { documents, ...input } = prepared;
+    return { input, prepared };
   };
 }

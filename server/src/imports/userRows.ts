@@ -8,6 +8,7 @@ import type { ServerContext } from '../context';
 import { InvalidInputError } from '../http/errors';
 import { validateInput } from '../http/validation';
 import { quoteCell, readChoiceCell, readRequiredCell, type Spellings } from './cells';
+import type { RowParser } from './importer';
 import type { CellReader } from './spreadsheets/readTable';
 import type { Column } from './spreadsheets/sheet';
 
@@ -120,7 +121,7 @@ function readBatchIds(getCell: CellReader, campusBatchIds: IdsByName = new Map()
 export async function createUserRowParser(
   context: ServerContext,
   actor: Actor,
-): Promise<(getCell: CellReader) => UserFields> {
+): Promise<RowParser<UserFields>> {
   const campuses = await listCampuses(context, actor);
   const campusIds = new Map(campuses.items.map(({ id, name }) => [normalizeName(name), id]));
   const batches = await selectAccessibleBatchIds(context.db, actor)
@@ -131,7 +132,7 @@ export async function createUserRowParser(
     batchIdsByCampus.get(campusId)?.set(normalizeName(name), id);
   }
 
-  return getCell => {
+  return async getCell => {
     const campusId = readCampusId(getCell, actor, campusIds);
     const user = validateInput(userSchema, {
       collegeId: readCollegeId(getCell),
@@ -142,6 +143,6 @@ export async function createUserRowParser(
       batchIds: readBatchIds(getCell, batchIdsByCampus.get(campusId)),
     });
     assertStudentHasStream(user);
-    return user;
+    return { input: user };
   };
 }
