@@ -128,6 +128,28 @@ test('Result explains held answers and a corrected key', async ({ page, server, 
   await expect(getVisibleText(page, 'Reason: Misprinted key')).toBeVisible();
 });
 
+test('Result sums up several corrections, and Review explains each', async ({
+  page,
+  server,
+  college,
+}) => {
+  const paper = await publishTestPaper(server, college, { solutions: 'afterSubmit' });
+  const attempt = await sitTest(server, college.student, paper, [0, 1]);
+  for (const questionId of paper.questionIds.slice(1)) {
+    const input = { questionId, dropped: true, reason: 'Ambiguous' };
+    await college.teacher.call(correctionRoutes.createCorrection, {
+      params: { id: paper.id },
+      input,
+    });
+  }
+  await openResult(page, college.student, attempt);
+  await expect(getVisibleText(page, 'You gained 9 marks.')).toBeVisible();
+
+  await clickButton(page, 'See the questions');
+
+  await expect(getVisibleText(page, 'Key corrected: Question 2')).toBeVisible();
+});
+
 test('a touched bar of the distribution names its score', async ({ page, server, college }) => {
   const paper = await publishTestPaper(server, college);
   const attempt = await sitTest(server, college.student, paper, [0]);

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getAdapters } from '../../services/adapters';
 import { spacing } from '../../theme';
 import { ErrorBoundary } from '../ErrorBoundary';
-import { Column, Row } from '../Layout';
+import { Column, Divider, Row } from '../Layout';
 import { Spinner } from '../Spinner';
 import { Text } from '../Text';
 import { GridLines, PointLabels, ValueLabels } from './Axes';
@@ -13,6 +13,7 @@ import {
   computeValueAxis,
   getValueOffset,
   PLOT_HEIGHT,
+  PLOT_PADDING,
   type Domain,
   type PlotProps,
 } from './plot';
@@ -83,7 +84,13 @@ export function Chart({
         {!compact && <ValueLabels {...axis} formatValue={formatValue} />}
         <Column gap="none" grow onLayout={event => setPlotWidth(event.nativeEvent.layout.width)}>
           <View style={{ height: plotHeight }}>
-            {!compact && <GridLines {...axis} />}
+            {compact ? (
+              <View style={styles.baseline}>
+                <Divider />
+              </View>
+            ) : (
+              <GridLines {...axis} />
+            )}
             <View style={[StyleSheet.absoluteFill, styles.canvas]}>
               <Suspense fallback={<Spinner />}>
                 <PlotCanvas
@@ -115,6 +122,7 @@ export function Chart({
 
 const styles = StyleSheet.create({
   canvas: { justifyContent: 'center', pointerEvents: 'none' },
+  baseline: { position: 'absolute', left: 0, right: 0, bottom: PLOT_PADDING - 1 },
   annotated: { paddingTop: spacing.sm },
   annotation: { position: 'absolute', width: ANNOTATION_WIDTH },
 });

@@ -36,20 +36,22 @@ export function ChaptersTab({ result, onOpenQuestions }: ResultPartProps): React
       {chapters.some(chapter => chapter.isPool) && (
         <Notice message={t('results.chapters.pooled')} />
       )}
-      <Card title={t('results.chapters.chart')}>
-        <Text variant="caption" color="textMuted">
-          {t('results.chapters.chartIntro')}
-        </Text>
-        <BarChart
-          label={t('results.chapters.chart')}
-          bars={chapters.slice(0, MAX_BAR_COUNT).map(({ title, marksLost }, index) => ({
-            label: String(index + 1),
-            title,
-            value: marksLost,
-            color: 'wrong',
-          }))}
-        />
-      </Card>
+      {chapters.some(chapter => chapter.marksLost > 0) && (
+        <Card title={t('results.chapters.chart')}>
+          <Text variant="caption" color="textMuted">
+            {t('results.chapters.chartIntro')}
+          </Text>
+          <BarChart
+            label={t('results.chapters.chart')}
+            bars={chapters.slice(0, MAX_BAR_COUNT).map(({ title, marksLost }, index) => ({
+              label: String(index + 1),
+              title,
+              value: marksLost,
+              color: 'wrong',
+            }))}
+          />
+        </Card>
+      )}
       <Card title={t('results.chapters.scores')}>
         {chapters.map((chapter, index) => (
           <MeterRow

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { ButtonProps } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
+import { i18n } from '../../i18n';
 import { formatMarks } from '../../utils/formatResults';
 
 interface CorrectionNoticeProps {
@@ -14,6 +15,16 @@ interface CorrectionNoticeProps {
   /** False for a student who missed the test. */
   showsMarks?: boolean;
   action?: ButtonProps;
+}
+
+export function describeMarksChange(marksChange: number): string {
+  if (marksChange === 0) {
+    return i18n.t('results.correction.same');
+  }
+  const marks = formatMarks(Math.abs(marksChange));
+  return i18n.t(marksChange > 0 ? 'results.correction.gained' : 'results.correction.lost', {
+    marks,
+  });
 }
 
 export function CorrectionNotice({
@@ -37,19 +48,15 @@ export function CorrectionNotice({
       : t('results.correction.changed', { from, to });
   }
 
-  function describeMarksChange(): string {
-    if (marksChange === 0) {
-      return t('results.correction.same');
-    }
-    const marks = formatMarks(Math.abs(marksChange));
-    return t(marksChange > 0 ? 'results.correction.gained' : 'results.correction.lost', { marks });
-  }
-
   return (
     <Notice
       icon={KeyRound}
       title={t('results.correction.title', { question: questionLabel })}
-      message={showsMarks ? `${describeKeyChange()} ${describeMarksChange()}` : describeKeyChange()}
+      message={
+        showsMarks
+          ? `${describeKeyChange()} ${describeMarksChange(marksChange)}`
+          : describeKeyChange()
+      }
       action={action}
     >
       <Text>{t('results.correction.reason', { reason })}</Text>

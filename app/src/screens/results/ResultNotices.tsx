@@ -1,50 +1,70 @@
-import type { HeldAnswers } from '@ankpath/core/contract/attempts';
+import type { Result } from '@ankpath/core/contract/results';
+import { sumMarks } from '@ankpath/core/rules/marks';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { formatNumber } from '../../utils/formatNumber';
 import { formatQuestionLabel } from '../../utils/formatResults';
-import { CorrectionNotice } from './CorrectionNotice';
+import { CorrectionNotice, describeMarksChange } from './CorrectionNotice';
 import type { ResultPartProps } from './resultPartProps';
 
-/** Explains whatever makes the score or the rank differ from what the student expects. */
-export function ResultNotices({ result, onOpenQuestions }: ResultPartProps): ReactElement {
+export function HeldAnswersNotice({ result }: { result: Result }): ReactElement | null {
   const { t } = useTranslation();
-  const { test, attempt, summary, ranking, analysis } = result;
+  const { attempt, summary, ranking, analysis } = result;
+  if (!attempt.heldAnswers) {
+    return null;
+  }
+  const { status, count } = attempt.heldAnswers;
+  const state = status === 'pending' && analysis ? 'included' : status;
+  return (
+    <Notice
+      tone={status === 'accepted' ? 'right' : 'caution'}
+      title={t('results.held.title', { count })}
+      message={t(`results.held.${state}`)}
+    >
+      {ranking && ranking.rankedScore !== summary.score && (
+        <Text>{t('results.held.rankedScore', { score: formatNumber(ranking.rankedScore) })}</Text>
+      )}
+    </Notice>
+  );
+}
 
-  function renderHeldAnswers({ status, count }: HeldAnswers): ReactElement {
-    const state = status === 'pending' && analysis ? 'included' : status;
+/** Shows a single correction in full. Several are summed up, and Review explains each. */
+export function CorrectionsSummary({
+  result,
+  onOpenQuestions,
+}: ResultPartProps): ReactElement | null {
+  const { t } = useTranslation();
+  const corrections = result.analysis?.corrections ?? [];
+  const [firstCorrection] = corrections;
+  if (!firstCorrection) {
+    return null;
+  }
+  const questionIds = [...new Set(corrections.map(correction => correction.questionId))];
+  const title = t('results.correction.summary', { count: questionIds.length });
+  const action = {
+    label: t('results.correction.open', { count: questionIds.length }),
+    onPress: () => onOpenQuestions({ label: title, questionIds }),
+  };
+  if (corrections.length === 1) {
+    const questionLabel = formatQuestionLabel(result.test.sections, firstCorrection.index);
     return (
-      <Notice
-        tone={status === 'accepted' ? 'right' : 'caution'}
-        title={t('results.held.title', { count })}
-        message={t(`results.held.${state}`)}
-      >
-        {ranking && ranking.rankedScore !== summary.score && (
-          <Text>{t('results.held.rankedScore', { score: formatNumber(ranking.rankedScore) })}</Text>
-        )}
-      </Notice>
+      <CorrectionNotice
+        correction={firstCorrection}
+        questionLabel={questionLabel}
+        action={action}
+      />
     );
   }
-
+  const marksChange = sumMarks(corrections.map(correction => correction.marksChange));
   return (
-    <>
-      {attempt.heldAnswers && renderHeldAnswers(attempt.heldAnswers)}
-      {analysis?.corrections.map(correction => {
-        const label = formatQuestionLabel(test.sections, correction.index);
-        return (
-          <CorrectionNotice
-            key={correction.correctionId}
-            correction={correction}
-            questionLabel={label}
-            action={{
-              label: t('results.correction.open'),
-              onPress: () => onOpenQuestions({ label, questionIds: [correction.questionId] }),
-            }}
-          />
-        );
-      })}
-    </>
+    <Notice
+      icon={KeyRound}
+      title={title}
+      message={describeMarksChange(marksChange)}
+      action={action}
+    />
   );
 }

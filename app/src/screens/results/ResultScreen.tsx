@@ -10,7 +10,7 @@ import type { ScreenProps } from '../../types/navigation';
 import type { QuestionSelection } from '../../types/routes/results';
 import { ChaptersTab } from './ChaptersTab';
 import { OverviewTab } from './OverviewTab';
-import { ResultNotices } from './ResultNotices';
+import { CorrectionsSummary, HeldAnswersNotice } from './ResultNotices';
 import { ScoreCard } from './ScoreCard';
 import { SubjectsTab } from './SubjectsTab';
 import { TimeTab } from './TimeTab';
@@ -57,7 +57,8 @@ export function ResultScreen({ route, navigation }: ScreenProps<'Result'>): Reac
         {result => (
           <>
             <ScoreCard result={result} />
-            <ResultNotices result={result} onOpenQuestions={openReview} />
+            <HeldAnswersNotice result={result} />
+            <CorrectionsSummary result={result} onOpenQuestions={openReview} />
             <SegmentedTabs
               options={TAB_NAMES.map(value => ({ value, label: t(`results.tabs.${value}`) }))}
               value={tabName}

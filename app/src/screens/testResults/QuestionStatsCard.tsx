@@ -1,11 +1,13 @@
 import type { GlyphTable } from '@ankpath/core/contract/richText';
 import type { QuestionResult, SuspectKey } from '@ankpath/core/contract/testResults';
 import { formatAnswerKey, getOptionLetter } from '@ankpath/core/rules/answerKeyText';
+import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { IconText } from '../../components/IconText';
 import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -99,7 +101,7 @@ export function QuestionStatsCard(props: QuestionStatsCardProps): ReactElement {
             {label}
           </Text>
           <Text variant="caption" color="textMuted">
-            {joinDetails(question.topicName, meanTime)}
+            {question.topicName}
           </Text>
         </Column>
         {dropped && <Badge tone="teal" label={t('results.outcomes.dropped')} />}
@@ -115,6 +117,7 @@ export function QuestionStatsCard(props: QuestionStatsCardProps): ReactElement {
       <Text variant="caption" color="textMuted">
         {details}
       </Text>
+      {meanTime && <IconText icon={Clock}>{meanTime}</IconText>}
       {suspectKey && (
         <Notice
           tone="caution"
