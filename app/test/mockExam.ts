@@ -5,6 +5,11 @@ import type { TestSummary } from '@ankpath/core/contract/tests';
 import { HOUR_MS } from '@ankpath/core/rules/time';
 import { createReply, mockServer } from './mockServer';
 
+const QUESTIONS = [
+  { stem: 'What is the SI unit of force?', options: ['pascal', 'newton'] },
+  { stem: 'What is the SI unit of work?', options: ['joule', 'watt'] },
+];
+
 function createDocument(text: string): RichDocument {
   return [{ kind: 'paragraph', content: [{ kind: 'text', text }] }];
 }
@@ -20,12 +25,12 @@ export function mockOpenTest() {
     wrongMarks: -1,
     sections: [{ subjectId: 'physics', name: 'Physics', questionCount: 2 }],
     glyphs: {},
-    questions: ['force', 'work'].map((quantity, index) => ({
+    questions: QUESTIONS.map(({ stem, options }, index) => ({
       id: `question-${index + 1}`,
       subjectId: 'physics',
       type: 'single',
-      stem: createDocument(`What is the SI unit of ${quantity}?`),
-      options: ['joule', 'newton'].map(createDocument),
+      stem: createDocument(stem),
+      options: options.map(createDocument),
     })),
   };
   const { testId, glyphs, questions, ...settings } = paper;

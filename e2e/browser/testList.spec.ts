@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@ankpath/core/rules/time';
 import { getStamp, publishTestPaper } from '@ankpath/dev/testing/tests';
 import { expect, expectAccessible, openTab, signIn, test } from './support';
-import { advanceClocks, getButton } from './support/player';
+import { advanceClocks, chooseAnswer, enterNewTest, getButton, submitTest } from './support/player';
 
 test('acceptance 3: a future test is locked with a countdown until it opens by itself', async ({
   page,
@@ -44,4 +44,25 @@ test('a missed test leaves the College tab empty and is listed under Completed',
   await page.getByRole('tab', { name: 'Completed' }).click();
 
   await expect(page.getByRole('group', { name: 'Unit test 1' })).toContainText('Missed');
+});
+
+test('a test submitted offline is sent from the list, and moves to Completed', async ({
+  page,
+  context,
+  server,
+  college,
+}) => {
+  await enterNewTest(page, server, college);
+  await context.setOffline(true);
+  await chooseAnswer(page, 'A');
+  await submitTest(page);
+  await getButton(page, 'Back').click();
+  const card = page.getByRole('group', { name: 'Weekly test' });
+  await expect(card).toContainText('Sending');
+
+  await context.setOffline(false);
+
+  await expect(card).toBeHidden();
+  await page.getByRole('tab', { name: 'Completed' }).click();
+  await expect(card.filter({ hasText: 'Score 4 / 12' })).toBeVisible();
 });

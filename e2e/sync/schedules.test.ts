@@ -8,7 +8,7 @@ import { startExam } from './support/exam';
 import { runSchedule } from './support/runSchedule';
 import { DURATION_MIN, QUESTION_COUNT, scheduleArbitrary } from './support/scheduleSteps';
 
-const SCHEDULE_COUNT = Number(process.env.SYNC_SCHEDULES ?? 60);
+const SCHEDULE_COUNT = Number(process.env.SYNC_SCHEDULES ?? 80);
 const MAX_CORRECT_VALUE = 8;
 
 function getExpectedScore(values) {

@@ -1,6 +1,6 @@
 import type { TestSummary } from '@ankpath/core/contract/tests';
 import { getPhase } from '../services/attemptSync/attemptState';
-import { selectOpenAttempts, useAttemptStore } from '../store/attemptStore';
+import { selectTestAttempt, useAttemptStore } from '../store/attemptStore';
 import { useClockValue } from './useClockValue';
 
 /** `sending`: the attempt has ended on this phone, and the server has not confirmed it. */
@@ -26,11 +26,17 @@ export function getTestAvailability(test: TestSummary, nowMs: number): TestAvail
 export function useTestAvailability(test: TestSummary): TestAvailability {
   const availability = useClockValue(nowMs => getTestAvailability(test, nowMs));
   const localPhase = useAttemptStore(state => {
-    const attempt = selectOpenAttempts(state).find(({ testId }) => testId === test.id);
+    const attempt = selectTestAttempt(state, test.id);
     return attempt && getPhase(attempt.store.getState());
   });
-  if (localPhase) {
-    return localPhase === 'answering' ? 'inProgress' : 'sending';
+  switch (localPhase) {
+    case undefined:
+      return availability;
+    case 'answering':
+      return 'inProgress';
+    case 'finished':
+      return 'finished';
+    default:
+      return 'sending';
   }
-  return availability;
 }

@@ -3,6 +3,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { useSessionRefresh } from '../hooks/queries/useSessionRefresh';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { useAttemptRecovery } from '../hooks/useAttemptRecovery';
+import { useReceiptInvalidation } from '../hooks/useReceiptInvalidation';
 import type { TabRoutes } from '../types/navigation';
 import { FloatingTabBar } from './FloatingTabBar';
 import { renderScreenLayout } from './screenLayout';
@@ -14,8 +15,9 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
   return <FloatingTabBar {...props} />;
 }
 
-function AttemptRecovery(): null {
+function AttemptEffects(): null {
   useAttemptRecovery();
+  useReceiptInvalidation();
   return null;
 }
 
@@ -25,7 +27,7 @@ export function RoleTabs(): ReactElement {
   useSessionRefresh();
   return (
     <>
-      {role === 'student' && <AttemptRecovery />}
+      {role === 'student' && <AttemptEffects />}
       <Tab.Navigator
         screenLayout={renderScreenLayout}
         tabBar={renderTabBar}

@@ -10,7 +10,6 @@ import type { LocalAttempt } from '../services/attemptSync/localAttempt';
 import { removePaper } from '../services/attemptSync/paperStorage';
 import { reportError } from '../services/crashReports';
 import { showSuccessNotice } from '../services/notices';
-import { queryClient } from '../services/queryClient';
 import { answerEnvironment, paperEnvironment } from '../services/syncEnvironment';
 import { subscribeToReconnect } from './connectionStore';
 import { useSessionStore, type Session } from './sessionStore';
@@ -39,7 +38,6 @@ function announceReceipt({ id, store }: LocalAttempt): void {
       i18n.t('player.receiptNotice', { title: header.title, count: receipt.answeredCount }),
     );
     removePaper(paperEnvironment.storage, id).catch(reportError);
-    void queryClient.invalidateQueries();
   }
 }
 
@@ -92,6 +90,16 @@ export async function startAttempt(test: TestSummary): Promise<LocalAttempt> {
 export function selectOpenAttempts({ attempts }: AttemptStoreState): LocalAttempt[] {
   return attempts.filter(
     ({ store }) => !['finished', 'missing'].includes(getPhase(store.getState())),
+  );
+}
+
+/** This phone's attempt at `testId`, which is more current than a fetched summary. */
+export function selectTestAttempt(
+  { attempts }: AttemptStoreState,
+  testId: string,
+): LocalAttempt | undefined {
+  return attempts.find(
+    attempt => attempt.testId === testId && getPhase(attempt.store.getState()) !== 'missing',
   );
 }
 
