@@ -1,7 +1,7 @@
 import type { ServerContext } from './context';
 import { migrateDatabase } from './database/migrate';
 import { migrateJobQueue } from './jobs/worker';
-import { loadSyllabus } from './starter/loadSyllabus';
+import { hasSyllabus, loadSyllabus } from './starter/loadSyllabus';
 
 export async function migrateAllSchemas(context: ServerContext): Promise<void> {
   await migrateDatabase(context.db);
@@ -11,5 +11,7 @@ export async function migrateAllSchemas(context: ServerContext): Promise<void> {
 /** Brings an empty or older database to the state that this release serves. Safe to repeat. */
 export async function prepareDatabase(context: ServerContext): Promise<void> {
   await migrateAllSchemas(context);
-  await loadSyllabus(context);
+  if (!(await hasSyllabus(context.db))) {
+    await loadSyllabus(context);
+  }
 }

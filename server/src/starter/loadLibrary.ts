@@ -5,7 +5,8 @@ import { validateInput } from '../http/validation';
 import { prepareFormula } from '../library/formulas';
 import { insertMaterial } from '../library/materials';
 import { prepareNote } from '../library/notes';
-import { getStarterKey, type StarterChapter } from './readContent';
+import type { StoredChapter } from './loadSyllabus';
+import { getStarterKey } from './readContent';
 
 const NOTE_TITLE = 'Revision notes';
 
@@ -35,13 +36,15 @@ async function prepareItem<Row>(
 /** Adds the formulas of `chapter` that were never loaded, and returns how many those were. */
 export async function loadChapterFormulas(
   context: ServerContext,
-  chapter: StarterChapter,
-  chapterId: string,
+  chapter: StoredChapter,
 ): Promise<number> {
   const formulas = await Promise.all(
     chapter.formulas.map(formula =>
       prepareItem(getStarterKey(chapter, `formulas/${formula.key}`), () =>
-        prepareFormula(context, validateInput(formulaSchema, { ...formula, chapterId })),
+        prepareFormula(
+          context,
+          validateInput(formulaSchema, { ...formula, chapterId: chapter.id }),
+        ),
       ),
     ),
   );
@@ -63,10 +66,9 @@ export async function loadChapterFormulas(
 /** Adds the revision note of `chapter` if it was never loaded, and returns 1 or 0. */
 export async function loadChapterNote(
   context: ServerContext,
-  chapter: StarterChapter,
-  chapterId: string,
+  chapter: StoredChapter,
 ): Promise<number> {
-  const input = { chapterId, title: NOTE_TITLE, body: chapter.note };
+  const input = { chapterId: chapter.id, title: NOTE_TITLE, body: chapter.note };
   const { starterKey, row } = await prepareItem(getStarterKey(chapter, 'note'), () =>
     prepareNote(context, validateInput(noteSchema, input)),
   );

@@ -3,10 +3,11 @@ import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { prepareQuestion, type PreparedQuestion } from '../questions/prepareQuestion';
 import { insertQuestions } from '../questions/storeQuestions';
-import { getStarterKey, type StarterChapter, type StarterQuestion } from './readContent';
+import type { StoredChapter } from './loadSyllabus';
+import { getStarterKey, type StarterQuestion } from './readContent';
 import { storeStarterFigures } from './starterFigures';
 
-async function findLoadedKeys(db: Database, chapter: StarterChapter): Promise<Set<unknown>> {
+async function findLoadedKeys(db: Database, chapter: StoredChapter): Promise<Set<unknown>> {
   const starterKeys = chapter.questions.map(question => getStarterKey(chapter, question.key));
   const rows = await db
     .selectFrom('questionContents')
@@ -18,15 +19,14 @@ async function findLoadedKeys(db: Database, chapter: StarterChapter): Promise<Se
 
 async function prepareStarterQuestion(
   context: ServerContext,
-  chapter: StarterChapter,
+  chapter: StoredChapter,
   question: StarterQuestion,
-  topicId: string | undefined,
 ): Promise<PreparedQuestion> {
   const starterKey = getStarterKey(chapter, question.key);
   try {
     const prepared = await prepareQuestion(context, {
       ...question,
-      topicId,
+      topicId: chapter.topicIdsByKey.get(question.topic),
       stem: await storeStarterFigures(context, question.stem),
       options: await Promise.all(question.options.map(text => storeStarterFigures(context, text))),
       solution: await storeStarterFigures(context, question.solution),
@@ -44,21 +44,14 @@ async function prepareStarterQuestion(
 /** Adds the questions of `chapter` that the database lacks, and returns how many those were. */
 export async function loadChapterQuestions(
   context: ServerContext,
-  chapter: StarterChapter,
-  chapterId: string,
+  chapter: StoredChapter,
 ): Promise<number> {
   const { db, clock } = context;
-  const topics = await db
-    .selectFrom('topics')
-    .select(['id', 'starterKey'])
-    .where('chapterId', '=', chapterId)
-    .execute();
   const loadedKeys = await findLoadedKeys(db, chapter);
   const prepared: PreparedQuestion[] = [];
   for (const question of chapter.questions) {
     if (!loadedKeys.has(getStarterKey(chapter, question.key))) {
-      const topic = topics.find(row => row.starterKey === getStarterKey(chapter, question.topic));
-      prepared.push(await prepareStarterQuestion(context, chapter, question, topic?.id));
+      prepared.push(await prepareStarterQuestion(context, chapter, question));
     }
   }
   return db.transaction().execute(async transaction => {
@@ -66,7 +59,7 @@ export async function loadChapterQuestions(
     await transaction
       .selectFrom('chapters')
       .select('id')
-      .where('id', '=', chapterId)
+      .where('id', '=', chapter.id)
       .forNoKeyUpdate()
       .execute();
     const currentKeys = await findLoadedKeys(transaction, chapter);

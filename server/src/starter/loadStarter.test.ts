@@ -1,7 +1,7 @@
 import { questionRoutes } from '@ankpath/core/contract/questions';
 import { syllabusRoutes } from '@ankpath/core/contract/syllabus';
 import { test } from '@ankpath/dev/testing/fixtures';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import { prepareDatabase } from '../prepareDatabase';
 import { loadStarter } from './loadStarter';
 import { readStarterChapters } from './readContent';
@@ -74,4 +74,52 @@ test('questions find a topic that staff renamed', async ({ server, college }) =>
   });
   const questions = await loadAndListChapter(server, college.admin, 'Animal Kingdom');
   expect(questions.map(question => question.topicName)).toContain('Renamed');
+});
+
+describe('content from a later release', () => {
+  /** Leaves the database as an earlier release, without the chapter's first topic, made it. */
+  async function removeFirstTopic(server, user, chapterName) {
+    await prepareDatabase(server.context);
+    const chapter = await findChapter(user, chapterName);
+    const [topic] = chapter.topics;
+    await server.context.db.deleteFrom('topics').where('id', '=', topic.id).execute();
+    return { chapter, topicName: topic.name };
+  }
+
+  test('adds a new chapter', async ({ server, college }) => {
+    await prepareDatabase(server.context);
+    const { id } = await findChapter(college.admin, 'Gravitation');
+    await server.context.db.deleteFrom('topics').where('chapterId', '=', id).execute();
+    await server.context.db.deleteFrom('chapters').where('id', '=', id).execute();
+
+    const questions = await loadAndListChapter(server, college.admin, 'Gravitation');
+
+    expect(questions).toHaveLength(await countContentQuestions('Gravitation'));
+  });
+
+  test('adds a new topic', async ({ server, college }) => {
+    const { topicName } = await removeFirstTopic(server, college.admin, 'Waves');
+    const questions = await loadAndListChapter(server, college.admin, 'Waves');
+    expect(questions.map(question => question.topicName)).toContain(topicName);
+  });
+
+  test('uses a topic that staff added under the same name', async ({ server, college }) => {
+    const { chapter, topicName } = await removeFirstTopic(server, college.admin, 'Atoms');
+    const input = { chapterId: chapter.id, name: topicName.toUpperCase() };
+    const staffTopic = await college.admin.call(syllabusRoutes.createTopic, { input });
+
+    const questions = await loadAndListChapter(server, college.admin, 'Atoms');
+
+    expect(questions.map(question => question.topicId)).toContain(staffTopic.id);
+  });
+
+  test('uses a starter topic that staff renamed to the same name', async ({ server, college }) => {
+    const { chapter, topicName } = await removeFirstTopic(server, college.admin, 'Nuclei');
+    const params = { id: chapter.topics[1].id };
+    await college.admin.call(syllabusRoutes.renameTopic, { params, input: { name: topicName } });
+
+    const questions = await loadAndListChapter(server, college.admin, 'Nuclei');
+
+    expect(questions).toHaveLength(await countContentQuestions('Nuclei'));
+  });
 });

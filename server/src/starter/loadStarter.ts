@@ -2,7 +2,6 @@ import type { ServerContext } from '../context';
 import { loadChapterFormulas, loadChapterNote } from './loadLibrary';
 import { loadChapterQuestions } from './loadQuestions';
 import { loadSyllabus } from './loadSyllabus';
-import { readStarterChapters } from './readContent';
 
 export interface StarterProgress {
   chapterName: string;
@@ -27,8 +26,7 @@ export async function loadStarter(
   context: ServerContext,
   { chapterNames, onProgress }: StarterOptions = {},
 ): Promise<StarterSummary> {
-  await loadSyllabus(context);
-  const allChapters = await readStarterChapters();
+  const allChapters = await loadSyllabus(context);
   const chapters = allChapters.filter(chapter => chapterNames?.includes(chapter.name) ?? true);
   const summary: StarterSummary = {
     addedQuestionCount: 0,
@@ -36,16 +34,9 @@ export async function loadStarter(
     addedNoteCount: 0,
   };
   for (const [index, chapter] of chapters.entries()) {
-    const { id: chapterId } = await context.db
-      .selectFrom('chapters')
-      .select('id')
-      .where('starterKey', '=', chapter.starterKey)
-      .executeTakeFirstOrThrow(
-        () => new Error(`The syllabus has no chapter ${chapter.starterKey}`),
-      );
-    summary.addedQuestionCount += await loadChapterQuestions(context, chapter, chapterId);
-    summary.addedFormulaCount += await loadChapterFormulas(context, chapter, chapterId);
-    summary.addedNoteCount += await loadChapterNote(context, chapter, chapterId);
+    summary.addedQuestionCount += await loadChapterQuestions(context, chapter);
+    summary.addedFormulaCount += await loadChapterFormulas(context, chapter);
+    summary.addedNoteCount += await loadChapterNote(context, chapter);
     onProgress?.({
       chapterName: chapter.name,
       doneChapterCount: index + 1,
