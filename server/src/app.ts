@@ -13,6 +13,8 @@ import { createRouter } from './http/router';
 import { addAllRoutes } from './routes';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
+/** Up to this size, which covers a submit's reply, a stream costs more than the compression. */
+const MAX_SYNC_COMPRESSION_BYTES = 32 * 1024;
 /** Long enough for the largest upload on a slow connection. */
 const REQUEST_TIMEOUT_MS = 30 * MINUTE_MS;
 
@@ -55,7 +57,11 @@ export async function createApp(context: ServerContext, options: AppOptions = {}
     });
     registerLoadShedding(api, context.pool);
     await registerRateLimit(api);
-    await api.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+    await api.register(compress, {
+      encodings: ['br', 'gzip'],
+      globalDecompression: false,
+      syncThreshold: MAX_SYNC_COMPRESSION_BYTES,
+    });
     await api.register(multipart, { limits: { files: 1, fields: 10 } });
     const router = createRouter(api, token => authenticateSession(context, token));
     addAllRoutes(router, context);
