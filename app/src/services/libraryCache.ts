@@ -1,5 +1,6 @@
 import { libraryRoutes, type Library, type Material } from '@ankpath/core/contract/library';
 import { api } from './api';
+import { reportError } from './crashReports';
 import { findCachedFile, removeCachedFile } from './files';
 import { cacheStorage } from './storage';
 
@@ -8,6 +9,11 @@ const CHAPTER_KEY_PREFIX = 'library/chapters/';
 
 async function readStoredValue<Value>(key: string): Promise<Value | null> {
   return JSON.parse((await cacheStorage.getItem(key)) ?? 'null') as Value | null;
+}
+
+/** Never throws: a full disk must not hide a reply that has arrived. */
+async function storeValue(key: string, value: unknown): Promise<void> {
+  await cacheStorage.setItem(key, JSON.stringify(value)).catch(reportError);
 }
 
 export function readStoredLibrary(): Promise<Library | null> {
@@ -21,7 +27,7 @@ export function readStoredMaterials(chapterId: string): Promise<Material[] | nul
 /** Fetches the chapter tree and stores it for offline use. */
 export async function fetchLibrary(signal: AbortSignal): Promise<Library> {
   const library = await api.call(libraryRoutes.getLibrary, { signal });
-  await cacheStorage.setItem(TREE_KEY, JSON.stringify(library));
+  await storeValue(TREE_KEY, library);
   return library;
 }
 
@@ -37,7 +43,7 @@ export async function fetchMaterials(chapterId: string, signal: AbortSignal): Pr
       await removeCachedFile(fileUrl);
     }
   }
-  await cacheStorage.setItem(CHAPTER_KEY_PREFIX + chapterId, JSON.stringify(items));
+  await storeValue(CHAPTER_KEY_PREFIX + chapterId, items);
   return items;
 }
 

@@ -47,6 +47,11 @@ test('a broken formula does not fail the reply or its other formulas', async ({
   ]);
 });
 
+test('a truncated reply ends with an ellipsis', async ({ college, model }) => {
+  model.mode = 'truncate';
+  expect((await sendMessage(college.student)).text).toMatch(/…$/);
+});
+
 test("a classmate's message ID does not return their reply", async ({ college, model }) => {
   const message = buildMessage();
   await sendMessage(college.student, message);

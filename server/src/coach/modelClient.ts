@@ -18,6 +18,7 @@ export interface ModelRequest {
 }
 
 export interface ModelClient {
+  /** A reply that `maxOutputTokens` truncated ends with an ellipsis. */
   generateReply(request: ModelRequest): Promise<string>;
 }
 
@@ -34,13 +35,14 @@ export function createModelClient(settings: ModelSettings): ModelClient {
   });
   return {
     async generateReply(request) {
-      const { text } = await generateText({
+      const { text, finishReason } = await generateText({
         ...request,
         model,
         maxRetries: 0,
         abortSignal: AbortSignal.timeout(settings.timeoutMs ?? MODEL_TIMEOUT_MS),
       });
-      return text;
+      const isTruncated = finishReason === 'length' && text.trim() !== '';
+      return isTruncated ? `${text}…` : text;
     },
   };
 }

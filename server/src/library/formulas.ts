@@ -3,6 +3,7 @@ import type { Formula, FormulaFilters, FormulaInput } from '@ankpath/core/contra
 import type { WithGlyphs } from '@ankpath/core/contract/richText';
 import { sql, type Insertable, type RawBuilder } from 'kysely';
 import type { ServerContext } from '../context';
+import { anyUuid } from '../database/arrays';
 import { fetchPage } from '../database/paging';
 import { toContainsPattern } from '../database/search';
 import { NotFoundError } from '../http/errors';
@@ -12,8 +13,8 @@ import { assertChapterExists } from './chapters';
 import type { LibraryTables } from './tables';
 
 const FORMULA_COLUMNS = [
-  'formulas.id',
-  'formulas.name',
+  'id',
+  'name',
   'chapterId',
   'expression',
   'note',
@@ -22,30 +23,39 @@ const FORMULA_COLUMNS = [
   'modelWritten',
 ] as const;
 
-/** A condition on `formulas`. Apostrophes are ignored, as they are in `search_text`. */
+/** A condition on `formulas`. */
 function matchesWord(word: string): RawBuilder<boolean> {
-  const pattern = toContainsPattern(word.replace(/['’]/g, ''));
+  const pattern = toContainsPattern(word);
   return sql`(search_text like lower(${pattern}) or chapter_id in (
     select id from chapters where translate(name, '''’', '') ilike ${pattern}
   ))`;
 }
 
-/** In syllabus order, except that formulas whose name holds the whole search text come first. */
+/** In the order added, except that formulas whose name holds the whole search text come first. */
 export async function listFormulas(
   { db }: ServerContext,
   { chapterId, search = '', ...page }: FormulaFilters & PageQuery,
 ): Promise<WithGlyphs<List<Formula>>> {
-  const words = search.split(/\s+/).filter(Boolean);
-  const query = db
+  // search_text starts with the name, and has no apostrophes either.
+  const phrase = search.replace(/['’]/g, '');
+  const words = phrase.split(/\s+/).filter(Boolean);
+  // Only IDs are sorted: carrying every match's documents through the sort doubles its time.
+  const matches = db
     .selectFrom('formulas')
-    .innerJoin('chapters', 'chapters.id', 'formulas.chapterId')
-    .select(FORMULA_COLUMNS)
+    .select('id')
     .where(eb => eb.and({ chapterId }))
     .where(eb => eb.and(words.map(matchesWord)))
-    .orderBy(sql`lower(formulas.name) like lower(${toContainsPattern(search)})`, 'desc')
-    .orderBy('chapters.position')
+    .orderBy(sql`left(search_text, length(name)) like lower(${toContainsPattern(phrase)})`, 'desc')
     .orderBy('sequenceNumber');
-  return attachGlyphs(db, await fetchPage(query, page));
+  const { items: idRows, next } = await fetchPage(matches, page);
+  const ids = idRows.map(row => row.id);
+  const items = await db
+    .selectFrom('formulas')
+    .select(FORMULA_COLUMNS)
+    .where('id', '=', anyUuid(ids))
+    .orderBy(sql`array_position(${ids}::uuid[], id)`)
+    .execute();
+  return attachGlyphs(db, { items, next });
 }
 
 export async function getFormula(

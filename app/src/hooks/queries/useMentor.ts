@@ -36,10 +36,11 @@ export function useMentorStatus(): UseQueryResult<MentorStatus> {
   });
 }
 
-/** Newest first. */
+/** Newest first. Never cached, because the history is closed during an attempt. */
 export function useMentorMessages(): PagedQuery<WithGlyphs<StudentMessage>> {
   return usePagedQuery({
     queryKey: mentorKeys.messages,
+    gcTime: 0,
     async fetchPage(cursor, signal) {
       const input = { cursor, limit: PAGE_SIZE };
       return attachPageGlyphs(await api.call(mentorRoutes.listMessages, { input, signal }));

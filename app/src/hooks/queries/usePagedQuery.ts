@@ -13,6 +13,7 @@ interface PagedQueryOptions<Item> {
   queryKey: QueryKey;
   fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<List<Item>>;
   enabled?: boolean;
+  gcTime?: number;
   refetchInterval?: number | false;
 }
 

@@ -2,6 +2,7 @@ import type { PlanTask } from '@ankpath/core/contract/plans';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { CheckboxRow } from '../../../components/CheckboxRow';
 import { Column, Row } from '../../../components/Layout';
@@ -47,7 +48,11 @@ export function TaskRow({ task }: { task: PlanTask }): ReactElement {
         label={actionLabel}
         accessibilityLabel={`${actionLabel}: ${chapterName}`}
         onPress={openTask}
+        style={styles.action}
       />
     </Row>
   );
 }
+
+// Wide enough for either label, so that the buttons of a list line up.
+const styles = StyleSheet.create({ action: { minWidth: 84 } });
