@@ -11,11 +11,8 @@ import { isQuestionInChapter, isQuestionServable } from './availability';
 import { selectServableMistakes } from './mistakes';
 import type { PracticeSessionRow } from './tables';
 
-/** A condition on `questions`. */
-function isNewToSession(sessionId: string): RawBuilder<boolean> {
-  return sql`questions.id not in (
-    select question_id from practice_answers where session_id = ${sessionId}
-  )`;
+function selectAnsweredIds(sessionId: string): RawBuilder<string> {
+  return sql`(select question_id from practice_answers where session_id = ${sessionId})`;
 }
 
 async function readExposures(
@@ -55,7 +52,7 @@ async function findAdaptiveQuestionId(
     .where(eb => (topicId ? eb('topicId', '=', topicId) : isQuestionInChapter(chapterId)))
     .where('mode', 'in', getQuestionModes(session.mode))
     .where(isQuestionServable(session.studentId, now))
-    .where(isNewToSession(session.id))
+    .where('id', 'not in', selectAnsweredIds(session.id))
     // IDs are random, so this order mixes a chapter's topics.
     .orderBy('id')
     .execute();
@@ -79,7 +76,7 @@ async function findMistakeQuestionId(
     .where(eb =>
       questionId ? eb('questionId', '=', questionId) : eb('dueDate', '<=', toIndiaDate(now)),
     )
-    .where(isNewToSession(session.id))
+    .where('questionId', 'not in', selectAnsweredIds(session.id))
     .limit(1)
     .executeTakeFirst();
   return mistake?.questionId;
