@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { findSmallGroupIds, getAttemptSolutionsAt } from './release';
+import { getAttemptSolutionsAt } from './release';
 import { getDeadline, getSubmitOutcome, isSubmitTooLate } from './submit';
 
 const getTime = time => new Date(`2027-03-01T${time}Z`);
@@ -55,8 +55,4 @@ describe('getAttemptSolutionsAt', () => {
     const paper = { solutions, endAt: getTime('12:00') };
     expect(getAttemptSolutionsAt(paper, attempt)).toEqual(getTime(expected));
   });
-});
-
-test('a group is small with fewer than three questions', () => {
-  expect(findSmallGroupIds(['a', 'b', 'a', 'c', 'a', 'b'])).toEqual(new Set(['b', 'c']));
 });

@@ -1,5 +1,8 @@
-import { MIN_QUESTIONS_PER_FIGURE } from '../release';
+import { groupBy } from '../collections';
 import type { QuestionOutcome } from '../scoring';
+
+/** Until solutions are out, a figure about fewer questions would tell which answers were right. */
+const MIN_QUESTIONS_PER_FIGURE = 3;
 
 type Group = readonly { outcome: QuestionOutcome }[];
 
@@ -43,4 +46,15 @@ export function poolSmallGroups<Question extends Group[number]>(
     ...reportableGroups.filter(group => group !== addedGroup),
     [...(addedGroup ?? []), ...pool],
   ];
+}
+
+/** The topics of one attempt's `questions` that enter the topic figures only once solutions are out. */
+export function findDeferredTopicIds(
+  questions: readonly { topicId: string; outcome: QuestionOutcome }[],
+): Set<string> {
+  const totalAnswerCount = countAnswers(questions);
+  const deferredGroups = [...groupBy(questions, question => question.topicId)].filter(
+    ([, group]) => !isReportable(group, totalAnswerCount),
+  );
+  return new Set(deferredGroups.map(([topicId]) => topicId));
 }

@@ -1,6 +1,7 @@
 import { attemptRoutes } from '@ankpath/core/contract/attempts';
 import { correctionRoutes } from '@ankpath/core/contract/corrections';
 import { MINUTE_MS } from '@ankpath/core/rules/time';
+import { createTestSyllabus } from '@ankpath/dev/testing/questions';
 import { test } from '@ankpath/dev/testing/sittingFixtures';
 import { getStamp, publishTestPaper, releaseSolutions, sitTest } from '@ankpath/dev/testing/tests';
 import { expect } from 'vitest';
@@ -75,6 +76,16 @@ test('a topic with two questions waits for the solutions', async ({ server, coll
   expect(await listSettledOutcomes(server, college.student)).toEqual([]);
   server.clock.setTime(paper.solutionsAt);
   expect(await listSettledOutcomes(server, college.student)).toEqual(['correct', 'wrong']);
+});
+
+test('a topic with one answer waits for the solutions', async ({ server, college }) => {
+  const { topics } = (await createTestSyllabus(server)).physics.chapters[0];
+  const questions = topics.flatMap(topic => Array(3).fill({ topicId: topic.id }));
+  const paper = await publishTestPaper(server, college, { questions });
+  await sitTest(server, college.student, paper, [1, 1, 1, 0]);
+  expect(await listSettledOutcomes(server, college.student)).toEqual(['wrong', 'wrong', 'wrong']);
+  server.clock.setTime(paper.solutionsAt);
+  expect(await listSettledOutcomes(server, college.student)).toContain('correct');
 });
 
 test('the history follows each correction', async ({ server, college, paper, sitting }) => {

@@ -1,6 +1,10 @@
-import type { AnswerOutcome } from '@ankpath/core/rules/marking';
-import { findSmallGroupIds } from '@ankpath/core/rules/release';
-import { getMarksLost, markQuestion, type Responses } from '@ankpath/core/rules/scoring';
+import { findDeferredTopicIds } from '@ankpath/core/rules/analysis/pooling';
+import {
+  getMarksLost,
+  markQuestion,
+  type QuestionOutcome,
+  type Responses,
+} from '@ankpath/core/rules/scoring';
 import { sql } from 'kysely';
 import { lockAttempts } from '../attempts/lockAttempts';
 import { readResponses } from '../attempts/readAnswers';
@@ -12,24 +16,31 @@ import { getPaperKey, type PaperKey } from '../tests/paperKey';
 interface MarkedAnswer {
   attemptId: string;
   questionIndex: number;
-  outcome: AnswerOutcome | 'dropped';
+  outcome: QuestionOutcome;
   marksLost: number;
   timeSec: number;
+  /** Counts in the topic figures only once solutions are out. */
+  isDeferred: boolean;
 }
 
 function markResponses(key: PaperKey, attemptId: string, responses: Responses): MarkedAnswer[] {
-  return key.questions.map(question => {
+  const questions = key.questions.map(question => {
     const { value = null, timeSec = 0 } = responses[question.index] ?? {};
-    const outcome = markQuestion(value, question);
-    const marksLost = getMarksLost(outcome, key);
-    return { attemptId, questionIndex: question.index, outcome, marksLost, timeSec };
+    return { topicId: question.topicId, outcome: markQuestion(value, question), timeSec };
   });
+  const deferredTopicIds = findDeferredTopicIds(questions);
+  return questions.map(({ topicId, outcome, timeSec }, questionIndex) => ({
+    attemptId,
+    questionIndex,
+    outcome,
+    marksLost: getMarksLost(outcome, key),
+    timeSec,
+    isDeferred: deferredTopicIds.has(topicId),
+  }));
 }
 
 /** Inserts in paper order, which the row IDs then keep. Unchanged rows are not rewritten. */
 async function upsertHistory(db: Database, key: PaperKey, answers: MarkedAnswer[]): Promise<void> {
-  const countedQuestions = key.questions.filter(question => !question.dropped);
-  const smallTopicIds = [...findSmallGroupIds(countedQuestions.map(question => question.topicId))];
   const attemptIds = [...new Set(answers.map(answer => answer.attemptId))];
   await sql`
     with attempt as materialized (
@@ -45,13 +56,14 @@ async function upsertHistory(db: Database, key: PaperKey, answers: MarkedAnswer[
       question.difficulty, attempt.finished_at, attempt.solutions_at,
       case
         when answer.outcome = 'dropped' then null
-        when question.topic_id = ${anyUuid(smallTopicIds)} then attempt.solutions_at
+        when answer."isDeferred" then attempt.solutions_at
         else attempt.finished_at
       end,
       case when answer.outcome = 'dropped' then 'blank' else answer.outcome end,
       answer."marksLost", answer."timeSec"
     from json_to_recordset(${JSON.stringify(answers)}) as answer (
-      "attemptId" uuid, "questionIndex" smallint, outcome text, "marksLost" numeric, "timeSec" integer
+      "attemptId" uuid, "questionIndex" smallint, outcome text, "marksLost" numeric,
+      "timeSec" integer, "isDeferred" boolean
     )
     join attempt on attempt.id = answer."attemptId"
     join paper_questions question
