@@ -1,17 +1,39 @@
+import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from '../database/connection';
+import type { Tables } from '../database/schema';
+
+function selectActiveTestIds(
+  db: Database,
+  studentId: string,
+  now: Date,
+): SelectQueryBuilder<Tables, 'attempts', { testId: string }> {
+  return db
+    .selectFrom('attempts')
+    .select('attempts.testId')
+    .where('studentId', '=', studentId)
+    .where('status', '=', 'inProgress')
+    .where('deadline', '>', now);
+}
 
 export async function hasActiveAttempt(
   db: Database,
   studentId: string,
   now: Date,
 ): Promise<boolean> {
-  const attempt = await db
-    .selectFrom('attempts')
-    .select('id')
-    .where('studentId', '=', studentId)
-    .where('status', '=', 'inProgress')
-    .where('deadline', '>', now)
-    .limit(1)
-    .executeTakeFirst();
+  const attempt = await selectActiveTestIds(db, studentId, now).limit(1).executeTakeFirst();
   return attempt !== undefined;
+}
+
+/** The questions of the student's attempts in progress. No older test may show their keys. */
+export async function getActiveQuestionIds(
+  db: Database,
+  studentId: string,
+  now: Date,
+): Promise<Set<string>> {
+  const rows = await db
+    .selectFrom('testQuestions')
+    .select('questionId')
+    .where('testId', 'in', selectActiveTestIds(db, studentId, now))
+    .execute();
+  return new Set(rows.map(row => row.questionId));
 }

@@ -21,8 +21,12 @@ const CHALLENGE_COUNT = sql<number>`(
   select count(*) from challenges where group_id = challenge_groups.id
 )`.as('challengeCount');
 
+/** Leaves out a group whose challengers have all been erased. */
 function selectGroups({ db, clock }: ServerContext, actor: Actor): GroupQuery {
-  return db.selectFrom('challengeGroups').where(isGroupDecidableBy(actor, clock.now()));
+  return db
+    .selectFrom('challengeGroups')
+    .where(isGroupDecidableBy(actor, clock.now()))
+    .where(sql<boolean>`exists (select from challenges where group_id = challenge_groups.id)`);
 }
 
 async function fetchGroups(query: GroupQuery, pageQuery: PageQuery): Promise<List<ChallengeGroup>> {

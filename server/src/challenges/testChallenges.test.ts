@@ -1,10 +1,11 @@
 import { challengeRoutes, MAX_CHALLENGES_PER_DAY } from '@ankpath/core/contract/challenges';
 import { correctionRoutes } from '@ankpath/core/contract/corrections';
+import { deletionRoutes } from '@ankpath/core/contract/deletion';
 import { DAY_MS } from '@ankpath/core/rules/time';
 import { test } from '@ankpath/dev/testing/fixtures';
 import { createTestQuestion } from '@ankpath/dev/testing/questions';
 import { createChallengedTest, runTestToRelease } from '@ankpath/dev/testing/series';
-import { publishTestPaper, sitTest } from '@ankpath/dev/testing/tests';
+import { publishTestPaper, sitTest, startTestAttempt } from '@ankpath/dev/testing/tests';
 import { describe, expect } from 'vitest';
 
 const { raiseChallenge, decideGroup } = challengeRoutes;
@@ -135,6 +136,31 @@ describe('deciding', () => {
     expect(await listOwnChallenges(college.student)).toMatchObject([
       { status: 'rejected', decisionReason: 'Friction does no work here.' },
     ]);
+  });
+
+  test('a decision is hidden while the student sits a test that reuses the question', async ({
+    server,
+    college,
+  }) => {
+    const { group } = await createChallengedTest(server, college);
+    await college.teacher.call(decideGroup, buildDecision(group, 'rejected'));
+    const laterPaper = await publishTestPaper(server, college, { questionIds: [group.questionId] });
+
+    await startTestAttempt(college.student, laterPaper);
+    expect(await listOwnChallenges(college.student)).toEqual([]);
+    await sitTest(server, college.student, laterPaper, [0]);
+    expect(await listOwnChallenges(college.student)).toHaveLength(1);
+  });
+
+  test('a group whose only challenger was erased needs no decision', async ({
+    server,
+    college,
+  }) => {
+    await createChallengedTest(server, college);
+    const { id } = await college.student.call(deletionRoutes.createRequest);
+    await college.admin.call(deletionRoutes.approveRequest, { params: { id } });
+    expect(await listGroups(college.teacher)).toEqual([]);
+    expect(await college.teacher.call(challengeRoutes.countOpenGroups)).toEqual({ openCount: 0 });
   });
 
   test('a decision is final for staff and for the student', async ({ server, college }) => {

@@ -1,11 +1,28 @@
 import type { Result } from '@ankpath/core/contract/results';
 import type { Actor } from '@ankpath/core/rules/access';
-import { buildResultFigures } from '@ankpath/core/rules/analysis/result';
+import { buildResultFigures, type ReleasedData } from '@ankpath/core/rules/analysis/result';
+import { getActiveQuestionIds } from '../attempts/activeAttempt';
 import { getMarkedAttempt } from '../attempts/markedAttempt';
 import type { ServerContext } from '../context';
 import { getCohorts } from './cohorts';
 import { getRankGroups, loadNameLookup, toResultTest } from './names';
 import { getReleasedData } from './releasedData';
+
+/** Leaves out the corrections to questions of an attempt in progress, because they hold keys. */
+async function getVisibleData(
+  context: ServerContext,
+  student: Actor,
+  testId: string,
+): Promise<ReleasedData> {
+  const [released, activeQuestionIds] = await Promise.all([
+    getReleasedData(context, testId),
+    getActiveQuestionIds(context.db, student.id, context.clock.now()),
+  ]);
+  const corrections = released.corrections.filter(
+    ({ questionId }) => !activeQuestionIds.has(questionId),
+  );
+  return { ...released, corrections };
+}
 
 export async function getResult(
   context: ServerContext,
@@ -23,7 +40,7 @@ export async function getResult(
     loadNameLookup(db, key),
     getRankGroups(db, rankGroupIds),
     getCohorts(db, key.id, cohortIds),
-    areSolutionsOut ? getReleasedData(context, key.id) : null,
+    areSolutionsOut ? getVisibleData(context, student, key.id) : null,
   ]);
 
   const test = toResultTest(key);

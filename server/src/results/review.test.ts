@@ -1,3 +1,4 @@
+import { correctionRoutes } from '@ankpath/core/contract/corrections';
 import { resultRoutes } from '@ankpath/core/contract/results';
 import { toPlainText } from '@ankpath/core/rules/richText';
 import { test } from '@ankpath/dev/testing/fixtures';
@@ -80,6 +81,25 @@ describe('a question that is reused in a later test', () => {
 
     expect(await getReview(college.student, attempt)).toMatchObject(expected);
     expect(await getSolutions(college.student, paper)).toMatchObject(expected);
+  });
+
+  test('has no corrected key in Result while the student sits that test', async ({
+    server,
+    college,
+  }) => {
+    const { paper, attempt } = await startLaterTest(server, college);
+    for (const questionId of paper.questionIds) {
+      await college.teacher.call(correctionRoutes.createCorrection, {
+        params: { id: paper.id },
+        input: { questionId, accepted: [2], reason: 'The answer is C.' },
+      });
+    }
+
+    const result = await college.student.call(resultRoutes.getResult, {
+      params: { id: attempt.id },
+    });
+
+    expect(result.analysis.corrections).toMatchObject([{ questionId: paper.questionIds[1] }]);
   });
 
   test('has its feedback again after the submit', async ({ server, college }) => {

@@ -6,6 +6,7 @@ import { classifyQuestions } from '@ankpath/core/rules/analysis/losses';
 import type { AnalysedQuestion } from '@ankpath/core/rules/analysis/questions';
 import { getReplacedChoice } from '@ankpath/core/rules/analysis/timeline';
 import { getMarks, markQuestion } from '@ankpath/core/rules/scoring';
+import { getActiveQuestionIds } from '../attempts/activeAttempt';
 import { getMarkedAttempt } from '../attempts/markedAttempt';
 import type { ServerContext } from '../context';
 import { getBriefing } from '../tests/listTests';
@@ -58,22 +59,6 @@ async function getPaperFeedback(
   return { comparedCount: released.stats?.attemptCount ?? 0, questions: questionFeedback };
 }
 
-/** The questions of the tests that the student is sitting now. An older paper may hold them too. */
-async function getActiveQuestionIds(
-  { db, clock }: ServerContext,
-  student: Actor,
-): Promise<Set<string>> {
-  const rows = await db
-    .selectFrom('attempts')
-    .innerJoin('testQuestions', 'testQuestions.testId', 'attempts.testId')
-    .select('questionId')
-    .where('studentId', '=', student.id)
-    .where('status', '=', 'inProgress')
-    .where('deadline', '>', clock.now())
-    .execute();
-  return new Set(rows.map(row => row.questionId));
-}
-
 function buildEmptyReview({ key, solutionsAt, areSolutionsOut }: AnswerSheet): Review {
   const { id: testId, title, durationMin, correctMarks, wrongMarks, sections } = key;
   const header = { testId, title, durationMin, correctMarks, wrongMarks, sections };
@@ -86,7 +71,7 @@ async function buildReview(
   sheet: AnswerSheet,
 ): Promise<Review> {
   const [activeQuestionIds, contents, paperFeedback] = await Promise.all([
-    getActiveQuestionIds(context, student),
+    getActiveQuestionIds(context.db, student.id, context.clock.now()),
     getCachedContents(context.db, sheet.key.id),
     sheet.areSolutionsOut ? getPaperFeedback(context, sheet) : null,
   ]);
