@@ -10,8 +10,10 @@ import {
   publishTestPaper,
   startTestAttempt,
 } from '@ankpath/dev/testing/tests';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
+import { lockStudent } from '../practice/lockStudent';
 import { hasActiveAttempt } from './activeAttempt';
+import { startAttempt } from './startAttempt';
 
 function getStartError(student, paper) {
   return student.callExpectingError(attemptRoutes.startAttempt, { input: { testId: paper.id } });
@@ -117,4 +119,33 @@ test("no student's reply holds a key, a solution or a correction", async ({ serv
 test('an attempt in progress shows no score', async ({ sitting }) => {
   await sitting.saveAnswers([0]);
   expect(await sitting.getAttempt()).toMatchObject({ status: 'inProgress', score: null });
+});
+
+test('concurrent starts lock students in ID order, as batch assignments do', async ({
+  server,
+  college,
+  paper,
+}) => {
+  const { context } = server;
+  const students = [college.student, await college.addStudent()];
+  const [first, second] = students.sort((left, right) => left.id.localeCompare(right.id));
+  async function countBlockedQueries() {
+    const { rowCount } = await context.pool.query(`
+      select from pg_stat_activity
+      where datname = current_database() and wait_event_type = 'Lock'`);
+    return rowCount;
+  }
+
+  const starts = await context.db.transaction().execute(async db => {
+    await lockStudent(db, first.id);
+    const blockedStarts = [second, first].map(student => startAttempt(context, student, paper.id));
+    await vi.waitUntil(countBlockedQueries, { timeout: 30_000 });
+    await lockStudent(db, second.id);
+    return blockedStarts;
+  });
+
+  expect(await Promise.all(starts)).toMatchObject([
+    { status: 'inProgress' },
+    { status: 'inProgress' },
+  ]);
 });

@@ -58,10 +58,14 @@ const insertAttempt = defineBatchedOperation<NewAttempt, boolean>({
   maxBatchSize: 250,
   maxQueueLength: 5_000,
   async runBatch({ pool }, newAttempts) {
+    // Every writer locks users in ID order, so none can deadlock with another.
+    const sortedAttempts = newAttempts.toSorted((left, right) =>
+      left.studentId < right.studentId ? -1 : 1,
+    );
     const { rows } = await pool.query<{ id: string }>({
       name: 'insert-attempts',
       text: INSERT_ATTEMPTS,
-      values: [JSON.stringify(newAttempts)],
+      values: [JSON.stringify(sortedAttempts)],
     });
     const insertedIds = new Set(rows.map(row => row.id));
     return newAttempts.map(attempt => insertedIds.has(attempt.id));
