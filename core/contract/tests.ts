@@ -59,6 +59,8 @@ export interface TestSummary extends TestSettings {
   /** Empty for a draft. */
   sections: Section[];
   series: { id: string; name: string; stream: Stream } | null;
+  batchIds: string[];
+  /** In the order of `batchIds`. */
   batchNames: string[];
   /** The calling student's attempt. A closed test without one was missed. Null for staff. */
   attempt: AttemptSummary | null;
@@ -68,8 +70,6 @@ export interface TestSummary extends TestSettings {
 export interface Test extends TestSummary {
   authorId: string;
   seriesId: string | null;
-  /** In the order of `batchNames`. */
-  batchIds: string[];
   /** Empty unless `canReadPaper`. */
   questionIds: string[];
   /** The caller may edit, publish, correct and delete it, as far as its status allows. */

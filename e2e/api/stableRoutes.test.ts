@@ -107,7 +107,7 @@ async function buildPaper(server, { teacher, subjects, batchIds }) {
 async function submitPaper(server, campus) {
   const { teacher, student } = campus;
   const paper = await teacher.fetchJson('POST', '/tests', await buildPaper(server, campus));
-  await teacher.fetchJson('POST', `/tests/${paper.id}/publish`, {});
+  await teacher.fetchJson('POST', `/tests/${paper.id}/publish`);
   const { id } = await student.fetchJson('POST', '/attempts', { testId: paper.id });
   const [single, multi, numeric] = paper.questionIds;
   const buildAnswer = value => ({ value, timeSec: 20, marked: false, at: getStamp(server) });
@@ -154,10 +154,10 @@ test('a draft is replaced, published and listed', async ({ server, campus }) => 
   const fields = await buildPaper(server, campus);
   const draft = await teacher.fetchJson('POST', '/tests', fields);
   await teacher.fetchJson('PUT', `/tests/${draft.id}`, { ...fields, title: 'Mock 1' });
-  await teacher.fetchJson('POST', `/tests/${draft.id}/publish`, {});
+  await teacher.fetchJson('POST', `/tests/${draft.id}/publish`);
 
   expect(draft).toMatchObject({ ...fields, id: ANY_ID, status: 'draft' });
-  const { questionIds, batchIds, ...listedFields } = fields;
+  const { questionIds, ...listedFields } = fields;
   expect(await student.fetchJson('GET', '/tests')).toMatchObject({
     items: [{ ...listedFields, id: draft.id, title: 'Mock 1', status: 'published' }],
     next: null,
@@ -247,7 +247,7 @@ test('a file of people is previewed and applied', async ({ server, campus }) => 
     'College ID,Name,Role,Stream,Campus,Batches',
     `00123,Kiran Rao,Student,NEET,${campus.name},A`,
   ]);
-  await admin.fetchJson('POST', `/imports/${preview.id}/apply`, {});
+  await admin.fetchJson('POST', `/imports/${preview.id}/apply`);
   await server.runDueJobs();
 
   const row = { collegeId: '00123', name: 'Kiran Rao', role: 'student', stream: 'NEET', batchIds };
@@ -303,8 +303,8 @@ test.for([
   ['approve', 'done'],
   ['deny', 'denied'],
 ])('%s makes a deletion request %s', async ([action, status], { campus: { admin, student } }) => {
-  const request = await student.fetchJson('POST', '/deletion-requests', {});
+  const request = await student.fetchJson('POST', '/deletion-requests');
   expect(request).toMatchObject({ userId: student.user.id, status: 'pending', at: ANY_TIME });
   const path = `/deletion-requests/${request.id}/${action}`;
-  expect(await admin.fetchJson('POST', path, {})).toMatchObject({ id: request.id, status });
+  expect(await admin.fetchJson('POST', path)).toMatchObject({ id: request.id, status });
 });

@@ -8,6 +8,7 @@ import type { ServerContext } from './context';
 import { serveBrowserApp } from './http/browserApp';
 import { sendErrorReply } from './http/errorHandler';
 import { NotFoundError } from './http/errors';
+import { registerJsonParser } from './http/jsonBody';
 import { API_SECURITY_HEADERS, registerLoadShedding, registerRateLimit } from './http/protection';
 import { createRouter } from './http/router';
 import { addAllRoutes } from './routes';
@@ -36,13 +37,11 @@ export async function createApp(context: ServerContext, options: AppOptions = {}
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BODY_BYTES,
-    // The default refuses the whole body, so one such key would block a save's other answers.
-    onProtoPoisoning: 'remove',
-    onConstructorPoisoning: 'remove',
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: options.trustedProxies,
     https: options.tls ?? null,
   });
+  registerJsonParser(http);
   http.setErrorHandler(sendErrorReply);
   http.setNotFoundHandler(() => {
     throw new NotFoundError('address');

@@ -43,6 +43,10 @@ test('malformed JSON gets 400', async ({ server }) => {
   expect((await postLogin(server, '{"collegeId":')).status).toBe(400);
 });
 
+test('an empty body with the JSON content type counts as no input', async ({ server }) => {
+  expect(await (await postLogin(server, '')).json()).toMatchObject({ code: 'login_failed' });
+});
+
 test('a body over 1 MB gets 413', async ({ server }) => {
   const body = JSON.stringify({ password: 'x'.repeat(1024 * 1024) });
   expect((await postLogin(server, body)).status).toBe(413);

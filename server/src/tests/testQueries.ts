@@ -63,6 +63,7 @@ export function toTestSummary(
     maxScore: multiplyMarks(row.correctMarks, row.questionCount),
     sections: row.sections,
     series: row.series,
+    batchIds: row.batches.map(batch => batch.id),
     batchNames: row.batches.map(batch => batch.name),
     attempt,
   };
@@ -93,7 +94,6 @@ export async function getTest(
     ...toTestSummary(row, null, now),
     authorId: row.authorId,
     seriesId: row.seriesId,
-    batchIds: row.batches.map(batch => batch.id),
     questionIds: isPaperReadable ? await getQuestionIds(db, testId) : [],
     canManage: canManageTest(actor, row),
     canReadPaper: isPaperReadable,
