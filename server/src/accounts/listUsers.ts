@@ -9,6 +9,8 @@ import { toContainsPattern } from '../database/search';
 import { NotFoundError } from '../http/errors';
 import { getUser, selectUsers, toUser } from './userQueries';
 
+const TRIGRAM_LENGTH = 3;
+
 export async function getManagedUser(db: Database, actor: Actor, userId: string): Promise<User> {
   const user = await getUser(db, userId);
   if (!canManageCampus(actor, user.campusId)) {
@@ -30,8 +32,15 @@ export async function listUsers(
     const memberIds = db.selectFrom('batchMembers').select('userId').where('batchId', '=', batchId);
     query = query.where('users.id', 'in', memberIds);
   }
-  for (const word of new Set(search.match(/\S+/g))) {
+  const words = [...new Set(search.match(/\S+/g))];
+  for (const word of words) {
     query = query.where('searchText', 'like', sql<string>`lower(${toContainsPattern(word)})`);
+  }
+  const indexableWord = words.find(word => word.length >= TRIGRAM_LENGTH);
+  if (indexableWord) {
+    // Earlier matches come first. This also makes the planner use the trigram index, where it
+    // would otherwise walk the order index until it reached the first match.
+    query = query.orderBy(sql`strpos(search_text, lower(${indexableWord}))`);
   }
   // searchText ends with the unique college ID, so this order is total.
   const sortedQuery = query.orderBy('searchText', order => order.collate('C'));

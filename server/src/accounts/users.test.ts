@@ -40,6 +40,14 @@ describe('user list', () => {
     expect(await listNames(college.admin, { search })).toEqual(expected);
   });
 
+  test('puts names that start with the search first', async ({ college }) => {
+    await college.addStudent({ name: 'Shalini Rao' });
+    expect(await listNames(college.admin, { search: 'sha' })).toEqual([
+      'Shalini Rao',
+      'Asha Patil',
+    ]);
+  });
+
   test('searches by college ID', async ({ college }) => {
     const search = college.teacher.collegeId;
     expect(await listNames(college.headOffice, { search })).toEqual(['Ravi Kulkarni']);
