@@ -4,7 +4,7 @@ import type { QuestionInput } from './questions';
 import { ADMINS, declareReply, defineRoute, STAFF, type FileReply } from './route';
 import type { UserFields } from './users';
 
-export const IMPORT_KINDS = ['users', 'questions'] as const;
+const IMPORT_KINDS = ['users', 'questions'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 
 export const MAX_IMPORT_MEGABYTES = 10;

@@ -17,7 +17,7 @@ export const SETUP_MODES = ['standard', 'ncert', 'speed', 'mhtcet', 'foundation'
 export type SetupMode = (typeof SETUP_MODES)[number];
 
 /** `mixed` serves questions of every mode. `mistakes` serves the student's due mistakes. */
-export const PRACTICE_MODES = [...SETUP_MODES, 'mixed', 'mistakes'] as const;
+const PRACTICE_MODES = [...SETUP_MODES, 'mixed', 'mistakes'] as const;
 export type PracticeMode = (typeof PRACTICE_MODES)[number];
 
 /** Counting stops here, so this value means "at least this many". */

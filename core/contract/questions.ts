@@ -23,11 +23,12 @@ export const DIFFICULTIES = [1, 2, 3, 4, 5] as const;
 
 export const MIN_OPTION_COUNT = 2;
 export const MAX_OPTION_COUNT = 6;
-export const MAX_STEM_LENGTH = 10_000;
-export const MAX_OPTION_LENGTH = 2_000;
-export const MAX_SOLUTION_LENGTH = 20_000;
+const MAX_STEM_LENGTH = 10_000;
+const MAX_OPTION_LENGTH = 2_000;
+const MAX_SOLUTION_LENGTH = 20_000;
 const MAX_RANGE_COUNT = 10;
 const MAX_DECIMAL_LENGTH = 30;
+export const DECIMAL_PATTERN = /^-?(\d+\.?\d*|\.\d+)$/;
 
 /** A student's entry: an option index (single), indexes (multi), typed text (numeric) or none. */
 export type AnswerValue = number | number[] | string | null;
@@ -140,7 +141,7 @@ export const difficultySchema = Joi.number().integer().min(MIN_DIFFICULTY).max(M
 const decimalSchema = Joi.string()
   .trim()
   .max(MAX_DECIMAL_LENGTH)
-  .pattern(/^-?(\d+\.?\d*|\.\d+)$/)
+  .pattern(DECIMAL_PATTERN)
   .required();
 
 const rangeSchema = Joi.object<NumericRange>({ min: decimalSchema, max: decimalSchema }).custom(

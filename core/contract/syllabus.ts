@@ -4,7 +4,7 @@ import type { RichDocument, WithGlyphs } from './richText';
 import { ADMINS, ALL_ROLES, declareReply, defineRoute, STAFF } from './route';
 
 export const CLASS_LEVELS = [9, 10, 11, 12] as const;
-export const MAX_REMEDY_LENGTH = 2_000;
+const MAX_REMEDY_LENGTH = 2_000;
 
 export interface Topic {
   id: string;

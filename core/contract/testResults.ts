@@ -43,13 +43,15 @@ export interface SuspectKey {
   topScorerCount: number;
 }
 
+export type NameScope = 'all' | 'campus' | 'batches';
+
 export interface TestResults {
   test: ResultTest & { startAt: Timestamp; solutionsAt: Timestamp; maxScore: number };
   rankStatus: RankStatus;
   canReadPaper: boolean;
   canCorrectKey: boolean;
   /** Whose names the caller's student lists and export hold. */
-  nameScope: 'all' | 'campus' | 'batches';
+  nameScope: NameScope;
   /** The values that `groupId` may take. */
   filterGroups: RankGroup[];
   /** The campuses of a nationwide test, or the batches of a college test. Never filtered. */

@@ -95,7 +95,7 @@ export interface TestPreview extends Paper {
  * `upcoming` is both, without another stream's series. `completed` is finished and missed tests,
  * latest first.
  */
-export const STUDENT_TEST_VIEWS = ['college', 'national', 'upcoming', 'completed'] as const;
+const STUDENT_TEST_VIEWS = ['college', 'national', 'upcoming', 'completed'] as const;
 export type StudentTestView = (typeof STUDENT_TEST_VIEWS)[number];
 
 export interface TestFilters {

@@ -81,11 +81,3 @@ export function mergeAnswer(stored: Answer | undefined, incoming: Answer): Answe
     ...(firstChoice && { firstChoice }),
   };
 }
-
-export function mergeAnswers(stored: Answers, incoming: Answers): Answers {
-  const merged = { ...stored };
-  for (const [questionId, answer] of Object.entries(incoming)) {
-    merged[questionId] = mergeAnswer(stored[questionId], answer);
-  }
-  return merged;
-}

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { MAX_NUMERIC_ENTRY_LENGTH } from '../contract/attempts';
 import {
+  DECIMAL_PATTERN,
   isNumericKey,
   type AnswerKey,
   type AnswerValue,
@@ -15,7 +16,6 @@ export interface QuestionShape {
   optionCount: number;
 }
 
-const DECIMAL_PATTERN = /^-?(\d+\.?\d*|\.\d+)$/;
 /** NUL and surrogates. No keypad types them, and PostgreSQL refuses NUL and lone surrogates. */
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/;
 

@@ -10,8 +10,8 @@ import {
 } from '../contract/questions';
 import { markAnswer, type AnswerOutcome } from './marking';
 
-export const CORRECT_STREAK_TO_RAISE = 3;
-export const WRONG_STREAK_TO_LOWER = 2;
+const CORRECT_STREAK_TO_RAISE = 3;
+const WRONG_STREAK_TO_LOWER = 2;
 export const DRILL_QUESTION_COUNT = 10;
 
 /** A longer time means that the phone was put down, and is recorded as this. */

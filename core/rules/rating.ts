@@ -4,7 +4,7 @@ import { addDays } from './time';
 import { computeMastery } from './topics';
 
 export const RATING_TEST_COUNT = 5;
-export const RATING_PLAN_DAYS = 14;
+const RATING_PLAN_DAYS = 14;
 
 /** How far back the charts of rating and accuracy reach. */
 export const HISTORY_DAYS = 90;

@@ -64,6 +64,12 @@ export function getMarksLost(outcome: QuestionOutcome, marking: Marking): number
   return subtractMarks(marking.correctMarks, getMarks(outcome, marking));
 }
 
+/** The percentage of answers that are correct, or null if there is no answer. */
+export function computeAccuracyPercent(correctCount: number, wrongCount: number): number | null {
+  const answerCount = correctCount + wrongCount;
+  return answerCount === 0 ? null : (100 * correctCount) / answerCount;
+}
+
 const COUNT_FIELDS = {
   correct: 'correctCount',
   wrong: 'wrongCount',

@@ -1,3 +1,4 @@
+import type { NameScope } from '../contract/testResults';
 import type { TestInput, TestScope, TestStatus } from '../contract/tests';
 import { canManageCampus, type Actor } from './access';
 import { getTestSolutionsAt } from './release';
@@ -66,6 +67,14 @@ export function canReadPaper(actor: Actor, test: TestOwnership & TestTiming, now
     return true;
   }
   return test.publishedAt !== null && now >= getTestSolutionsAt(test);
+}
+
+/** The students whom a member of staff may see by name in the results of the test. */
+export function getNameScope(actor: Actor, test: TestOwnership): NameScope {
+  if (actor.headOffice || (test.scope === 'national' && canManageTest(actor, test))) {
+    return 'all';
+  }
+  return actor.role === 'admin' ? 'campus' : 'batches';
 }
 
 /** Whether a member of staff who can see an attempt may accept or decline its held answers. */

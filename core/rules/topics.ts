@@ -2,11 +2,11 @@ import type { AnswerCounts, Clearance, TopicFigures } from '../contract/stats';
 import type { AnswerOutcome } from './marking';
 import { addDays, getIndiaDayStart, toIndiaDate } from './time';
 
-export const DANGER_MIN_ATTEMPTS = 5;
-export const DANGER_WINDOW_DAYS = 60;
+const DANGER_MIN_ATTEMPTS = 5;
+const DANGER_WINDOW_DAYS = 60;
 export const LAST_RESULT_COUNT = 20;
 export const CLEARING_PERCENT = 75;
-export const WEAK_BELOW_PERCENT = 50;
+const WEAK_BELOW_PERCENT = 50;
 
 export type MasteryBand = 'untouched' | 'weak' | 'fair' | 'strong';
 
@@ -74,6 +74,11 @@ export function sortByLoss<Topic extends TopicFigures>(topics: readonly Topic[])
     (first, second) =>
       second.marksLost - first.marksLost || second.recentWrongCount - first.recentWrongCount,
   );
+}
+
+/** Costliest first. */
+export function listDangerTopics<Topic extends TopicFigures>(topics: readonly Topic[]): Topic[] {
+  return sortByLoss(topics.filter(isInDanger));
 }
 
 /** How many consecutive correct answers would bring `lastResults` to the clearing percentage. */

@@ -3,7 +3,13 @@ import type { AnswerKey, QuestionType } from '../../contract/questions';
 import type { ScoreSummary } from '../../contract/results';
 import { isAnswered } from '../marking';
 import { multiplyMarks, sumMarks } from '../marks';
-import { getMarksLost, scorePaper, type QuestionOutcome, type ScoringQuestion } from '../scoring';
+import {
+  computeAccuracyPercent,
+  getMarksLost,
+  scorePaper,
+  type QuestionOutcome,
+  type ScoringQuestion,
+} from '../scoring';
 
 /** A question of a paper with one student's answer. It holds the key: never send it as it is. */
 export interface AnalysedQuestion extends ScoringQuestion {
@@ -44,11 +50,10 @@ export function summarizeQuestions(
 ): ScoreSummary {
   const responses = questions.map(question => question.answer ?? undefined);
   const { subjects, ...totals } = scorePaper({ correctMarks, wrongMarks, questions }, responses);
-  const answeredCount = totals.correctCount + totals.wrongCount;
   return {
     ...totals,
     questionCount: questions.length,
     maxScore: multiplyMarks(correctMarks, questions.length),
-    accuracy: answeredCount === 0 ? null : (100 * totals.correctCount) / answeredCount,
+    accuracy: computeAccuracyPercent(totals.correctCount, totals.wrongCount),
   };
 }

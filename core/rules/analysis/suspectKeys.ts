@@ -4,7 +4,7 @@ import { markQuestion } from '../scoring';
 
 const MIN_AGREEING_COUNT = 2;
 
-interface AnswerCount {
+export interface AnswerCount {
   value: AnswerValue;
   count: number;
 }

@@ -1,7 +1,6 @@
 import type { Answer } from '@ankpath/core/contract/attempts';
 import type { Actor } from '@ankpath/core/rules/access';
 import {
-  getMarks,
   markQuestion,
   scorePaper,
   type PaperScore,
@@ -16,7 +15,6 @@ export interface MarkedQuestion extends KeyedQuestion {
   /** Null if the question was never opened. */
   answer: Answer | null;
   outcome: QuestionOutcome;
-  marks: number;
 }
 
 /** It always holds keys and outcomes. Send none per question unless `areSolutionsOut`. */
@@ -40,7 +38,7 @@ export async function getMarkedAttempt(
   const questions = key.questions.map((question): MarkedQuestion => {
     const answer = responses[question.index] ?? null;
     const outcome = markQuestion(answer?.value ?? null, question);
-    return { ...question, answer, outcome, marks: getMarks(outcome, key) };
+    return { ...question, answer, outcome };
   });
   return { ...ownAttempt, totals: scorePaper(key, responses), questions };
 }

@@ -5,6 +5,7 @@ import {
 } from '@ankpath/core/contract/challenges';
 import type { Actor } from '@ankpath/core/rules/access';
 import { getIndiaDayStart, toIndiaDate } from '@ankpath/core/rules/time';
+import { lockStudent } from '../accounts/lockStudent';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { ConflictError, NotFoundError } from '../http/errors';
@@ -97,13 +98,7 @@ export async function raiseChallenge(
   }
   const now = context.clock.now();
   return context.db.transaction().execute(async db => {
-    // The lock serialises the student's challenges, and orders them against an erasure.
-    await db
-      .selectFrom('users')
-      .select('id')
-      .where(eb => eb.and({ id: student.id, active: true }))
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow(() => new NotFoundError('user'));
+    await lockStudent(db, student.id);
     const groupId = await resolveGroupId(db, student, { questionId, testId: testId ?? null }, now);
     const { id, createdAt } = await db
       .insertInto('challenges')

@@ -8,9 +8,9 @@ import {
   type ChapterOutline,
 } from '@ankpath/core/rules/plans';
 import { addDays, toIndiaDate } from '@ankpath/core/rules/time';
+import { lockStudent } from '../accounts/lockStudent';
 import type { ServerContext } from '../context';
 import { InvalidInputError } from '../http/errors';
-import { lockStudent } from '../practice/lockStudent';
 import { getTopicStats } from '../stats/topicStats';
 import { askModel } from './askModel';
 import { buildPlanRequest, parsePlanReply } from './planPrompt';

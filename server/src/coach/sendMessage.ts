@@ -6,9 +6,9 @@ import {
 import type { WithGlyphs } from '@ankpath/core/contract/richText';
 import type { Actor } from '@ankpath/core/rules/access';
 import { SECOND_MS } from '@ankpath/core/rules/time';
+import { lockStudent } from '../accounts/lockStudent';
 import type { ServerContext } from '../context';
 import { ConflictError, HttpError } from '../http/errors';
-import { lockStudent } from '../practice/lockStudent';
 import { attachGlyphs } from '../typesetting/glyphs';
 import { typesetTextLeniently } from '../typesetting/typesetText';
 import { askModel, ModelUnavailableError } from './askModel';

@@ -11,7 +11,7 @@ import { enqueueJob, getJobKey, type JobPayload } from './job';
 const POLL_INTERVAL_MS = 1000;
 const JOB_CONCURRENCY = 3;
 /** One lock connection per running job, one for LISTEN and one for the queue's own queries. */
-export const WORKER_POOL_SIZE = JOB_CONCURRENCY + 2;
+const WORKER_POOL_SIZE = JOB_CONCURRENCY + 2;
 
 export interface Worker {
   /** Resolves once the running jobs have finished. */

@@ -5,7 +5,7 @@ import type { Candidate } from '@ankpath/core/rules/paperFill';
 import { sql, type RawBuilder } from 'kysely';
 import type { ServerContext } from '../context';
 import { isQuestionReadableBy } from '../questions/visibility';
-import { getReleaseCutoff } from '../tests/audience';
+import { isTestUnreleased } from '../tests/audience';
 
 export interface CandidateRow extends Candidate {
   mode: QuestionMode;
@@ -33,7 +33,7 @@ export function selectCandidates(
         from test_questions join tests on tests.id = test_questions.test_id
         where tests.id is distinct from ${testId ?? null}
           and (${actor.headOffice} or tests.scope = 'college' or tests.author_id = ${actor.id}
-            or (tests.published_at is not null and tests.end_at <= ${getReleaseCutoff(now)}))
+            or not ${isTestUnreleased(now)})
         group by question_id
       ) uses on uses.question_id = questions.id
     where ${isQuestionReadableBy(actor, now)}

@@ -1,11 +1,11 @@
 import { groupBy } from '@ankpath/core/rules/collections';
 import { scheduleMistake } from '@ankpath/core/rules/mistakes';
 import { sql } from 'kysely';
+import { lockStudent } from '../accounts/lockStudent';
 import type { Clock, ServerContext } from '../context';
 import { anyUuid } from '../database/arrays';
 import type { Database } from '../database/connection';
 import { settleStudentAttempts } from '../scoring/settle';
-import { lockStudent } from './lockStudent';
 
 /** Rebuilds these questions' rows in `mistakes`. The transaction `db` holds the student's lock. */
 export async function rescheduleMistakes(

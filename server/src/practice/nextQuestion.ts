@@ -1,12 +1,12 @@
 import type { NextQuestion } from '@ankpath/core/contract/practice';
 import type { WithGlyphs } from '@ankpath/core/contract/richText';
 import type { Actor } from '@ankpath/core/rules/access';
+import { lockStudent } from '../accounts/lockStudent';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { readTopicStat } from '../stats/topicStats';
 import { attachGlyphs } from '../typesetting/glyphs';
 import { findNextQuestionId } from './candidates';
-import { lockStudent } from './lockStudent';
 import { findServableQuestion, type ServableQuestion } from './servableQuestion';
 import { getOwnSession } from './sessions';
 import type { PracticeSessionRow } from './tables';

@@ -1,11 +1,11 @@
 import type { PracticeSession, PracticeSessionInput } from '@ankpath/core/contract/practice';
 import type { Actor } from '@ankpath/core/rules/access';
 import { getExamPaceSec, INITIAL_LEVEL_STATE } from '@ankpath/core/rules/practice';
+import { lockStudent } from '../accounts/lockStudent';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { InvalidInputError, NotFoundError } from '../http/errors';
 import { settleMistakes } from './mistakeSchedule';
-import { lockStudent } from './lockStudent';
 import type { PracticeSessionRow } from './tables';
 
 /** Also checks that the chapter exists and holds the topic. */

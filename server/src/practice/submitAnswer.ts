@@ -13,12 +13,12 @@ import {
   toAnswerOutcome,
 } from '@ankpath/core/rules/practice';
 import { isInDanger } from '@ankpath/core/rules/topics';
+import { lockStudent } from '../accounts/lockStudent';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { ConflictError, InvalidInputError } from '../http/errors';
 import { readTopicStat } from '../stats/topicStats';
 import { attachGlyphs } from '../typesetting/glyphs';
-import { lockStudent } from './lockStudent';
 import { rescheduleMistakes } from './mistakeSchedule';
 import { findServableQuestion, type ServableQuestion } from './servableQuestion';
 import { getOwnSession } from './sessions';

@@ -10,6 +10,7 @@ import type { Actor } from '@ankpath/core/rules/access';
 import { createExcerpt } from '@ankpath/core/rules/richText';
 import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
 import type { ServerContext } from '../context';
+import { anyUuid } from '../database/arrays';
 import type { Database } from '../database/connection';
 import { fetchPage } from '../database/paging';
 import type { Tables } from '../database/schema';
@@ -84,7 +85,7 @@ export async function getQuestionSummaries(
   const contents = await db
     .selectFrom('questionContents')
     .select(['questionId', 'stemDocument'])
-    .where(content => content('questionId', '=', content.fn.any(content.val(ids))))
+    .where('questionId', '=', anyUuid(ids))
     .execute();
   const stemsById = new Map(contents.map(row => [row.questionId, row.stemDocument]));
   return questions.map(question => ({

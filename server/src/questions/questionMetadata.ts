@@ -1,5 +1,6 @@
 import type { QuestionMetadata } from '@ankpath/core/contract/questions';
 import type { Actor } from '@ankpath/core/rules/access';
+import { anyUuid } from '../database/arrays';
 import type { Database } from '../database/connection';
 import { canEditQuestion } from './visibility';
 
@@ -33,7 +34,7 @@ export async function getQuestionMetadata(
       'createdAt',
       'editedAt',
     ])
-    .where(eb => eb('questions.id', '=', eb.fn.any(eb.val(ids))))
+    .where('questions.id', '=', anyUuid(ids))
     .orderBy(eb => eb.fn('array_position', [eb.val(ids), 'questions.id']))
     .execute();
   return rows.map(({ campusId, editedAt, createdAt, ...row }) => ({

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { splitIntoChunks } from '@ankpath/core/rules/collections';
 import type { Insertable } from 'kysely';
 import type { Database } from '../database/connection';
 import { computeFingerprint, type PreparedQuestion } from './prepareQuestion';
@@ -41,8 +42,7 @@ export async function insertQuestions(
   questions: PreparedQuestion[],
 ): Promise<string[]> {
   const rows = questions.map(question => ({ id: randomUUID(), question }));
-  for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
-    const batch = rows.slice(offset, offset + INSERT_BATCH_SIZE);
+  for (const batch of splitIntoChunks(rows, INSERT_BATCH_SIZE)) {
     await db
       .insertInto('questions')
       .values(

@@ -1,6 +1,6 @@
 import { canManageCampus, type Actor } from '@ankpath/core/rules/access';
 import { sql, type RawBuilder } from 'kysely';
-import { getReleaseCutoff } from '../tests/audience';
+import { isTestUnreleased } from '../tests/audience';
 
 /** A condition on `questions`: this member of staff may read the question, with its key. */
 export function isQuestionReadableBy(actor: Actor, now: Date): RawBuilder<boolean> {
@@ -11,7 +11,7 @@ export function isQuestionReadableBy(actor: Actor, now: Date): RawBuilder<boolea
     select test_questions.question_id
     from tests join test_questions on test_questions.test_id = tests.id
     where tests.scope = 'national'
-      and (tests.published_at is null or tests.end_at > ${getReleaseCutoff(now)})`;
+      and ${isTestUnreleased(now)}`;
   // "is true" turns the null of a starter question's author and campus into false.
   return sql`((
     questions.open_for_practice

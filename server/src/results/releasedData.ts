@@ -3,14 +3,11 @@ import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { getCorrections } from '../scoring/corrections';
 import { getQuestionStats } from '../scoring/questionStats';
+import { readRevisions } from '../scoring/refreshQuestionStats';
 
 /** Call it after `getQuestionStats`, which refreshes the statistics of a small cohort itself. */
 export async function isRecountDue(db: Database, testId: string): Promise<boolean> {
-  const { revision, statsRevision } = await db
-    .selectFrom('scoreRevisions')
-    .select(['revision', 'statsRevision'])
-    .where('testId', '=', testId)
-    .executeTakeFirstOrThrow();
+  const { revision, statsRevision } = await readRevisions(db, testId);
   return statsRevision < revision;
 }
 

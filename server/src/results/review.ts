@@ -10,13 +10,14 @@ import { getActiveQuestionIds } from '../attempts/activeAttempt';
 import { getMarkedAttempt } from '../attempts/markedAttempt';
 import type { ServerContext } from '../context';
 import { getBriefing } from '../tests/listTests';
+import { getPaperHeader } from '../tests/paperContent';
 import { getPaperKey, type PaperKey } from '../tests/paperKey';
 import { attachGlyphs } from '../typesetting/glyphs';
 import { getCachedContents } from './cachedContents';
 import { loadNameLookup } from './names';
 import { getReleasedData } from './releasedData';
 
-interface AnswerSheet {
+interface ReviewInput {
   key: PaperKey;
   questions: AnalysedQuestion[];
   solutionsAt: Timestamp;
@@ -31,7 +32,7 @@ interface PaperFeedback {
 
 async function getPaperFeedback(
   context: ServerContext,
-  { key, questions }: AnswerSheet,
+  { key, questions }: ReviewInput,
 ): Promise<PaperFeedback> {
   const [released, getName] = await Promise.all([
     getReleasedData(context, key.id),
@@ -59,31 +60,30 @@ async function getPaperFeedback(
   return { comparedCount: released.stats?.attemptCount ?? 0, questions: questionFeedback };
 }
 
-function buildEmptyReview({ key, solutionsAt, areSolutionsOut }: AnswerSheet): Review {
-  const { id: testId, title, durationMin, correctMarks, wrongMarks, sections } = key;
-  const header = { testId, title, durationMin, correctMarks, wrongMarks, sections };
+function buildEmptyReview({ key, solutionsAt, areSolutionsOut }: ReviewInput): Review {
+  const header = getPaperHeader(key);
   return { ...header, solutionsAt, areSolutionsOut, comparedCount: 0, questions: [], glyphs: {} };
 }
 
 async function buildReview(
   context: ServerContext,
   student: Actor,
-  sheet: AnswerSheet,
+  input: ReviewInput,
 ): Promise<Review> {
   const [activeQuestionIds, contents, paperFeedback] = await Promise.all([
     getActiveQuestionIds(context.db, student.id, context.clock.now()),
-    getCachedContents(context.db, sheet.key.id),
-    sheet.areSolutionsOut ? getPaperFeedback(context, sheet) : null,
+    getCachedContents(context.db, input.key.id),
+    input.areSolutionsOut ? getPaperFeedback(context, input) : null,
   ]);
   const questions = contents.map((content, index): ReviewQuestion => {
     const { id, type, subjectId, stem, options, solution } = content;
-    const { value = null, timeSec = 0, marked = false } = sheet.questions[index]?.answer ?? {};
+    const { value = null, timeSec = 0, marked = false } = input.questions[index]?.answer ?? {};
     const questionFeedback = activeQuestionIds.has(id) ? null : paperFeedback?.questions[index];
     const feedback = questionFeedback ? { ...questionFeedback, solution } : null;
     return { id, type, subjectId, stem, options, value, timeSec, marked, feedback };
   });
   const comparedCount = paperFeedback?.comparedCount ?? 0;
-  return attachGlyphs(context.db, { ...buildEmptyReview(sheet), comparedCount, questions });
+  return attachGlyphs(context.db, { ...buildEmptyReview(input), comparedCount, questions });
 }
 
 export async function getReview(
@@ -112,6 +112,6 @@ export async function getTestSolutions(
     outcome: markQuestion(null, question),
   }));
   const areSolutionsOut = context.clock.now() >= new Date(solutionsAt);
-  const sheet = { key, questions, solutionsAt, areSolutionsOut };
-  return areSolutionsOut ? buildReview(context, student, sheet) : buildEmptyReview(sheet);
+  const input = { key, questions, solutionsAt, areSolutionsOut };
+  return areSolutionsOut ? buildReview(context, student, input) : buildEmptyReview(input);
 }

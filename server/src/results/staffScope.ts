@@ -1,7 +1,7 @@
 import type { RankGroup } from '@ankpath/core/contract/results';
-import type { GroupFilter, TestResults } from '@ankpath/core/contract/testResults';
+import type { GroupFilter, NameScope } from '@ankpath/core/contract/testResults';
 import type { Actor } from '@ankpath/core/rules/access';
-import { canManageTest } from '@ankpath/core/rules/tests';
+import { getNameScope } from '@ankpath/core/rules/tests';
 import { selectAccessibleBatchIds } from '../accounts/batches';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
@@ -16,17 +16,10 @@ import { getRankGroups } from './names';
 export interface StaffScope extends ScoringState {
   actor: Actor;
   test: TestRow;
-  nameScope: TestResults['nameScope'];
+  nameScope: NameScope;
   filterGroups: RankGroup[];
   /** Null for the whole test. */
   group: RankGroup | null;
-}
-
-function getNameScope(actor: Actor, test: TestRow): TestResults['nameScope'] {
-  if (actor.headOffice || (test.scope === 'national' && canManageTest(actor, test))) {
-    return 'all';
-  }
-  return actor.role === 'admin' ? 'campus' : 'batches';
 }
 
 async function getFilterGroups(db: Database, actor: Actor, test: TestRow): Promise<RankGroup[]> {

@@ -1,3 +1,4 @@
+import type { AnswerCount } from '@ankpath/core/rules/analysis/suspectKeys';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import { anyUuid } from '../database/arrays';
@@ -6,7 +7,7 @@ import type { Database } from '../database/connection';
 import { getFrozenTest } from '../tests/frozenTest';
 import { addGroupTally, createGroupTally } from './questionTallies';
 import { refreshQuestionStats } from './refreshQuestionStats';
-import type { AnswerCount, QuestionTally } from './tables';
+import type { QuestionTally } from './tables';
 
 /** Up to this many attempts, a reader refreshes stale figures instead of waiting for the job. */
 const MAX_INLINE_REFRESH_ATTEMPTS = 500;

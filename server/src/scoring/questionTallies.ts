@@ -1,8 +1,9 @@
 import type { AnswerValue } from '@ankpath/core/contract/questions';
+import type { AnswerCount } from '@ankpath/core/rules/analysis/suspectKeys';
 import { isAnswered, markAnswer, parseNumericEntry } from '@ankpath/core/rules/marking';
 import type { Responses } from '@ankpath/core/rules/scoring';
 import type { KeyedQuestion } from '../tests/paperKey';
-import type { AnswerCount, QuestionTally } from './tables';
+import type { QuestionTally } from './tables';
 
 const COMMON_ANSWER_COUNT = 3;
 

@@ -1,3 +1,4 @@
+import type { AnswerCount } from '@ankpath/core/rules/analysis/suspectKeys';
 import { splitIntoChunks } from '@ankpath/core/rules/collections';
 import { selectTopScoreCounts } from '@ankpath/core/rules/ranks';
 import { getEarlierTime } from '@ankpath/core/rules/submit';
@@ -16,8 +17,8 @@ import {
   selectCommonAnswers,
   type GroupTally,
 } from './questionTallies';
-import { getScoreCounts } from './scoreCounts';
-import type { AnswerCount, TopScorers } from './tables';
+import { getGroupScoreCounts } from './scoreCounts';
+import type { TopScorers } from './tables';
 
 const READ_BATCH_SIZE = 500;
 const WRITE_BATCH_SIZE = 100;
@@ -54,7 +55,7 @@ async function readCohorts(db: Database, testId: string): Promise<Cohort[]> {
 }
 
 async function getLowestTopScore(db: Database, testId: string): Promise<number> {
-  const scoreCounts = (await getScoreCounts(db, testId, [testId])).get(testId) ?? [];
+  const scoreCounts = await getGroupScoreCounts(db, testId);
   return selectTopScoreCounts(scoreCounts).at(-1)?.score ?? Infinity;
 }
 
@@ -111,7 +112,7 @@ function getCooldownEnd(key: PaperKey, stats: TestStats, now: Date): Date {
   return now < key.endAt ? getEarlierTime(cooldownEnd, key.endAt) : cooldownEnd;
 }
 
-function readRevisions(
+export function readRevisions(
   db: Database,
   testId: string,
 ): Promise<{ revision: number; statsRevision: number }> {

@@ -6,6 +6,7 @@ import {
   type ScoreCount,
   type Standing,
 } from '@ankpath/core/rules/ranks';
+import { computeAccuracyPercent } from '@ankpath/core/rules/scoring';
 import { sql } from 'kysely';
 import { anyUuid } from '../database/arrays';
 import type { Database } from '../database/connection';
@@ -55,6 +56,15 @@ export async function getScoreCounts(
   return rowsByGroup;
 }
 
+/** The counts of one group, by default the whole test, highest score first. */
+export async function getGroupScoreCounts(
+  db: Database,
+  testId: string,
+  groupId: string = testId,
+): Promise<ScoreCountRow[]> {
+  return (await getScoreCounts(db, testId, [groupId])).get(groupId) ?? [];
+}
+
 /**
  * One standing per query, from one snapshot. It is null for an empty group, and while the test has
  * attempts to score. The caller checks that the test has closed.
@@ -91,11 +101,10 @@ function computeCohortFigures(rows: readonly ScoreCountRow[]): CohortFigures {
   const sumColumn = (column: keyof ScoreCountRow): number =>
     rows.reduce((total, row) => total + row[column], 0);
   const attemptCount = countAttempts(rows);
-  const answeredCount = sumColumn('correctCount') + sumColumn('wrongCount');
   return {
     attemptCount,
     score: sumMarks(rows.map(row => multiplyMarks(row.score, row.attemptCount))) / attemptCount,
-    accuracy: answeredCount === 0 ? null : (100 * sumColumn('correctCount')) / answeredCount,
+    accuracy: computeAccuracyPercent(sumColumn('correctCount'), sumColumn('wrongCount')),
     timeSec: sumColumn('timeSec') / attemptCount,
   };
 }

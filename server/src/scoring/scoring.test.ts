@@ -122,7 +122,8 @@ describe('a correction', () => {
     await sitting.submitAnswers([0]);
     await correctFirstQuestion(college, paper, { accepted: [1] });
     const marked = await getMarkedAttempt(server.context, college.student, sitting.attempt.id);
-    expect(marked.questions[0]).toMatchObject({ frozenKey: 0, accepted: [1], marks: -1 });
+    expect(marked.questions[0]).toMatchObject({ frozenKey: 0, accepted: [1], outcome: 'wrong' });
+    expect(marked.totals.score).toBe(-1);
   });
 
   test('records its author and reason', async ({ college, paper }) => {

@@ -1,4 +1,4 @@
-import type { AnswerValue } from '@ankpath/core/contract/questions';
+import type { AnswerCount } from '@ankpath/core/rules/analysis/suspectKeys';
 import type { AnswerOutcome } from '@ankpath/core/rules/marking';
 import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 import type { JsonColumn } from '../database/columns';
@@ -13,11 +13,6 @@ export interface QuestionTally {
   correctTimeSec: number;
   /** By option index. Empty for a numeric question. */
   optionCounts: number[];
-}
-
-export interface AnswerCount {
-  value: AnswerValue;
-  count: number;
 }
 
 /** The top 10% of a test by total score. */

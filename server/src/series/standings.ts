@@ -5,7 +5,7 @@ import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { acquireTransactionLock } from '../database/locks';
 import { isTestFullyScored } from '../scoring/rankStatus';
-import { getScoreCounts } from '../scoring/scoreCounts';
+import { getGroupScoreCounts } from '../scoring/scoreCounts';
 
 /** After a rebuild, the next one waits a second for each this many ranked students. */
 const STUDENTS_PER_DELAY_SECOND = 10_000;
@@ -47,7 +47,7 @@ export async function findDueSeriesIds({ db, clock }: ServerContext): Promise<st
 }
 
 async function getScorePercentiles(db: Database, testId: string): Promise<ScorePercentile[]> {
-  const scoreCounts = (await getScoreCounts(db, testId, [testId])).get(testId) ?? [];
+  const scoreCounts = await getGroupScoreCounts(db, testId);
   return listScoreStandings(scoreCounts).map(standing => ({ testId, ...standing }));
 }
 

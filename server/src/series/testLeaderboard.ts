@@ -14,7 +14,7 @@ import type { Database } from '../database/connection';
 import { readSnapshot } from '../database/snapshot';
 import { NotFoundError } from '../http/errors';
 import { getScoringState } from '../scoring/rankStatus';
-import { getScoreCounts } from '../scoring/scoreCounts';
+import { getGroupScoreCounts } from '../scoring/scoreCounts';
 import { PUBLIC_NAME } from './publicName';
 
 type Ranking = Pick<TestLeaderboard, 'rankedCount' | 'top' | 'around' | 'own'>;
@@ -52,7 +52,7 @@ function keepNeighbours(entries: LeaderboardEntry[]): LeaderboardEntry[] {
 
 /** `db` must be a snapshot, so that the score counts agree with the attempts. */
 async function getRanking(db: Database, student: Actor, testId: string): Promise<Ranking> {
-  const scoreCounts = (await getScoreCounts(db, testId, [testId])).get(testId) ?? [];
+  const scoreCounts = await getGroupScoreCounts(db, testId);
   const higherCounts = countHigherAttempts(scoreCounts);
 
   function getHigherCount(score: number): number {

@@ -13,7 +13,7 @@ import { getExamPaceSec } from '@ankpath/core/rules/practice';
 import {
   getDangerWindowStart,
   isEarlySign,
-  isInDanger,
+  listDangerTopics,
   sortByLoss,
 } from '@ankpath/core/rules/topics';
 import { sql } from 'kysely';
@@ -125,7 +125,7 @@ export async function getDangerAreas(
     readTopicStats(db, student.id, now),
     readPendingUntil(db, student.id, now),
   ]);
-  const danger = sortByLoss(topicStats.filter(isInDanger));
+  const danger = listDangerTopics(topicStats);
   const endIndex = Number(cursor) + limit;
   const [items, cleared] = await Promise.all([
     addDangerDetails(db, student, danger.slice(Number(cursor), endIndex), now),

@@ -1,5 +1,5 @@
 import type { StudyOverview } from '@ankpath/core/contract/stats';
-import { isEarlySign, isInDanger, sortByLoss } from '@ankpath/core/rules/topics';
+import { isEarlySign, listDangerTopics } from '@ankpath/core/rules/topics';
 import type { ServerContext } from '../context';
 import { countDueMistakes } from '../practice/mistakes';
 import { settleMistakes } from '../practice/mistakeSchedule';
@@ -21,7 +21,7 @@ export async function getStudyOverview(
     countDueMistakes(db, studentId, now),
     readPendingUntil(db, studentId, now),
   ]);
-  const danger = sortByLoss(topicStats.filter(isInDanger));
+  const danger = listDangerTopics(topicStats);
   return {
     rating,
     topDanger: danger.slice(0, TOP_DANGER_COUNT),

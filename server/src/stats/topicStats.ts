@@ -3,9 +3,8 @@ import {
   computeMastery,
   countResults,
   getDangerWindowStart,
-  isInDanger,
   LAST_RESULT_COUNT,
-  sortByLoss,
+  listDangerTopics,
 } from '@ankpath/core/rules/topics';
 import { sql, type RawBuilder } from 'kysely';
 import type { ServerContext } from '../context';
@@ -99,5 +98,5 @@ export async function getTopicStats(
 ): Promise<TopicStats> {
   await settleStudentAttempts(context, studentId);
   const items = await readTopicStats(context.db, studentId, context.clock.now());
-  return { items, next: null, danger: sortByLoss(items.filter(isInDanger)) };
+  return { items, next: null, danger: listDangerTopics(items) };
 }

@@ -6,6 +6,11 @@ export function getReleaseCutoff(now: Date): Date {
   return new Date(now.getTime() - GRACE_PERIOD_MS);
 }
 
+/** A condition on `tests`: a draft, or a test whose solutions are not out for everyone. */
+export function isTestUnreleased(now: Date): RawBuilder<boolean> {
+  return sql`(tests.published_at is null or tests.end_at > ${getReleaseCutoff(now)})`;
+}
+
 /** A condition on `tests`. A test stays the student's once attempted, even after a batch change. */
 export function isTestAssignedTo(studentId: string): RawBuilder<boolean> {
   return sql`(tests.published_at is not null and tests.id in (

@@ -5,6 +5,7 @@ import type { RichDocument } from '@ankpath/core/contract/richText';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../database/connection';
 import { attachGlyphs } from '../typesetting/glyphs';
+import type { FrozenTest } from './frozenTest';
 import type { TestRow } from './tables';
 
 const MAX_CACHED_BYTES = 48 * 1024 * 1024;
@@ -44,7 +45,7 @@ export function getPaperContents(db: Database, testId: string): Promise<PaperCon
     .execute();
 }
 
-export function getPaperHeader(test: TestRow): Omit<Paper, 'questions' | 'glyphs'> {
+export function getPaperHeader(test: FrozenTest | TestRow): Omit<Paper, 'questions' | 'glyphs'> {
   const { id: testId, title, durationMin, correctMarks, wrongMarks, sections } = test;
   return { testId, title, durationMin, correctMarks, wrongMarks, sections };
 }

@@ -1,7 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/connection';
 import type { Job } from '../jobs/job';
-import { getReleaseCutoff } from './audience';
+import { getReleaseCutoff, isTestUnreleased } from './audience';
 
 /** Opens for practice those of `questionIds` that a test has released and no other still keeps. */
 export async function openReleasedQuestions(
@@ -17,7 +17,7 @@ export async function openReleasedQuestions(
         and not exists (
           select from test_questions holder join tests on tests.id = holder.test_id
           where holder.question_id = released.question_id
-            and (tests.published_at is null or tests.end_at > ${getReleaseCutoff(now)})
+            and ${isTestUnreleased(now)}
         )
       returning question_id
     )

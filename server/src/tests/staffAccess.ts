@@ -1,5 +1,5 @@
 import type { Actor } from '@ankpath/core/rules/access';
-import { canManageTest, canReadPaper } from '@ankpath/core/rules/tests';
+import { canManageTest, canReadPaper, getNameScope } from '@ankpath/core/rules/tests';
 import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import { selectAccessibleBatchIds } from '../accounts/batches';
 import type { Database } from '../database/connection';
@@ -31,13 +31,14 @@ export function isTestVisibleTo(db: Database, actor: Actor): Expression<SqlBool>
 
 /** A condition on the `attempts` of `test`: those whose student `actor` may see by name. */
 export function isAttemptVisibleTo(db: Database, actor: Actor, test: TestRow): Expression<SqlBool> {
-  if (actor.headOffice || (test.scope === 'national' && canManageTest(actor, test))) {
-    return sql.lit(true);
+  switch (getNameScope(actor, test)) {
+    case 'all':
+      return sql.lit(true);
+    case 'campus':
+      return sql`attempts.campus_id = ${actor.campusId}`;
+    case 'batches':
+      return sql`attempts.batch_ids && array${selectAccessibleBatchIds(db, actor)}`;
   }
-  if (actor.role === 'admin') {
-    return sql`attempts.campus_id = ${actor.campusId}`;
-  }
-  return sql`attempts.batch_ids && array${selectAccessibleBatchIds(db, actor)}`;
 }
 
 export function getVisibleTest(db: Database, actor: Actor, testId: string): Promise<TestRow> {
