@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { formatAnswerKey, parseAnswerKey } from './answerKeyText';
 
-const exactly = value => ({ min: value, max: value });
+const createExactRange = value => ({ min: value, max: value });
 
 describe('parseAnswerKey', () => {
   test.each(['B', 'b', '(B)', ' b) ', 'B.', 'Option B'])('reads %j as the second option', text => {
@@ -17,13 +17,13 @@ describe('parseAnswerKey', () => {
   );
 
   test.each([
-    ['0', [exactly('0')]],
-    ['2.50', [exactly('2.50')]],
-    ['+3', [exactly('3')]],
-    ['−2', [exactly('-2')]],
+    ['0', [createExactRange('0')]],
+    ['2.50', [createExactRange('2.50')]],
+    ['+3', [createExactRange('3')]],
+    ['−2', [createExactRange('-2')]],
     ['1.15 to 1.25', [{ min: '1.15', max: '1.25' }]],
     ['-10 TO -9', [{ min: '-10', max: '-9' }]],
-    ['0.5 or 0.75', [exactly('0.5'), exactly('0.75')]],
+    ['0.5 or 0.75', [createExactRange('0.5'), createExactRange('0.75')]],
   ])('reads the numeric key %j', (text, expected) => {
     expect(parseAnswerKey(text, 'numeric')).toEqual(expected);
   });

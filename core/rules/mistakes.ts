@@ -2,7 +2,7 @@ import { createEmptyCard, fsrs, Rating, type Card } from 'ts-fsrs';
 import type { CalendarDate } from '../contract/common';
 import { toIndiaDate } from './time';
 
-/** A question whose next review would be further away than this has been learnt. */
+/** A question whose next review would be further away than this has been mastered. */
 const MAX_INTERVAL_DAYS = 60;
 
 // Whole-day intervals with no random fuzz, so that a replay always gives the same schedule.
@@ -25,7 +25,7 @@ function toReviewTime(answeredAt: Date): Date {
 
 /**
  * Replays all of a student's `results` at one question, oldest first, from the first wrong one.
- * Returns null if none was wrong, or if the question has been learnt since.
+ * Returns null if none was wrong, or if the question has been mastered since.
  */
 export function scheduleMistake(results: readonly DatedResult[]): MistakeSchedule | null {
   const firstWrong = results.find(result => !result.isCorrect);
@@ -33,12 +33,12 @@ export function scheduleMistake(results: readonly DatedResult[]): MistakeSchedul
     return null;
   }
   let card: Card = createEmptyCard(toReviewTime(firstWrong.answeredAt));
-  let isLearnt = false;
+  let isMastered = false;
   for (const { answeredAt, isCorrect } of results.slice(results.indexOf(firstWrong))) {
     const grade = isCorrect ? Rating.Good : Rating.Again;
     card = scheduler.next(card, toReviewTime(answeredAt), grade).card;
-    isLearnt = isCorrect && card.scheduled_days > MAX_INTERVAL_DAYS;
+    isMastered = isCorrect && card.scheduled_days > MAX_INTERVAL_DAYS;
   }
   const wrongCount = results.filter(result => !result.isCorrect).length;
-  return isLearnt ? null : { dueDate: toIndiaDate(card.due), wrongCount };
+  return isMastered ? null : { dueDate: toIndiaDate(card.due), wrongCount };
 }

@@ -43,13 +43,17 @@ function countByBand(questions: readonly Candidate[]): BandCounts {
   return counts;
 }
 
-/** How many questions of each band bring `kept` up to `count`, as near to `mix` as possible. */
-function allocateBands(count: number, mix: DifficultyMix, kept: readonly Candidate[]): BandCounts {
-  const keptCounts = countByBand(kept);
+/** How many questions of each band bring `selected` up to `count`, as near to `mix` as possible. */
+function allocateBands(
+  count: number,
+  mix: DifficultyMix,
+  selected: readonly Candidate[],
+): BandCounts {
+  const selectedCounts = countByBand(selected);
   const addedCounts = { easy: 0, medium: 0, hard: 0 };
   const getDeficit = (band: DifficultyBand): number =>
-    count * mix[band] - 100 * (keptCounts[band] + addedCounts[band]);
-  for (let total = kept.length; total < count; total++) {
+    count * mix[band] - 100 * (selectedCounts[band] + addedCounts[band]);
+  for (let total = selected.length; total < count; total++) {
     const band = DIFFICULTY_BANDS.reduce((a, b) => (getDeficit(b) > getDeficit(a) ? b : a));
     addedCounts[band]++;
   }
@@ -59,7 +63,7 @@ function allocateBands(count: number, mix: DifficultyMix, kept: readonly Candida
 function fillQuota(
   quota: Quota,
   mix: DifficultyMix,
-  kept: readonly Candidate[],
+  selected: readonly Candidate[],
   candidates: readonly Candidate[],
 ): { added: Candidate[]; shortage: Shortage } {
   const added = new Set<Candidate>();
@@ -89,8 +93,8 @@ function fillQuota(
     return 0;
   }
 
-  kept.forEach(incrementChapterCount);
-  const allocation = allocateBands(quota.count, mix, kept);
+  selected.forEach(incrementChapterCount);
+  const allocation = allocateBands(quota.count, mix, selected);
   const missingByBand = {
     easy: addQuestions('easy', allocation.easy),
     medium: addQuestions('medium', allocation.medium),
@@ -108,19 +112,19 @@ function fillQuota(
 }
 
 /**
- * Chooses the `candidates` that complete `kept` to `quotas`. Within a difficulty band it takes the
+ * Chooses the `candidates` that complete `selected` to `quotas`. Within a difficulty band it takes the
  * least used, then those of the least covered chapter, then those that practice has never shown.
  */
 export function selectPaperQuestions(
   quotas: readonly Quota[],
   mix: DifficultyMix,
-  kept: readonly Candidate[],
+  selected: readonly Candidate[],
   candidates: readonly Candidate[],
 ): FillReply {
   const results = quotas.map(quota => {
     const matchesQuota = ({ subjectId, type }: Candidate): boolean =>
       subjectId === quota.subjectId && type === quota.type;
-    return fillQuota(quota, mix, kept.filter(matchesQuota), candidates.filter(matchesQuota));
+    return fillQuota(quota, mix, selected.filter(matchesQuota), candidates.filter(matchesQuota));
   });
   const added = results.flatMap(result => result.added);
   return {

@@ -18,11 +18,11 @@ function waitUntilListening(worker: Worker): Promise<void> {
   });
 }
 
-async function restartUntilStopped(firstWorker: Worker, stop: AbortSignal): Promise<void> {
+async function restartUntilStopped(firstWorker: Worker, stopSignal: AbortSignal): Promise<void> {
   await once(firstWorker, 'exit');
-  while (!stop.aborted) {
+  while (!stopSignal.aborted) {
     await sleep(RESTART_DELAY_MS);
-    if (!stop.aborted) {
+    if (!stopSignal.aborted) {
       console.error('A server process exited unexpectedly. Starting a replacement.');
       await once(cluster.fork(), 'exit');
     }

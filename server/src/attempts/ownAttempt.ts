@@ -3,7 +3,7 @@ import type { Actor } from '@ankpath/core/rules/access';
 import type { ServerContext } from '../context';
 import { anyUuid } from '../database/arrays';
 import { NotFoundError } from '../http/errors';
-import { settleAttempt } from '../scoring/settle';
+import { scoreAttemptIfDue } from '../scoring/scoreDueAttempts';
 import { getPaperKey, type PaperKey } from '../tests/paperKey';
 import type { TestRow } from '../tests/tables';
 import { buildAttempts, getAttemptStandings, toAttemptSummary } from './attemptReply';
@@ -32,7 +32,7 @@ export async function getOwnAttempt(
     .where('studentId', '=', student.id)
     .executeTakeFirstOrThrow(() => new NotFoundError('attempt'));
   const key = await getPaperKey(db, storedRow.testId);
-  const row = await settleAttempt(context, storedRow, key.keyRevision);
+  const row = await scoreAttemptIfDue(context, storedRow, key.keyRevision);
   const [attempt] = await buildAttempts(db, key, [row], await readAnswerSheets(db, [row]), now);
   return { row, attempt: attempt as Attempt, key, areSolutionsOut: now >= row.solutionsAt };
 }
@@ -56,7 +56,7 @@ export async function getAttemptSummaries(
   for (const { id, keyRevision, endAt } of tests) {
     const storedRow = storedRowsByTest.get(id);
     if (storedRow) {
-      attempts.push({ row: await settleAttempt(context, storedRow, keyRevision), endAt });
+      attempts.push({ row: await scoreAttemptIfDue(context, storedRow, keyRevision), endAt });
     }
   }
   const closedRows = attempts.filter(({ endAt }) => now >= endAt).map(({ row }) => row);

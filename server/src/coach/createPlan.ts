@@ -12,9 +12,9 @@ import { lockStudent } from '../accounts/lockStudent';
 import type { ServerContext } from '../context';
 import { InvalidInputError } from '../http/errors';
 import { getTopicStats } from '../stats/topicStats';
-import { askModel } from './askModel';
+import { callModel } from './callModel';
 import { buildPlanRequest, parsePlanReply } from './planPrompt';
-import { readPlan, retirePlan } from './plans';
+import { readPlan, archivePlan } from './plans';
 import { computeMasteryPercent, toTopicFigure } from './studyFigures';
 
 interface ChosenChapter {
@@ -61,7 +61,7 @@ async function generateOutline(
   { kind, chapterIds }: PlanInput,
 ): Promise<ChapterOutline[]> {
   const chapters = await getChosenChapters(context, student.id, chapterIds);
-  const entries = await askModel(context, {
+  const entries = await callModel(context, {
     request: buildPlanRequest({
       kind,
       stream: student.stream,
@@ -102,7 +102,7 @@ export async function createPlan(
   return context.db.transaction().execute(async transaction => {
     await lockStudent(transaction, student.id);
     const now = context.clock.now();
-    await retirePlan(transaction, { studentId: student.id, kind }, now);
+    await archivePlan(transaction, { studentId: student.id, kind }, now);
     const plan = await transaction
       .insertInto('plans')
       .values({ studentId: student.id, kind, dailyHours, targetDate, createdAt: now })

@@ -7,7 +7,7 @@ import { describe, expect } from 'vitest';
 
 const sendMessage = (student, input = buildMessage()) =>
   student.call(mentorRoutes.sendMessage, { input });
-const sendRefusedMessage = (student, input = buildMessage()) =>
+const sendMessageExpectingError = (student, input = buildMessage()) =>
   student.callExpectingError(mentorRoutes.sendMessage, { input });
 const listMessages = async student => (await student.call(mentorRoutes.listMessages)).items;
 const getRemainingCount = async student =>
@@ -78,7 +78,7 @@ describe('the daily limit', () => {
     'does not count a message that fails with %j',
     async (mode, { college, model }) => {
       model.mode = mode;
-      expect(await sendRefusedMessage(college.student)).toMatchObject({ status: 503 });
+      expect(await sendMessageExpectingError(college.student)).toMatchObject({ status: 503 });
       expect(await getRemainingCount(college.student)).toBe(30);
     },
   );
@@ -86,7 +86,7 @@ describe('the daily limit', () => {
 
 test('without a configured model, a message is stored as failed', async ({ server, college }) => {
   server.context.model = null;
-  await sendRefusedMessage(college.student);
+  await sendMessageExpectingError(college.student);
   expect(await listMessages(college.student)).toMatchObject([{ status: 'failed', reply: null }]);
 });
 
@@ -94,7 +94,7 @@ describe('a retry', () => {
   test('replaces the failed message', async ({ college, model }) => {
     const message = buildMessage();
     model.mode = 'error';
-    await sendRefusedMessage(college.student, message);
+    await sendMessageExpectingError(college.student, message);
     model.mode = 'succeed';
     await sendMessage(college.student, message);
     expect(await listMessages(college.student)).toMatchObject([

@@ -29,7 +29,7 @@ function buildOutlineReply(numbers, fields = {}) {
   return { content: JSON.stringify({ chapters }) };
 }
 
-async function requestRefusedPlan(server, student, fields) {
+async function requestPlanExpectingError(server, student, fields) {
   return student.callExpectingError(planRoutes.createPlan, {
     input: await buildPlanInput(server, fields),
   });
@@ -83,7 +83,7 @@ test.for([
   ['a past exam date', { kind: 'revision', targetDate: '2020-01-01' }, 'targetDate'],
   ['an impossible exam date', { kind: 'revision', targetDate: '2030-02-30' }, 'targetDate'],
 ])('a plan with %s is refused', async ([, fields, field], { server, college }) => {
-  expect(await requestRefusedPlan(server, college.student, fields)).toMatchObject({
+  expect(await requestPlanExpectingError(server, college.student, fields)).toMatchObject({
     status: 400,
     field,
   });
@@ -106,7 +106,7 @@ describe('the last plan is kept', () => {
   ])('when the model returns %s', async ([, mode], { server, college, model }) => {
     const plan = await createTestPlan(server, college.student);
     model.mode = mode;
-    expect(await requestRefusedPlan(server, college.student)).toEqual(BUSY_REPLY);
+    expect(await requestPlanExpectingError(server, college.student)).toEqual(BUSY_REPLY);
     expect(await listPlans(college.student)).toEqual([plan]);
   });
 
@@ -114,14 +114,14 @@ describe('the last plan is kept', () => {
     const plan = await createTestPlan(server, college.student);
     model.mode = 'timeout';
     server.context.model = createModelClient({ ...model.settings, timeoutMs: 200 });
-    expect(await requestRefusedPlan(server, college.student)).toEqual(BUSY_REPLY);
+    expect(await requestPlanExpectingError(server, college.student)).toEqual(BUSY_REPLY);
     expect(await listPlans(college.student)).toEqual([plan]);
   });
 });
 
 test('without a configured model, the service is busy', async ({ server, college }) => {
   server.context.model = null;
-  expect(await requestRefusedPlan(server, college.student)).toEqual(BUSY_REPLY);
+  expect(await requestPlanExpectingError(server, college.student)).toEqual(BUSY_REPLY);
 });
 
 test('concurrent requests leave one current plan', async ({ server, college }) => {

@@ -52,7 +52,7 @@ export async function listPlans({ db }: ServerContext, student: Actor): Promise<
  * Ends the current plan that matches `filter`, and returns whether there was one. Its ticked and
  * overdue tasks stay, because the study rating is computed from them. `db` is a transaction.
  */
-export async function retirePlan(
+export async function archivePlan(
   db: Database,
   filter: Pick<PlanRow, 'studentId'> & Partial<Pick<PlanRow, 'id' | 'kind'>>,
   now: Date,
@@ -84,7 +84,7 @@ export async function endPlan(
   const filter = { studentId: student.id, id: planId };
   const wasCurrent = await db
     .transaction()
-    .execute(transaction => retirePlan(transaction, filter, clock.now()));
+    .execute(transaction => archivePlan(transaction, filter, clock.now()));
   if (!wasCurrent) {
     throw new NotFoundError('plan');
   }

@@ -11,7 +11,7 @@ import type { ServerContext } from '../context';
 import { ConflictError, HttpError } from '../http/errors';
 import { attachGlyphs } from '../typesetting/glyphs';
 import { typesetTextLeniently } from '../typesetting/typesetText';
-import { askModel, ModelUnavailableError } from './askModel';
+import { callModel, ModelUnavailableError } from './callModel';
 import {
   assertMentorOpen,
   countRemainingMessages,
@@ -78,7 +78,7 @@ async function answerExchange(
   const { db, clock } = context;
   const figures = await getStudyFigures(context, student);
   const history = await readContextExchanges(db, student.id);
-  const replyText = await askModel(context, {
+  const replyText = await callModel(context, {
     request: buildMentorRequest(figures, history, exchange.text),
     parseReply: parseMentorReply,
     failureMessage: FAILURE_MESSAGE,

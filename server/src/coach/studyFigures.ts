@@ -44,7 +44,7 @@ export async function getStudyFigures(
   context: ServerContext,
   student: Actor,
 ): Promise<StudyFigures> {
-  // First, because it settles the attempts that the other two read.
+  // First, because it refreshes the attempts that the other two read.
   const { items, danger } = await getTopicStats(context, student.id);
   const [rating, tests] = await Promise.all([
     readCurrentRating(context.db, student.id, context.clock.now()),

@@ -17,7 +17,7 @@ function getFileKey(sourceHash: string): string {
 
 /** Re-encoding drops metadata, such as a photograph's location, and anything hidden in the file. */
 async function encodeFigure(source: Buffer): Promise<{ data: Buffer; info: OutputInfo }> {
-  const refusal = new InvalidInputError(
+  const invalidImageError = new InvalidInputError(
     `Choose a PNG, JPEG or WebP picture of up to ${MAX_INPUT_MEGAPIXELS} megapixels.`,
     'file',
   );
@@ -25,7 +25,7 @@ async function encodeFigure(source: Buffer): Promise<{ data: Buffer; info: Outpu
     const image = sharp(source, { autoOrient: true, limitInputPixels: MAX_INPUT_MEGAPIXELS * 1e6 });
     const { format } = await image.metadata();
     if (!ACCEPTED_FORMATS.includes(format)) {
-      throw refusal;
+      throw invalidImageError;
     }
     return await image
       .resize(MAX_SIDE_PIXELS, MAX_SIDE_PIXELS, { fit: 'inside', withoutEnlargement: true })
@@ -33,7 +33,7 @@ async function encodeFigure(source: Buffer): Promise<{ data: Buffer; info: Outpu
       .webp({ preset: 'drawing' })
       .toBuffer({ resolveWithObject: true });
   } catch {
-    throw refusal;
+    throw invalidImageError;
   }
 }
 

@@ -24,9 +24,9 @@ export const PRIORITY_ROUTE_CONFIG: FastifyContextConfig = { rateLimit: false, h
 /** Refuses other requests at once, before any work, while the database pool is far behind. */
 export function registerLoadShedding(app: FastifyInstance, pool: Pool): void {
   app.addHook('onRequest', (request, _reply, done) => {
-    const mustRefuse =
+    const isOverloaded =
       pool.waitingCount >= MAX_QUEUED_QUERIES && !request.routeOptions.config.hasPriority;
-    done(mustRefuse ? new OverloadedError(OVERLOAD_RETRY_SECONDS) : undefined);
+    done(isOverloaded ? new OverloadedError(OVERLOAD_RETRY_SECONDS) : undefined);
   });
 }
 

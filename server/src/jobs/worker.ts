@@ -33,11 +33,11 @@ export async function migrateJobQueue(context: ServerContext): Promise<void> {
   await runMigrations(getQueueOptions(context, context.pool));
 }
 
-/** Runs `work` unless another connection holds `lockKey`. A killed process releases its locks. */
+/** Runs `runTask` unless another connection holds `lockKey`. A killed process releases its locks. */
 async function runUnlessLocked(
   pool: Pool,
   lockKey: string,
-  work: () => Promise<void>,
+  runTask: () => Promise<void>,
 ): Promise<void> {
   const client = await pool.connect();
   let isLocked = false;
@@ -48,7 +48,7 @@ async function runUnlessLocked(
     );
     isLocked = rowCount === 1;
     if (isLocked) {
-      await work();
+      await runTask();
     }
   } finally {
     // Closing the connection releases the lock even when the connection is no longer usable.

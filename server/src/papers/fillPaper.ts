@@ -11,7 +11,7 @@ import { getSelectedCandidates, selectCandidates, type CandidateRow } from './ca
  * Per quota and difficulty, as many questions as the quota could use: the least used, taken from
  * each chapter in turn. So the result is small whatever the size of the bank. Its order is random.
  */
-async function getShortlist(
+async function getBestCandidates(
   { db, clock }: ServerContext,
   actor: Actor,
   input: FillInput,
@@ -53,9 +53,9 @@ export async function fillPaper(
   input: FillInput,
 ): Promise<FillReply> {
   assertPaperSize(input.quotas.reduce((total, quota) => total + quota.count, 0));
-  const kept = await getSelectedCandidates(context, actor, input);
-  const shortlist = await getShortlist(context, actor, input);
-  const reply = selectPaperQuestions(input.quotas, input.difficultyMix, kept, shortlist);
+  const selected = await getSelectedCandidates(context, actor, input);
+  const candidates = await getBestCandidates(context, actor, input);
+  const reply = selectPaperQuestions(input.quotas, input.difficultyMix, selected, candidates);
   assertPaperSize(input.questionIds.length + reply.addedQuestionIds.length);
   return reply;
 }

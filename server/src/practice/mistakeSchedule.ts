@@ -5,7 +5,7 @@ import { lockStudent } from '../accounts/lockStudent';
 import type { Clock, ServerContext } from '../context';
 import { anyUuid } from '../database/arrays';
 import type { Database } from '../database/connection';
-import { settleStudentAttempts } from '../scoring/settle';
+import { refreshStudentAttempts } from '../scoring/scoreDueAttempts';
 
 /** Rebuilds these questions' rows in `mistakes`. The transaction `db` holds the student's lock. */
 export async function rescheduleMistakes(
@@ -63,11 +63,11 @@ async function scheduleAttemptMistakes(
 }
 
 /**
- * Settles the student's attempts, then schedules the mistakes of every test that has released its
+ * Refreshes the student's attempts, then schedules the mistakes of every test that has released its
  * solutions or been rescored since the last call.
  */
-export async function settleMistakes(context: ServerContext, studentId: string): Promise<void> {
-  await settleStudentAttempts(context, studentId);
+export async function refreshMistakes(context: ServerContext, studentId: string): Promise<void> {
+  await refreshStudentAttempts(context, studentId);
   const attempts = await context.db
     .selectFrom('attempts')
     .select('id')

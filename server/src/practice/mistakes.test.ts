@@ -15,14 +15,14 @@ import { expect } from 'vitest';
 
 const listMistakes = student => student.call(practiceRoutes.listMistakes);
 
-async function makePracticeMistake(server, college) {
+async function createPracticeMistake(server, college) {
   const topic = await createPracticeTopic(server, college.teacher, 1);
   await runPracticeSession(server, college.student, topic, [false]);
   return topic;
 }
 
 test('a practice mistake falls due at midnight in India', async ({ server, college }) => {
-  await makePracticeMistake(server, college);
+  await createPracticeMistake(server, college);
   advanceToDayStart(server, 1);
   server.clock.advanceTime(-1);
   expect(await listMistakes(college.student)).toMatchObject({ dueCount: 0, items: [{}] });
@@ -31,7 +31,7 @@ test('a practice mistake falls due at midnight in India', async ({ server, colle
 });
 
 test('a review session leaves out mistakes that are not due', async ({ server, college }) => {
-  await makePracticeMistake(server, college);
+  await createPracticeMistake(server, college);
   const session = await startPractice(college.student, { mode: 'mistakes' });
   expect((await fetchNextQuestion(college.student, session)).question).toBeNull();
 });
@@ -40,7 +40,7 @@ test.for([
   ['a correct review is not due again on the next day', true, 0],
   ['a wrong review is due again on the next day', false, 1],
 ] as const)('%s', async ([, isCorrect, expectedCount], { server, college }) => {
-  await makePracticeMistake(server, college);
+  await createPracticeMistake(server, college);
   advanceToDayStart(server, 1);
   await runPracticeSession(server, college.student, { mode: 'mistakes' }, [isCorrect]);
   advanceToDayStart(server, 1);
@@ -61,7 +61,7 @@ test("a test's wrong answers, and not its blanks, are listed once solutions are 
 });
 
 test('wrong answers from a test and from practice add up', async ({ server, college }) => {
-  const topic = await makePracticeMistake(server, college);
+  const topic = await createPracticeMistake(server, college);
   const paper = await publishTopicTest(server, college, topic, { solutions: 'afterSubmit' });
   await sitTest(server, college.student, paper, [1]);
   expect((await listMistakes(college.student)).items).toMatchObject([{ wrongCount: 2 }]);

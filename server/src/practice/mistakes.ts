@@ -11,7 +11,7 @@ import { fetchPage } from '../database/paging';
 import type { Tables } from '../database/schema';
 import { attachGlyphs } from '../typesetting/glyphs';
 import { isQuestionServable } from './availability';
-import { settleMistakes } from './mistakeSchedule';
+import { refreshMistakes } from './mistakeSchedule';
 
 const MISTAKE_PAGE_SIZE = 20;
 const EXCERPT_LENGTH = 120;
@@ -65,7 +65,7 @@ export async function listMistakes(
   { cursor, limit = MISTAKE_PAGE_SIZE }: PageQuery,
 ): Promise<WithGlyphs<Mistakes>> {
   const { db } = context;
-  await settleMistakes(context, student.id);
+  await refreshMistakes(context, student.id);
   const now = context.clock.now();
   const query = selectServableMistakes(db, student.id, now)
     .innerJoin('topics', 'topics.id', 'question.topicId')

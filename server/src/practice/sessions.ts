@@ -5,7 +5,7 @@ import { lockStudent } from '../accounts/lockStudent';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { InvalidInputError, NotFoundError } from '../http/errors';
-import { settleMistakes } from './mistakeSchedule';
+import { refreshMistakes } from './mistakeSchedule';
 import type { PracticeSessionRow } from './tables';
 
 /** Also checks that the chapter exists and holds the topic. */
@@ -39,7 +39,7 @@ export async function createPracticeSession(
   { mode, chapterId, topicId = null, questionId }: PracticeSessionInput,
 ): Promise<PracticeSession> {
   const title = chapterId ? await getScopeTitle(context.db, chapterId, topicId) : null;
-  await settleMistakes(context, student.id);
+  await refreshMistakes(context, student.id);
   const session = await context.db.transaction().execute(async db => {
     await lockStudent(db, student.id);
     return db

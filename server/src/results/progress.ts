@@ -3,7 +3,7 @@ import type { Actor } from '@ankpath/core/rules/access';
 import { sql, type NotNull } from 'kysely';
 import { getAttemptStandings, getOwnScore } from '../attempts/attemptReply';
 import type { ServerContext } from '../context';
-import { settleStudentAttempts } from '../scoring/settle';
+import { refreshStudentAttempts } from '../scoring/scoreDueAttempts';
 
 const AVERAGE_SCORE = sql<number>`(
   select sum(score * attempt_count) / nullif(sum(attempt_count), 0)
@@ -11,7 +11,7 @@ const AVERAGE_SCORE = sql<number>`(
 )`;
 
 export async function getProgress(context: ServerContext, student: Actor): Promise<Progress> {
-  await settleStudentAttempts(context, student.id);
+  await refreshStudentAttempts(context, student.id);
   const now = context.clock.now();
   const rows = await context.db
     .selectFrom('attempts')

@@ -7,7 +7,7 @@ import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { ConflictError, NotFoundError } from '../http/errors';
 import { getScoringState, type ScoringState } from '../scoring/rankStatus';
-import { settleSmallTest } from '../scoring/settle';
+import { scoreDueAttemptsInline } from '../scoring/scoreDueAttempts';
 import { getVisibleTest } from '../tests/staffAccess';
 import type { TestRow } from '../tests/tables';
 import { getRankGroups } from './names';
@@ -51,7 +51,7 @@ export async function getStaffScope(
   if (group === undefined) {
     throw new NotFoundError('campus or batch');
   }
-  await settleSmallTest(context, testId);
+  await scoreDueAttemptsInline(context, testId);
   const scoringState = await getScoringState(db, testId, clock.now());
   return {
     ...scoringState,

@@ -5,7 +5,7 @@ import { createTestSyllabus } from '@ankpath/dev/testing/questions';
 import { test } from '@ankpath/dev/testing/sittingFixtures';
 import { getStamp, publishTestPaper, releaseSolutions, sitTest } from '@ankpath/dev/testing/tests';
 import { expect } from 'vitest';
-import { settleStudentAttempts } from './settle';
+import { refreshStudentAttempts } from './scoreDueAttempts';
 
 function readVisibleHistory(server, student) {
   return server.context.db
@@ -18,8 +18,8 @@ function readVisibleHistory(server, student) {
     .execute();
 }
 
-async function listSettledOutcomes(server, student) {
-  await settleStudentAttempts(server.context, student.id);
+async function listVisibleOutcomes(server, student) {
+  await refreshStudentAttempts(server.context, student.id);
   return (await readVisibleHistory(server, student)).map(row => row.outcome);
 }
 
@@ -55,27 +55,27 @@ test('an abandoned attempt enters the history without a job', async ({
 }) => {
   await sitting.saveAnswers([1]);
   server.clock.setTime(sitting.attempt.deadline);
-  expect(await listSettledOutcomes(server, college.student)).toEqual(['wrong', 'blank', 'blank']);
+  expect(await listVisibleOutcomes(server, college.student)).toEqual(['wrong', 'blank', 'blank']);
 });
 
 test('concurrent writers record each answer once', async ({ server, college, sitting }) => {
   await sitting.submitAnswers([1, 1, 1]);
-  const listOutcomes = () => listSettledOutcomes(server, college.student);
+  const listOutcomes = () => listVisibleOutcomes(server, college.student);
   const [outcomes] = await Promise.all([listOutcomes(), listOutcomes(), server.runDueJobs()]);
   expect(outcomes).toEqual(['wrong', 'wrong', 'wrong']);
 });
 
 test('a submit from a fast clock is visible at once', async ({ server, college, sitting }) => {
   await sitting.submitAnswers([], getStamp(server, 30 * MINUTE_MS));
-  expect(await listSettledOutcomes(server, college.student)).toHaveLength(3);
+  expect(await listVisibleOutcomes(server, college.student)).toHaveLength(3);
 });
 
 test('a topic with two questions waits for the solutions', async ({ server, college }) => {
   const paper = await publishTestPaper(server, college, { questions: 2 });
   await sitTest(server, college.student, paper, [0, 1]);
-  expect(await listSettledOutcomes(server, college.student)).toEqual([]);
+  expect(await listVisibleOutcomes(server, college.student)).toEqual([]);
   server.clock.setTime(paper.solutionsAt);
-  expect(await listSettledOutcomes(server, college.student)).toEqual(['correct', 'wrong']);
+  expect(await listVisibleOutcomes(server, college.student)).toEqual(['correct', 'wrong']);
 });
 
 test('a topic with one answer waits for the solutions', async ({ server, college }) => {
@@ -83,27 +83,27 @@ test('a topic with one answer waits for the solutions', async ({ server, college
   const questions = topics.flatMap(topic => Array(3).fill({ topicId: topic.id }));
   const paper = await publishTestPaper(server, college, { questions });
   await sitTest(server, college.student, paper, [1, 1, 1, 0]);
-  expect(await listSettledOutcomes(server, college.student)).toEqual(['wrong', 'wrong', 'wrong']);
+  expect(await listVisibleOutcomes(server, college.student)).toEqual(['wrong', 'wrong', 'wrong']);
   server.clock.setTime(paper.solutionsAt);
-  expect(await listSettledOutcomes(server, college.student)).toContain('correct');
+  expect(await listVisibleOutcomes(server, college.student)).toContain('correct');
 });
 
 test('the history follows each correction', async ({ server, college, paper, sitting }) => {
   await sitting.submitAnswers([1, 1]);
   await releaseSolutions(server, paper);
   await correctFirstQuestion(college, paper, { dropped: true });
-  expect(await listSettledOutcomes(server, college.student)).toEqual(['wrong', 'blank']);
+  expect(await listVisibleOutcomes(server, college.student)).toEqual(['wrong', 'blank']);
   await correctFirstQuestion(college, paper, { accepted: [1] });
-  expect(await listSettledOutcomes(server, college.student)).toEqual(['correct', 'wrong', 'blank']);
+  expect(await listVisibleOutcomes(server, college.student)).toEqual(['correct', 'wrong', 'blank']);
 });
 
 test('held answers enter only when accepted', async ({ server, college, paper, sitting }) => {
   await sitting.submitAnswers();
   await sitting.submitAnswers([0]);
   await releaseSolutions(server, paper);
-  expect(await listSettledOutcomes(server, college.student)).toEqual(['blank', 'blank', 'blank']);
+  expect(await listVisibleOutcomes(server, college.student)).toEqual(['blank', 'blank', 'blank']);
 
   const args = { params: { id: paper.id }, input: { decision: 'accept' } };
   await college.teacher.call(attemptRoutes.decideHeldAnswers, args);
-  expect(await listSettledOutcomes(server, college.student)).toEqual(['correct', 'blank', 'blank']);
+  expect(await listVisibleOutcomes(server, college.student)).toEqual(['correct', 'blank', 'blank']);
 });

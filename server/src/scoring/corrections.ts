@@ -17,7 +17,7 @@ import { ConflictError, InvalidInputError } from '../http/errors';
 import { getPaperKey, type KeyedQuestion } from '../tests/paperKey';
 import { getManagedTest, getReadableTest, lockManagedTest } from '../tests/staffAccess';
 import type { TestRow } from '../tests/tables';
-import { settleSmallTest } from './settle';
+import { scoreDueAttemptsInline } from './scoreDueAttempts';
 
 /** Returns the question as it is marked now, and how `change` would mark it. */
 async function validateKeyChange(
@@ -75,7 +75,7 @@ export async function previewCorrection(
   const { db } = context;
   const test = await getManagedTest(db, actor, testId);
   const { question, newKey } = await validateKeyChange(db, test, change);
-  await settleSmallTest(context, testId);
+  await scoreDueAttemptsInline(context, testId);
   const { rows } = await sql<{ value: AnswerValue; attemptCount: number }>`
     select value_text::json as value, count(*) as attempt_count
     from (
@@ -140,6 +140,6 @@ export async function createCorrection(
       .execute();
     return inserted;
   });
-  await settleSmallTest(context, testId);
+  await scoreDueAttemptsInline(context, testId);
   return correction;
 }

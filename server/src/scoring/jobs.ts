@@ -7,7 +7,7 @@ import { releaseQuestionsJob } from '../tests/release';
 import { writeAnswerHistory } from './answerHistory';
 import { selectDueTestIds, selectFirstPerTest } from './dueAttempts';
 import { refreshQuestionStats } from './refreshQuestionStats';
-import { scoreDueAttempts } from './settle';
+import { scoreDueAttempts } from './scoreDueAttempts';
 
 const HISTORY_BATCH_SIZE = 50;
 /** Bounds one run to some seconds, so that it never delays a shutdown. The next poll continues. */
@@ -53,7 +53,7 @@ const refreshQuestionStatsJob: Job = {
   run: refreshQuestionStats,
 };
 
-/** No student waits for this job: `settleStudentAttempts` writes their history when it is read. */
+/** No student waits for this job: `refreshStudentAttempts` writes their history when it is read. */
 const writeAnswerHistoryJob: Job = {
   name: 'writeAnswerHistory',
   findDueIds: context =>

@@ -45,7 +45,7 @@ function selectNeighbourIds(
   )`;
 }
 
-function keepNeighbours(entries: LeaderboardEntry[]): LeaderboardEntry[] {
+function filterNeighbours(entries: LeaderboardEntry[]): LeaderboardEntry[] {
   const ownIndex = entries.findIndex(entry => entry.isOwn);
   return entries.filter((_entry, index) => Math.abs(index - ownIndex) <= NEIGHBOUR_COUNT);
 }
@@ -97,7 +97,7 @@ async function getRanking(db: Database, student: Actor, testId: string): Promise
   return {
     rankedCount,
     top,
-    around: keepNeighbours(await getEntries(selectNeighbourIds(testId, { id, score }))),
+    around: filterNeighbours(await getEntries(selectNeighbourIds(testId, { id, score }))),
     own: { score, rank, percentile, targets: findPercentileTargets(scoreCounts, score) },
   };
 }

@@ -40,31 +40,31 @@ export interface StarterChapter extends ChapterFile {
   subjectName: (typeof SUBJECT_NAMES)[number];
 }
 
-const text = Joi.string();
+const textSchema = Joi.string();
 
 function defineKeyedList(fields: Joi.SchemaMap): Joi.ArraySchema {
   return Joi.array()
-    .items(Joi.object({ key: text.pattern(/^[a-z0-9-]+$/), ...fields }))
+    .items(Joi.object({ key: textSchema.pattern(/^[a-z0-9-]+$/), ...fields }))
     .unique('key');
 }
 
 const chapterFileSchema = Joi.object<ChapterFile>({
-  name: text,
+  name: textSchema,
   class: Joi.number().valid(...CLASS_LEVELS),
-  examUnits: Joi.array().items(text.optional()),
+  examUnits: Joi.array().items(textSchema.optional()),
   streams: Joi.array().items(streamSchema),
-  topics: defineKeyedList({ name: text, remedy: text }),
-  note: text,
-  formulas: defineKeyedList({ name: text, expression: text, note: text }),
+  topics: defineKeyedList({ name: textSchema, remedy: textSchema }),
+  note: textSchema,
+  formulas: defineKeyedList({ name: textSchema, expression: textSchema, note: textSchema }),
   questions: defineKeyedList({
-    topic: text,
+    topic: textSchema,
     type: questionTypeSchema,
     difficulty: difficultySchema,
     mode: questionModeSchema,
-    stem: text,
-    options: Joi.array().items(text).optional().default([]),
-    answer: text,
-    solution: text,
+    stem: textSchema,
+    options: Joi.array().items(textSchema).optional().default([]),
+    answer: textSchema,
+    solution: textSchema,
   }),
 }).prefs({ presence: 'required' });
 

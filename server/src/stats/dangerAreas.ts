@@ -20,7 +20,7 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import { anyUuid } from '../database/arrays';
 import type { Database } from '../database/connection';
-import { settleStudentAttempts } from '../scoring/settle';
+import { refreshStudentAttempts } from '../scoring/scoreDueAttempts';
 import { attachGlyphs } from '../typesetting/glyphs';
 import { readClearedTopics } from './clearedTopics';
 import { readPendingUntil, readTopicStats } from './topicStats';
@@ -119,7 +119,7 @@ export async function getDangerAreas(
   { cursor = '0', limit = DANGER_PAGE_SIZE }: PageQuery,
 ): Promise<WithGlyphs<DangerAreas>> {
   const { db } = context;
-  await settleStudentAttempts(context, student.id);
+  await refreshStudentAttempts(context, student.id);
   const now = context.clock.now();
   const [topicStats, pendingUntil] = await Promise.all([
     readTopicStats(db, student.id, now),

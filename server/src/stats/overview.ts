@@ -2,7 +2,7 @@ import type { StudyOverview } from '@ankpath/core/contract/stats';
 import { isEarlySign, listDangerTopics } from '@ankpath/core/rules/topics';
 import type { ServerContext } from '../context';
 import { countDueMistakes } from '../practice/mistakes';
-import { settleMistakes } from '../practice/mistakeSchedule';
+import { refreshMistakes } from '../practice/mistakeSchedule';
 import { readCurrentRating } from './rating';
 import { readPendingUntil, readTopicStats } from './topicStats';
 
@@ -13,7 +13,7 @@ export async function getStudyOverview(
   studentId: string,
 ): Promise<StudyOverview> {
   const { db } = context;
-  await settleMistakes(context, studentId);
+  await refreshMistakes(context, studentId);
   const now = context.clock.now();
   const [topicStats, rating, dueMistakeCount, pendingUntil] = await Promise.all([
     readTopicStats(db, studentId, now),

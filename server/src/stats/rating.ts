@@ -11,7 +11,7 @@ import {
 import { addDays, listLastDates, toIndiaDate } from '@ankpath/core/rules/time';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
-import { settleStudentAttempts } from '../scoring/settle';
+import { refreshStudentAttempts } from '../scoring/scoreDueAttempts';
 import { readRatedTasks, readTestPercents, readTopicPeriodCounts } from './ratingRecords';
 
 const EMPTY_RATING = computeRating({ testPercent: 0, averageMastery: 0, planPercent: 0 });
@@ -57,7 +57,7 @@ async function readDailyRatings(
   return ratings;
 }
 
-/** The caller settles the student's attempts first. */
+/** The caller refreshes the student's attempts first. */
 export async function readCurrentRating(
   db: Database,
   studentId: string,
@@ -71,7 +71,7 @@ export async function readCurrentRating(
 }
 
 export async function getRating(context: ServerContext, studentId: string): Promise<CurrentRating> {
-  await settleStudentAttempts(context, studentId);
+  await refreshStudentAttempts(context, studentId);
   return readCurrentRating(context.db, studentId, context.clock.now());
 }
 
@@ -79,7 +79,7 @@ export async function getRatingHistory(
   context: ServerContext,
   studentId: string,
 ): Promise<List<DailyRating>> {
-  await settleStudentAttempts(context, studentId);
+  await refreshStudentAttempts(context, studentId);
   const now = context.clock.now();
   const dates = listLastDates(toIndiaDate(now), HISTORY_DAYS);
   return { items: await readDailyRatings(context.db, studentId, dates, now), next: null };

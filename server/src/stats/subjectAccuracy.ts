@@ -7,7 +7,7 @@ import { computeMastery, sumAnswerCounts } from '@ankpath/core/rules/topics';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
-import { settleStudentAttempts } from '../scoring/settle';
+import { refreshStudentAttempts } from '../scoring/scoreDueAttempts';
 import { readTopicPeriodCounts } from './ratingRecords';
 
 const SMOOTHING_DAYS = 7;
@@ -42,7 +42,7 @@ export async function getSubjectAccuracy(
   context: ServerContext,
   studentId: string,
 ): Promise<List<SubjectAccuracy>> {
-  await settleStudentAttempts(context, studentId);
+  await refreshStudentAttempts(context, studentId);
   const now = context.clock.now();
   // Period 0 collects all older answers. The next six only complete the first points.
   const dates = listLastDates(toIndiaDate(now), SMOOTHING_DAYS + HISTORY_DAYS);

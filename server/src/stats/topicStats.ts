@@ -9,7 +9,7 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
-import { settleStudentAttempts } from '../scoring/settle';
+import { refreshStudentAttempts } from '../scoring/scoreDueAttempts';
 
 /**
  * The sort key of `answer_history`. Until a test's solutions are out, its answers are sorted by
@@ -19,7 +19,7 @@ export function getHistoryOrder(now: Date): RawBuilder<unknown> {
   return sql`answered_at, case when solutions_at > ${now} then outcome end, id`;
 }
 
-/** In syllabus order. The caller settles the student's attempts first. */
+/** In syllabus order. The caller refreshes the student's attempts first. */
 export async function readTopicStats(
   db: Database,
   studentId: string,
@@ -96,7 +96,7 @@ export async function getTopicStats(
   context: ServerContext,
   studentId: string,
 ): Promise<TopicStats> {
-  await settleStudentAttempts(context, studentId);
+  await refreshStudentAttempts(context, studentId);
   const items = await readTopicStats(context.db, studentId, context.clock.now());
   return { items, next: null, danger: listDangerTopics(items) };
 }

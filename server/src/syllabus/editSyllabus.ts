@@ -12,7 +12,7 @@ import { isConstraintViolation } from '../database/errors';
 import { ConflictError, NotFoundError } from '../http/errors';
 import { CHAPTER_COLUMNS } from './syllabus';
 
-function rethrowAsRefusal(error: unknown): never {
+function rethrowAsHttpError(error: unknown): never {
   if (isConstraintViolation(error, 'chapters_name_key')) {
     throw new ConflictError(
       'name_taken',
@@ -49,7 +49,7 @@ export function createChapter(
     .values({ ...input, position: selectNextPosition('chapters') })
     .returning(CHAPTER_COLUMNS)
     .executeTakeFirstOrThrow()
-    .catch(rethrowAsRefusal);
+    .catch(rethrowAsHttpError);
 }
 
 export function updateChapter(
@@ -63,7 +63,7 @@ export function updateChapter(
     .where('id', '=', chapterId)
     .returning(CHAPTER_COLUMNS)
     .executeTakeFirstOrThrow(() => new NotFoundError('chapter'))
-    .catch(rethrowAsRefusal);
+    .catch(rethrowAsHttpError);
 }
 
 export function createTopic({ db }: ServerContext, input: TopicInput): Promise<Topic> {
@@ -72,7 +72,7 @@ export function createTopic({ db }: ServerContext, input: TopicInput): Promise<T
     .values({ ...input, position: selectNextPosition('topics') })
     .returning(['id', 'name'])
     .executeTakeFirstOrThrow()
-    .catch(rethrowAsRefusal);
+    .catch(rethrowAsHttpError);
 }
 
 export function renameTopic(
@@ -86,5 +86,5 @@ export function renameTopic(
     .where('id', '=', topicId)
     .returning(['id', 'name'])
     .executeTakeFirstOrThrow(() => new NotFoundError('topic'))
-    .catch(rethrowAsRefusal);
+    .catch(rethrowAsHttpError);
 }

@@ -31,12 +31,12 @@ const OVERRIDES_PACKAGE = 'overrides';
 /** Every user's formulas share one parser, so commands that keep state in it are refused. */
 const STATEFUL_COMMANDS = ['DeclareMathOperator', 'newcolumntype', 'label', 'ref', 'eqref'];
 
-function refuseCommand(_parser: unknown, command: unknown): never {
+function rejectCommand(_parser: unknown, command: unknown): never {
   throw new TypesettingError(`${String(command)} is not supported`);
 }
 
 const overrides = new CommandMap(OVERRIDES_PACKAGE, {
-  ...Object.fromEntries(STATEFUL_COMMANDS.map(command => [command, refuseCommand])),
+  ...Object.fromEntries(STATEFUL_COMMANDS.map(command => [command, rejectCommand])),
   // The standard \tag is placed at the page margin, and the page width is unknown here.
   tag: [BaseMethods.Macro as ParseMethod, '\\qquad\\text{(#1)}', 1],
 });

@@ -107,7 +107,7 @@ export async function typesetWithProblems(
   }
 }
 
-/** For text that its author can mend. Throws InvalidInputError for `field`, quoting the fault. */
+/** For text that its author can edit. Throws InvalidInputError for `field`, quoting the fault. */
 export async function typesetText(
   context: TypesettingContext,
   source: string,

@@ -18,7 +18,7 @@ interface ModelCall<Result> {
 }
 
 /** Throws a 503 if no model is configured, the call fails, or `parseReply` rejects the reply. */
-export async function askModel<Result>(
+export async function callModel<Result>(
   { model, log }: ServerContext,
   { request, parseReply, failureMessage }: ModelCall<Result>,
 ): Promise<Result> {

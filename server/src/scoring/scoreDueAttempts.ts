@@ -10,13 +10,13 @@ import { writeAnswerHistory } from './answerHistory';
 import { findDueAttemptIds, hasDueScoring, isScoringDue } from './dueAttempts';
 import { scoreStoredAnswers } from './scoreAttempts';
 
-// To settle an attempt is to do the auto-submit or the rescoring that is due for it, if any.
+// Scoring a due attempt auto-submits it, or rescores it against the current key.
 
 const BATCH_SIZE = 500;
 const CONNECTION_COUNT = 3;
 
 /** Returns the current rows. Each is checked again under its lock, so none is scored twice. */
-function settleAttemptBatch(
+function scoreDueBatch(
   context: ServerContext,
   testId: string,
   attemptIds: string[],
@@ -37,38 +37,41 @@ export async function scoreDueAttempts(context: ServerContext, testId: string): 
   const limit = pLimit(CONNECTION_COUNT);
   try {
     await limit.map(splitIntoChunks(attemptIds, BATCH_SIZE), async chunkIds => {
-      await settleAttemptBatch(context, testId, chunkIds);
+      await scoreDueBatch(context, testId, chunkIds);
     });
   } finally {
     limit.clearQueue();
   }
 }
 
-/** Settles a test now if that takes one batch. A larger backlog is left to the job. */
-export async function settleSmallTest(context: ServerContext, testId: string): Promise<void> {
+/** Scores a test's due attempts if they fit in one batch. A larger backlog is left to the job. */
+export async function scoreDueAttemptsInline(
+  context: ServerContext,
+  testId: string,
+): Promise<void> {
   const now = context.clock.now();
   const attemptIds = await findDueAttemptIds(context.db, testId, now, BATCH_SIZE + 1);
   if (attemptIds.length > 0 && attemptIds.length <= BATCH_SIZE) {
-    await settleAttemptBatch(context, testId, attemptIds);
+    await scoreDueBatch(context, testId, attemptIds);
   }
 }
 
 // Batched, because a whole cohort asks for its result when time runs out.
-const settleDueAttempt = defineBatchedOperation<AttemptRow, AttemptRow | undefined>({
+const scoreDueAttempt = defineBatchedOperation<AttemptRow, AttemptRow | undefined>({
   maxBatchSize: BATCH_SIZE,
   maxQueueLength: 5_000,
   async runBatch(context, attempts) {
     const rowsByTest = new Map<string, Map<string, AttemptRow>>();
     for (const [testId, testAttempts] of groupBy(attempts, attempt => attempt.testId)) {
       const attemptIds = testAttempts.map(attempt => attempt.id);
-      rowsByTest.set(testId, await settleAttemptBatch(context, testId, attemptIds));
+      rowsByTest.set(testId, await scoreDueBatch(context, testId, attemptIds));
     }
     return attempts.map(attempt => rowsByTest.get(attempt.testId)?.get(attempt.id));
   },
 });
 
 /** Returns `attempt` itself if nothing is due. `keyRevision` is that of its test. */
-export async function settleAttempt(
+export async function scoreAttemptIfDue(
   context: ServerContext,
   attempt: AttemptRow,
   keyRevision: number,
@@ -76,15 +79,15 @@ export async function settleAttempt(
   if (!isScoringDue(attempt, keyRevision, context.clock.now())) {
     return attempt;
   }
-  const settledAttempt = await settleDueAttempt(context, attempt);
-  if (!settledAttempt) {
+  const scoredAttempt = await scoreDueAttempt(context, attempt);
+  if (!scoredAttempt) {
     throw new NotFoundError('attempt');
   }
-  return settledAttempt;
+  return scoredAttempt;
 }
 
 /** Brings one student's scores and answer history up to date, ahead of any job's backlog. */
-export async function settleStudentAttempts(
+export async function refreshStudentAttempts(
   context: ServerContext,
   studentId: string,
 ): Promise<void> {
@@ -97,7 +100,7 @@ export async function settleStudentAttempts(
     .where(eb => eb.or([eb.ref('attempts.isHistoryStale'), hasDueScoring(context.clock.now())]))
     .execute();
   for (const { testKeyRevision, ...attempt } of attempts) {
-    await settleAttempt(context, attempt, testKeyRevision);
+    await scoreAttemptIfDue(context, attempt, testKeyRevision);
     await writeAnswerHistory(context, attempt.testId, [attempt.id]);
   }
 }
