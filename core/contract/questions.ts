@@ -91,7 +91,7 @@ export interface QuestionMetadata {
   modelWritten: boolean;
   openForPractice: boolean;
   /** A key correction took it out of practice until it is edited. */
-  needsMending: boolean;
+  needsEdit: boolean;
   hasSolution: boolean;
   canEdit: boolean;
   createdAt: Timestamp;
@@ -109,7 +109,7 @@ export interface Question extends QuestionMetadata, QuestionSource {
   documents: QuestionDocuments;
 }
 
-export const QUESTION_STATUSES = ['open', 'kept', 'needsMending', 'noSolution'] as const;
+export const QUESTION_STATUSES = ['open', 'kept', 'needsEdit', 'noSolution'] as const;
 export type QuestionStatus = (typeof QUESTION_STATUSES)[number];
 
 export const QUESTION_ORIGINS = ['mine', 'staff', 'starter'] as const;

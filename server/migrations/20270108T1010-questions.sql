@@ -28,7 +28,7 @@ create table questions (
   difficulty smallint not null check (difficulty between 1 and 5),
   open_for_practice boolean not null default false,
   -- Set by a key correction and cleared by an edit.
-  needs_mending boolean not null default false,
+  needs_edit boolean not null default false,
   has_solution boolean not null,
   type text not null check (type in ('single', 'multi', 'numeric')),
   mode text not null check (mode in ('standard', 'ncert', 'mhtcet', 'foundation'))
@@ -36,7 +36,7 @@ create table questions (
 create index questions_topic_index on questions (topic_id);
 create index questions_author_index on questions (author_id);
 create index questions_practice_index on questions (topic_id, mode, difficulty) include (id)
-  where open_for_practice and has_solution and not needs_mending;
+  where open_for_practice and has_solution and not needs_edit;
 
 -- Documents are json, not jsonb: they are only read whole, and json stores them in half the space.
 create table question_contents (

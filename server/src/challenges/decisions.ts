@@ -31,7 +31,7 @@ export async function acceptChallengesOnCorrection(
 async function flagUneditedQuestion(db: Database, group: ChallengeGroupRow): Promise<void> {
   await db
     .updateTable('questions')
-    .set({ needsMending: true })
+    .set({ needsEdit: true })
     .where('id', '=', group.questionId)
     .where(eb => eb.or([eb('editedAt', 'is', null), eb('editedAt', '<', group.openedAt)]))
     .execute();

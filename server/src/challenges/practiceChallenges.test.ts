@@ -51,7 +51,7 @@ test('a challenge goes to those who can edit the question', async ({ college, qu
 
 test('accepting takes an unedited question out of practice', async ({ college, question }) => {
   await acceptChallenges(college.teacher);
-  expect((await getQuestion(college.teacher, question)).needsMending).toBe(true);
+  expect((await getQuestion(college.teacher, question)).needsEdit).toBe(true);
 });
 
 test('accepting leaves an edited question in practice', async ({ college, question }) => {
@@ -59,7 +59,7 @@ test('accepting leaves an edited question in practice', async ({ college, questi
   const input = { ...fields, answer: 1 };
   await college.teacher.call(questionRoutes.updateQuestion, { params: { id }, input });
   await acceptChallenges(college.teacher);
-  expect((await getQuestion(college.teacher, question)).needsMending).toBe(false);
+  expect((await getQuestion(college.teacher, question)).needsEdit).toBe(false);
 });
 
 test("a decision is hidden while the question is in the student's test", async ({

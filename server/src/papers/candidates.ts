@@ -9,7 +9,7 @@ import { isTestUnreleased } from '../tests/audience';
 
 export interface CandidateRow extends Candidate {
   mode: QuestionMode;
-  needsMending: boolean;
+  needsEdit: boolean;
 }
 
 /**
@@ -23,7 +23,7 @@ export function selectCandidates(
 ): RawBuilder<CandidateRow> {
   return sql`(
     select questions.id, chapters.subject_id, topics.chapter_id, questions.type, questions.mode,
-      questions.difficulty, questions.open_for_practice, questions.needs_mending,
+      questions.difficulty, questions.open_for_practice, questions.needs_edit,
       coalesce(uses.use_count, 0) as use_count
     from questions
       join topics on topics.id = questions.topic_id

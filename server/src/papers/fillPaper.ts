@@ -26,7 +26,7 @@ async function getBestCandidates(
         join json_to_recordset(${JSON.stringify(input.quotas)})
           as quota ("subjectId" uuid, type text, count integer)
           on quota."subjectId" = candidates.subject_id and quota.type = candidates.type
-      where not needs_mending
+      where not needs_edit
         and chapter_id = any(${input.chapterIds}::uuid[])
         and mode = any(${input.modes}::text[])
         and id <> all(${input.questionIds}::uuid[])

@@ -29,7 +29,7 @@ const fillPaper = (user, ...args) =>
 const flagQuestion = (server, id) =>
   server.context.db
     .updateTable('questions')
-    .set({ needsMending: true })
+    .set({ needsEdit: true })
     .where('id', '=', id)
     .execute();
 
@@ -50,7 +50,7 @@ describe('fill', () => {
     expect((await fillPaper(college.teacher, physics, 1)).addedQuestionIds).toEqual([]);
   });
 
-  test('skips a question that needs mending', async ({
+  test('skips a question that needs an edit', async ({
     server,
     college,
     physics,

@@ -22,7 +22,7 @@ export async function findReplacement(
   const { rows } = await sql<{ questionId: string }>`
     select id as question_id
     from ${selectCandidates(actor, input.testId, context.clock.now())} candidates
-    where not needs_mending
+    where not needs_edit
       and (subject_id, type, mode) = (${question.subjectId}, ${question.type}, ${question.mode})
       and chapter_id = any(${paper.map(({ chapterId }) => chapterId)}::uuid[])
       and id <> all(${input.questionIds}::uuid[])

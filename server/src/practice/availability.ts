@@ -11,7 +11,7 @@ import { isQuestionWithheld } from '../tests/audience';
  */
 export function isQuestionServable(studentId: string, now: Date): RawBuilder<boolean> {
   return sql`(
-    questions.open_for_practice and questions.has_solution and not questions.needs_mending
+    questions.open_for_practice and questions.has_solution and not questions.needs_edit
     and not ${isQuestionWithheld('questions.id', studentId, now)}
   )`;
 }

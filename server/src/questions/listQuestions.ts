@@ -28,7 +28,7 @@ const eb = expressionBuilder<Tables, 'questions'>();
 const STATUS_CONDITIONS: Record<QuestionStatus, Condition> = {
   open: eb('openForPractice', '=', true),
   kept: eb('openForPractice', '=', false),
-  needsMending: eb('needsMending', '=', true),
+  needsEdit: eb('needsEdit', '=', true),
   noSolution: eb('hasSolution', '=', false),
 };
 

@@ -29,7 +29,7 @@ export async function getQuestionMetadata(
       'authorId',
       'campusId',
       'openForPractice',
-      'needsMending',
+      'needsEdit',
       'hasSolution',
       'createdAt',
       'editedAt',

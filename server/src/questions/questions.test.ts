@@ -60,18 +60,18 @@ describe('POST /questions', () => {
 });
 
 describe('PUT /questions/:id', () => {
-  test('clears the needs-mending flag', async ({ server, college }) => {
+  test('clears the needsEdit flag', async ({ server, college }) => {
     const { id, ...input } = await createTestQuestion(server, college.teacher);
     await server.context.db
       .updateTable('questions')
-      .set({ needsMending: true })
+      .set({ needsEdit: true })
       .where('id', '=', id)
       .execute();
     const question = await college.teacher.call(updateQuestion, {
       params: { id },
       input: { ...input, answer: 2 },
     });
-    expect(question).toMatchObject({ answer: 2, needsMending: false });
+    expect(question).toMatchObject({ answer: 2, needsEdit: false });
   });
 
   test('keeps openForPractice when it is left out', async ({ server, college }) => {

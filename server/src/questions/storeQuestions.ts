@@ -66,7 +66,7 @@ export async function replaceQuestion(
 ): Promise<void> {
   await db
     .updateTable('questions')
-    .set({ ...toQuestionColumns(question), needsMending: false, editedAt })
+    .set({ ...toQuestionColumns(question), needsEdit: false, editedAt })
     .where('id', '=', questionId)
     .execute();
   await db

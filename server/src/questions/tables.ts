@@ -14,7 +14,7 @@ export interface QuestionTables {
     sequenceNumber: GeneratedAlways<number>;
     difficulty: number;
     openForPractice: Generated<boolean>;
-    needsMending: Generated<boolean>;
+    needsEdit: Generated<boolean>;
     hasSolution: boolean;
     type: QuestionType;
     mode: QuestionMode;

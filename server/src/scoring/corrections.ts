@@ -128,7 +128,7 @@ export async function createCorrection(
     await db.updateTable('tests').set({ keyRevision }).where('id', '=', testId).execute();
     await db
       .updateTable('questions')
-      .set({ needsMending: true })
+      .set({ needsEdit: true })
       .where('id', '=', question.id)
       .execute();
     const inserted = (await getCorrections(db, testId)).at(-1) as Correction;

@@ -137,7 +137,7 @@ describe('a correction', () => {
     await correctFirstQuestion(college, paper, { dropped: true });
     const params = { id: paper.questionIds[0] };
     const question = await college.teacher.call(questionRoutes.getQuestion, { params });
-    expect(question.needsMending).toBe(true);
+    expect(question.needsEdit).toBe(true);
   });
 
   test.for([

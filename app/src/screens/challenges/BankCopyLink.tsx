@@ -19,8 +19,8 @@ export function BankCopyLink({ questionId }: { questionId: string }): ReactEleme
     label: t('challenges.editInBank'),
     onPress: () => navigation.navigate('QuestionEditor', { questionId }),
   };
-  return question.needsMending ? (
-    <Notice tone="caution" message={t('challenges.needsMending')} action={action} />
+  return question.needsEdit ? (
+    <Notice tone="caution" message={t('challenges.needsEdit')} action={action} />
   ) : (
     <Button variant="outline" {...action} />
   );

@@ -19,7 +19,7 @@ export function QuestionBadges({ question }: { question: QuestionMetadata }): Re
       )}
       {question.modelWritten && <Badge tone="info" label={t('questions.modelWritten')} />}
       {!question.hasSolution && <Badge tone="caution" label={t('questions.statuses.noSolution')} />}
-      {question.needsMending && <Badge tone="wrong" label={t('questions.statuses.needsMending')} />}
+      {question.needsEdit && <Badge tone="wrong" label={t('questions.statuses.needsEdit')} />}
     </Row>
   );
 }

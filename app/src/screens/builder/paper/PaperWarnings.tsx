@@ -6,11 +6,11 @@ import { Notice } from '../../../components/Notice';
 export function PaperWarnings({ questions }: { questions: SelectedQuestion[] }): ReactElement {
   const { t } = useTranslation();
   const unsolvedCount = questions.filter(question => !question.hasSolution).length;
-  const flaggedCount = questions.filter(question => question.needsMending).length;
+  const flaggedCount = questions.filter(question => question.needsEdit).length;
   return (
     <>
       {flaggedCount > 0 && (
-        <Notice tone="wrong" message={t('builder.paper.needsMending', { count: flaggedCount })} />
+        <Notice tone="wrong" message={t('builder.paper.needsEdit', { count: flaggedCount })} />
       )}
       {unsolvedCount > 0 && (
         <Notice tone="caution" message={t('builder.paper.noSolution', { count: unsolvedCount })} />

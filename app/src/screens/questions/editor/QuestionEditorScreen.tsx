@@ -18,8 +18,8 @@ function QuestionNotices({ question }: { question: Question }): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      {question.needsMending && question.canEdit && (
-        <Notice tone="caution" message={t('questions.editor.needsMending')} />
+      {question.needsEdit && question.canEdit && (
+        <Notice tone="caution" message={t('questions.editor.needsEdit')} />
       )}
       {question.modelWritten && <Notice message={t('questions.modelWrittenNotice')} />}
     </>
