@@ -6,7 +6,7 @@ import { generateSuffix, type TestCollege, type TestUser } from './accounts';
 import {
   publishTestPaper,
   releaseSolutions,
-  sitTest,
+  completeTestAttempt,
   type AnswerSpecs,
   type TestPaperOptions,
 } from './tests';
@@ -25,10 +25,12 @@ export async function runTestToRelease(
   server: TestServer,
   college: TestCollege,
   options: TestPaperOptions,
-  sittings: [student: TestUser, answers: AnswerSpecs][],
+  submissions: [student: TestUser, answers: AnswerSpecs][],
 ): Promise<Test> {
   const test = await publishTestPaper(server, college, options);
-  await Promise.all(sittings.map(([student, answers]) => sitTest(server, student, test, answers)));
+  await Promise.all(
+    submissions.map(([student, answers]) => completeTestAttempt(server, student, test, answers)),
+  );
   await releaseSolutions(server, test);
   return test;
 }

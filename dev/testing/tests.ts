@@ -106,7 +106,7 @@ export function buildAnswers(
 }
 
 /** Starts and submits at the server's time. */
-export async function sitTest(
+export async function completeTestAttempt(
   server: TestServer,
   student: ApiClient,
   test: Pick<Test, 'id' | 'questionIds'>,

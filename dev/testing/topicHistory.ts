@@ -7,7 +7,7 @@ import {
   runPracticeSession,
   type PracticeTopic,
 } from './practice';
-import { sitTest, type TestPaperOptions } from './tests';
+import { completeTestAttempt, type TestPaperOptions } from './tests';
 import type { TestServer } from './testServer';
 
 const VALUES_BY_LETTER: Record<string, AnswerValue> = { C: 0, W: 1, B: null };
@@ -16,7 +16,7 @@ const VALUES_BY_LETTER: Record<string, AnswerValue> = { C: 0, W: 1, B: null };
  * `college.student` sits a test on a new topic. `outcomes` has one letter per question: C for
  * correct, W for wrong and B for blank.
  */
-export async function sitNewTopicTest(
+export async function completeNewTopicTest(
   server: TestServer,
   college: TestCollege,
   outcomes: string,
@@ -25,7 +25,7 @@ export async function sitNewTopicTest(
   const topic = await createPracticeTopic(server, college.teacher, outcomes.length);
   const paper = await publishTopicTest(server, college, topic, options);
   const values = [...outcomes].map(letter => VALUES_BY_LETTER[letter]);
-  await sitTest(server, college.student, paper, values);
+  await completeTestAttempt(server, college.student, paper, values);
   return { topic, paper };
 }
 

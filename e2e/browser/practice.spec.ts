@@ -6,8 +6,8 @@ import {
   repeatResult,
   runPracticeSession,
 } from '@ankpath/dev/testing/practice';
-import { sitTest } from '@ankpath/dev/testing/tests';
-import { practiseNewTopic, sitNewTopicTest } from '@ankpath/dev/testing/topicHistory';
+import { completeTestAttempt } from '@ankpath/dev/testing/tests';
+import { practiseNewTopic, completeNewTopicTest } from '@ankpath/dev/testing/topicHistory';
 import {
   clickButton,
   expect,
@@ -45,8 +45,8 @@ test('acceptance 7: six wrong answers in a test put the topic first', async ({
   server,
   college,
 }) => {
-  await sitNewTopicTest(server, college, 'WWWCC');
-  const { topic } = await sitNewTopicTest(server, college, 'WWWWWW');
+  await completeNewTopicTest(server, college, 'WWWCC');
+  const { topic } = await completeNewTopicTest(server, college, 'WWWWWW');
   await signIn(page, college.student);
   await expect(getVisibleText(page, '30 marks lost')).toBeVisible();
   await expectAccessible(page);
@@ -184,7 +184,12 @@ test("Practise on a topic with no open question leads on to its chapter's, in an
   const otherTopic = await createPracticeTopic(server, college.teacher, [{ mode: 'mhtcet' }], {
     chapterId: topic.chapterId,
   });
-  await sitTest(server, student, await publishTopicTest(server, college, topic), [1, 1, 1, 1, 1]);
+  await completeTestAttempt(
+    server,
+    student,
+    await publishTopicTest(server, college, topic),
+    [1, 1, 1, 1, 1],
+  );
   await signIn(page, student);
   await page.getByRole('button', { name: topic.topicName }).click();
   await clickButton(page, 'Practise the whole chapter');

@@ -1,7 +1,7 @@
 import { deletionRoutes } from '@ankpath/core/contract/deletion';
 import { userRoutes } from '@ankpath/core/contract/users';
 import { TEST_PASSWORD } from '@ankpath/dev/testing/accounts';
-import { publishTestPaper, sitTest } from '@ankpath/dev/testing/tests';
+import { publishTestPaper, completeTestAttempt } from '@ankpath/dev/testing/tests';
 import {
   clickButton,
   confirmDialog,
@@ -22,7 +22,7 @@ test('acceptance 11: an approved deletion deactivates the user and removes their
   college,
 }) => {
   const { student, admin } = college;
-  await sitTest(server, student, await publishTestPaper(server, college), [0, 1]);
+  await completeTestAttempt(server, student, await publishTestPaper(server, college), [0, 1]);
   await signIn(page, student);
   await openProfile(page);
   await clickButton(page, 'Request data deletion');

@@ -1,7 +1,12 @@
 import { correctionRoutes } from '@ankpath/core/contract/corrections';
 import { createTestSyllabus } from '@ankpath/dev/testing/questions';
 import { submitAfterRelease } from '@ankpath/dev/testing/results';
-import { closeTest, publishTestPaper, releaseSolutions, sitTest } from '@ankpath/dev/testing/tests';
+import {
+  closeTest,
+  publishTestPaper,
+  releaseSolutions,
+  completeTestAttempt,
+} from '@ankpath/dev/testing/tests';
 import {
   clickButton,
   expect,
@@ -32,7 +37,7 @@ test('Result says what is still to come, then fills in by itself', async ({
   college,
 }) => {
   const paper = await publishTestPaper(server, college);
-  const attempt = await sitTest(server, college.student, paper, [0, 1, null]);
+  const attempt = await completeTestAttempt(server, college.student, paper, [0, 1, null]);
   await page.clock.install();
   await openResult(page, college.student, attempt);
 
@@ -52,7 +57,7 @@ test('Result says what is still to come, then fills in by itself', async ({
 
 test('lost marks lead to their questions and to practice', async ({ page, server, college }) => {
   const paper = await publishTestPaper(server, college);
-  const attempt = await sitTest(server, college.student, paper, [0, 1, null]);
+  const attempt = await completeTestAttempt(server, college.student, paper, [0, 1, null]);
   await releaseSolutions(server, paper);
   await openResult(page, college.student, attempt);
 
@@ -68,7 +73,7 @@ test('lost marks lead to their questions and to practice', async ({ page, server
 
 test('Review shows solutions by itself once they are out', async ({ page, server, college }) => {
   const paper = await publishTestPaper(server, college);
-  const attempt = await sitTest(server, college.student, paper, [1]);
+  const attempt = await completeTestAttempt(server, college.student, paper, [1]);
   await page.clock.install();
   await openResult(page, college.student, attempt);
   await clickButton(page, 'Review answers');
@@ -86,7 +91,7 @@ test('Review finds questions by filter and by palette', async ({ page, server, c
   const topicId = (await createTestSyllabus(server)).chemistry.chapters[0].topics[0].id;
   const questions = [{}, {}, { topicId }, { topicId }];
   const paper = await publishTestPaper(server, college, { questions, solutions: 'afterSubmit' });
-  const attempt = await sitTest(server, college.student, paper, [
+  const attempt = await completeTestAttempt(server, college.student, paper, [
     0,
     1,
     null,
@@ -134,7 +139,7 @@ test('Result sums up several corrections, and Review explains each', async ({
   college,
 }) => {
   const paper = await publishTestPaper(server, college, { solutions: 'afterSubmit' });
-  const attempt = await sitTest(server, college.student, paper, [0, 1]);
+  const attempt = await completeTestAttempt(server, college.student, paper, [0, 1]);
   for (const questionId of paper.questionIds.slice(1)) {
     const input = { questionId, dropped: true, reason: 'Ambiguous' };
     await college.teacher.call(correctionRoutes.createCorrection, {
@@ -152,7 +157,7 @@ test('Result sums up several corrections, and Review explains each', async ({
 
 test('a touched bar of the distribution names its score', async ({ page, server, college }) => {
   const paper = await publishTestPaper(server, college);
-  const attempt = await sitTest(server, college.student, paper, [0]);
+  const attempt = await completeTestAttempt(server, college.student, paper, [0]);
   await releaseSolutions(server, paper);
   await openResult(page, college.student, attempt);
 
@@ -199,7 +204,7 @@ test('unusual cohorts read well on Progress and on every tab of Result', async (
   ];
   for (const { title, sitters, values } of cases) {
     const paper = await publishTestPaper(server, college, { title, questions: values.length });
-    await Promise.all(sitters.map(sitter => sitTest(server, sitter, paper, values)));
+    await Promise.all(sitters.map(sitter => completeTestAttempt(server, sitter, paper, values)));
     await releaseSolutions(server, paper);
   }
   const expectFiniteFigures = async () =>

@@ -51,7 +51,7 @@ test('a nationwide test goes from publishing, through a challenge, to new ranks'
   });
 
   await test.step('students of two campuses sit it', async () => {
-    async function sitPaper(page, student, letter) {
+    async function completePaper(page, student, letter) {
       await signIn(page, student);
       await openNationwideTests(page);
       await startTest(page, title);
@@ -61,8 +61,8 @@ test('a nationwide test goes from publishing, through a challenge, to new ranks'
     }
     server.clock.setTime(paper.startAt);
     await Promise.all([
-      sitPaper(punePage, college.student, 'B'),
-      sitPaper(nagpurPage, college.other.student, 'A'),
+      completePaper(punePage, college.student, 'B'),
+      completePaper(nagpurPage, college.other.student, 'A'),
     ]);
     await releaseSolutions(server, paper);
   });

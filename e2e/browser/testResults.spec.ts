@@ -5,7 +5,7 @@ import {
   getStamp,
   publishTestPaper,
   releaseSolutions,
-  sitTest,
+  completeTestAttempt,
   startTestAttempt,
 } from '@ankpath/dev/testing/tests';
 import {
@@ -48,7 +48,7 @@ test('an admin watches the counts of each campus rise', async ({ page, server, c
 test('a teacher reads the rank list and exports it', async ({ page, server, college }) => {
   const paper = await publishTestPaper(server, college);
   await college.addStudent({ name: 'Imran Shaikh' });
-  await sitTest(server, college.student, paper, [0, 1]);
+  await completeTestAttempt(server, college.student, paper, [0, 1]);
   await releaseSolutions(server, paper);
   await openTestResults(page, college.teacher, paper);
   await page.getByRole('tab', { name: 'Students' }).click();
@@ -71,8 +71,8 @@ test('a suspect key leads to its statistics and its correction', async ({
   college,
 }) => {
   const paper = await publishTestPaper(server, college);
-  await sitTest(server, college.student, paper, [0, 0, 2]);
-  await sitTest(server, await college.addStudent(), paper, [0, 0, 2]);
+  await completeTestAttempt(server, college.student, paper, [0, 0, 2]);
+  await completeTestAttempt(server, await college.addStudent(), paper, [0, 0, 2]);
   await releaseSolutions(server, paper);
   await openTestResults(page, college.teacher, paper);
 

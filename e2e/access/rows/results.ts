@@ -1,6 +1,6 @@
 import { resultRoutes } from '@ankpath/core/contract/results';
 import { testResultRoutes } from '@ankpath/core/contract/testResults';
-import { publishTestPaper, sitTest } from '@ankpath/dev/testing/tests';
+import { publishTestPaper, completeTestAttempt } from '@ankpath/dev/testing/tests';
 import { ALL_STUDENTS, type AccessRow } from '../accessRow';
 
 const BATCH_STAFF = ['teacher', 'admin', 'headOffice'] as const;
@@ -12,7 +12,7 @@ async function prepareTest({ server, college }) {
 
 async function prepareAttempt({ server, college }) {
   const paper = await publishTestPaper(server, college, { questions: 1 });
-  const { id } = await sitTest(server, college.student, paper, [0]);
+  const { id } = await completeTestAttempt(server, college.student, paper, [0]);
   return { params: { id } };
 }
 

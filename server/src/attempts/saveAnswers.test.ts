@@ -3,30 +3,35 @@ import { testRoutes } from '@ankpath/core/contract/tests';
 import { mergeAnswer } from '@ankpath/core/rules/answers';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@ankpath/core/rules/time';
 import { createVersionsArbitrary } from '@ankpath/dev/testing/answerArbitrary';
-import { startSitting } from '@ankpath/dev/testing/sitting';
-import { test } from '@ankpath/dev/testing/sittingFixtures';
+import { startAttemptClient } from '@ankpath/dev/testing/attemptClient';
+import { test } from '@ankpath/dev/testing/attemptFixtures';
 import { getStamp, publishTestPaper } from '@ankpath/dev/testing/tests';
 import fc from 'fast-check';
 import { describe, expect, onTestFinished, vi } from 'vitest';
 
-async function getFirstAnswer(sitting) {
-  return Object.values((await sitting.getAttempt()).answers)[0];
+async function getFirstAnswer(attemptClient) {
+  return Object.values((await attemptClient.getAttempt()).answers)[0];
 }
 
-test('saves that arrive as 3, 1, 2 with repeats keep the latest', async ({ server, sitting }) => {
+test('saves that arrive as 3, 1, 2 with repeats keep the latest', async ({
+  server,
+  attemptClient,
+}) => {
   for (const value of [3, 1, 2, 1, 2]) {
-    await sitting.saveAnswers([{ value, at: getStamp(server, value * SECOND_MS) }]);
+    await attemptClient.saveAnswers([{ value, at: getStamp(server, value * SECOND_MS) }]);
   }
-  expect((await getFirstAnswer(sitting)).value).toBe(3);
+  expect((await getFirstAnswer(attemptClient)).value).toBe(3);
 });
 
 test('a stale phone that only looks adds time and keeps the choice', async ({
   server,
-  sitting,
+  attemptClient,
 }) => {
-  await sitting.saveAnswers([{ value: 2, timeSec: 10, marked: true }]);
-  await sitting.saveAnswers([{ value: null, timeSec: 45, at: sitting.attempt.startedAt }]);
-  expect(await getFirstAnswer(sitting)).toEqual({
+  await attemptClient.saveAnswers([{ value: 2, timeSec: 10, marked: true }]);
+  await attemptClient.saveAnswers([
+    { value: null, timeSec: 45, at: attemptClient.attempt.startedAt },
+  ]);
+  expect(await getFirstAnswer(attemptClient)).toEqual({
     value: 2,
     timeSec: 45,
     marked: true,
@@ -34,21 +39,24 @@ test('a stale phone that only looks adds time and keeps the choice', async ({
   });
 });
 
-test('a question that was only opened keeps the stamp of the start', async ({ sitting }) => {
-  await sitting.saveAnswers([{ value: null, at: sitting.attempt.startedAt }]);
-  expect((await getFirstAnswer(sitting)).at).toBe(sitting.attempt.startedAt);
+test('a question that was only opened keeps the stamp of the start', async ({ attemptClient }) => {
+  await attemptClient.saveAnswers([{ value: null, at: attemptClient.attempt.startedAt }]);
+  expect((await getFirstAnswer(attemptClient)).at).toBe(attemptClient.attempt.startedAt);
 });
 
-test('a cleared answer stays cleared when the older save repeats', async ({ server, sitting }) => {
-  await sitting.saveAnswers([{ value: null, at: getStamp(server, 1) }]);
-  await sitting.saveAnswers([0]);
-  expect((await getFirstAnswer(sitting)).value).toBeNull();
+test('a cleared answer stays cleared when the older save repeats', async ({
+  server,
+  attemptClient,
+}) => {
+  await attemptClient.saveAnswers([{ value: null, at: getStamp(server, 1) }]);
+  await attemptClient.saveAnswers([0]);
+  expect((await getFirstAnswer(attemptClient)).value).toBeNull();
 });
 
 test('the stored entry equals that of mergeAnswer', async ({ server, college }) => {
   const runCount = 30;
   const paper = await publishTestPaper(server, college, { questions: runCount });
-  const { params, attempt, getAttempt } = await startSitting(server, college.student, paper);
+  const { params, attempt, getAttempt } = await startAttemptClient(server, college.student, paper);
   const unusedQuestionIds = [...paper.questionIds];
   const property = fc.asyncProperty(createVersionsArbitrary(attempt.startedAt), async history => {
     const questionId = unusedQuestionIds.pop();
@@ -63,34 +71,43 @@ test('the stored entry equals that of mergeAnswer', async ({ server, college }) 
 });
 
 describe('with a wrong clock', () => {
-  test('a choice stamped before the start is kept', async ({ server, sitting }) => {
-    await sitting.saveAnswers([{ value: null, at: sitting.attempt.startedAt }]);
-    await sitting.saveAnswers([{ value: 1, at: getStamp(server, -5 * HOUR_MS) }]);
-    expect((await getFirstAnswer(sitting)).value).toBe(1);
+  test('a choice stamped before the start is kept', async ({ server, attemptClient }) => {
+    await attemptClient.saveAnswers([{ value: null, at: attemptClient.attempt.startedAt }]);
+    await attemptClient.saveAnswers([{ value: 1, at: getStamp(server, -5 * HOUR_MS) }]);
+    expect((await getFirstAnswer(attemptClient)).value).toBe(1);
   });
 
-  test('a change stamped after the deadline is ignored', async ({ server, paper, sitting }) => {
-    await sitting.saveAnswers([0]);
-    const reply = await sitting.saveAnswers([{ value: 1, at: getStamp(server, 5 * HOUR_MS) }]);
+  test('a change stamped after the deadline is ignored', async ({
+    server,
+    paper,
+    attemptClient,
+  }) => {
+    await attemptClient.saveAnswers([0]);
+    const reply = await attemptClient.saveAnswers([
+      { value: 1, at: getStamp(server, 5 * HOUR_MS) },
+    ]);
     expect(reply.ignoredQuestionIds).toEqual([paper.questionIds[0]]);
-    expect((await getFirstAnswer(sitting)).value).toBe(0);
+    expect((await getFirstAnswer(attemptClient)).value).toBe(0);
   });
 
-  test('later real choices beat a future stamp and its repeats', async ({ server, sitting }) => {
+  test('later real choices beat a future stamp and its repeats', async ({
+    server,
+    attemptClient,
+  }) => {
     const futureChange = { value: 0, at: getStamp(server, 40 * MINUTE_MS) };
-    await sitting.saveAnswers([futureChange]);
+    await attemptClient.saveAnswers([futureChange]);
     for (const value of [1, null, 2]) {
       server.clock.advanceTime(SECOND_MS);
-      await sitting.saveAnswers([value]);
-      await sitting.saveAnswers([futureChange]);
-      expect((await getFirstAnswer(sitting)).value).toBe(value);
+      await attemptClient.saveAnswers([value]);
+      await attemptClient.saveAnswers([futureChange]);
+      expect((await getFirstAnswer(attemptClient)).value).toBe(value);
     }
   });
 
-  test('an earlier real choice does not beat a future stamp', async ({ server, sitting }) => {
-    await sitting.saveAnswers([{ value: 0, at: getStamp(server, 40 * MINUTE_MS) }]);
-    await sitting.saveAnswers([{ value: 1, at: getStamp(server, -SECOND_MS) }]);
-    expect((await getFirstAnswer(sitting)).value).toBe(0);
+  test('an earlier real choice does not beat a future stamp', async ({ server, attemptClient }) => {
+    await attemptClient.saveAnswers([{ value: 0, at: getStamp(server, 40 * MINUTE_MS) }]);
+    await attemptClient.saveAnswers([{ value: 1, at: getStamp(server, -SECOND_MS) }]);
+    expect((await getFirstAnswer(attemptClient)).value).toBe(0);
   });
 });
 
@@ -105,29 +122,29 @@ describe('an unusable entry', () => {
     ['a stamp in year 0', { value: '1', at: '0000-01-01T00:00:00.000Z' }],
   ])('with %s does not block the others', async ([, entry], { server, college }) => {
     const paper = await publishTestPaper(server, college, { questions: [{ type: 'numeric' }, {}] });
-    const sitting = await startSitting(server, college.student, paper);
-    const reply = await sitting.saveAnswers([entry, 0]);
+    const attemptClient = await startAttemptClient(server, college.student, paper);
+    const reply = await attemptClient.saveAnswers([entry, 0]);
     expect(reply.ignoredQuestionIds).toEqual([paper.questionIds[0]]);
-    expect((await sitting.submitAnswers([entry])).score).toBe(4);
+    expect((await attemptClient.submitAnswers([entry])).score).toBe(4);
   });
 
   test('under an unknown key does not block the others', async ({
     server,
     college,
     paper,
-    sitting,
+    attemptClient,
   }) => {
     const [usableId, nullId] = paper.questionIds;
     const entry = { value: 0, timeSec: 1, marked: false, at: getStamp(server) };
     const keys = [crypto.randomUUID(), '__proto__', 'constructor', 'a\u0000', '', usableId];
     const answers = { ...Object.fromEntries(keys.map(key => [key, entry])), [nullId]: null };
-    const args = { params: sitting.params, input: { answers } };
+    const args = { params: attemptClient.params, input: { answers } };
     await college.student.call(attemptRoutes.saveAnswers, args);
-    expect((await sitting.getAttempt()).answers).toEqual({ [usableId]: entry });
+    expect((await attemptClient.getAttempt()).answers).toEqual({ [usableId]: entry });
   });
 });
 
-test('faults in the other fields of an entry do not lose its value', async ({ sitting }) => {
+test('faults in the other fields of an entry do not lose its value', async ({ attemptClient }) => {
   const faults = {
     timeSec: 1e300,
     marked: 'yes',
@@ -135,27 +152,35 @@ test('faults in the other fields of an entry do not lose its value', async ({ si
     visits: ['x', 1e99],
     firstChoice: 5,
   };
-  await sitting.saveAnswers([{ value: 2, ...faults }]);
-  expect(await getFirstAnswer(sitting)).toMatchObject({ value: 2, timeSec: 36_000, marked: false });
+  await attemptClient.saveAnswers([{ value: 2, ...faults }]);
+  expect(await getFirstAnswer(attemptClient)).toMatchObject({
+    value: 2,
+    timeSec: 36_000,
+    marked: false,
+  });
 });
 
-test('a save is refused from the deadline', async ({ server, sitting }) => {
+test('a save is refused from the deadline', async ({ server, attemptClient }) => {
   const change = { value: 0, at: getStamp(server) };
-  server.clock.setTime(sitting.attempt.deadline);
-  await expect(sitting.saveAnswers([change])).rejects.toThrow('attempt_ended');
+  server.clock.setTime(attemptClient.attempt.deadline);
+  await expect(attemptClient.saveAnswers([change])).rejects.toThrow('attempt_ended');
 });
 
-test('a save is refused after a submit', async ({ sitting }) => {
-  await sitting.submitAnswers();
-  await expect(sitting.saveAnswers([0])).rejects.toThrow('attempt_ended');
-  expect((await sitting.getAttempt()).answers).toEqual({});
+test('a save is refused after a submit', async ({ attemptClient }) => {
+  await attemptClient.submitAnswers();
+  await expect(attemptClient.saveAnswers([0])).rejects.toThrow('attempt_ended');
+  expect((await attemptClient.getAttempt()).answers).toEqual({});
 });
 
-test('an overloaded server refuses reads and still saves', async ({ server, college, sitting }) => {
+test('an overloaded server refuses reads and still saves', async ({
+  server,
+  college,
+  attemptClient,
+}) => {
   const waitingCount = vi.spyOn(server.context.pool, 'waitingCount', 'get').mockReturnValue(500);
   onTestFinished(() => waitingCount.mockRestore());
   const response = await college.student.sendRequest(testRoutes.listTests, { input: {} });
   expect([response.status, response.headers.get('retry-after')]).toEqual([429, '2']);
-  await sitting.saveAnswers([0]);
-  expect((await sitting.submitAnswers()).score).toBe(4);
+  await attemptClient.saveAnswers([0]);
+  expect((await attemptClient.submitAnswers()).score).toBe(4);
 });

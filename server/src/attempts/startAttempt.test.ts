@@ -2,8 +2,8 @@ import { attemptRoutes } from '@ankpath/core/contract/attempts';
 import { correctionRoutes } from '@ankpath/core/contract/corrections';
 import { testRoutes } from '@ankpath/core/contract/tests';
 import { MINUTE_MS } from '@ankpath/core/rules/time';
-import { startSitting } from '@ankpath/dev/testing/sitting';
-import { test } from '@ankpath/dev/testing/sittingFixtures';
+import { startAttemptClient } from '@ankpath/dev/testing/attemptClient';
+import { test } from '@ankpath/dev/testing/attemptFixtures';
 import {
   closeTest,
   getStamp,
@@ -49,34 +49,34 @@ test('concurrent starts return one attempt', async ({ college, paper }) => {
   expect(others).toEqual([first, first, first, first]);
 });
 
-test('starting again resumes with the saved answers', async ({ college, paper, sitting }) => {
-  await sitting.saveAnswers([2]);
+test('starting again resumes with the saved answers', async ({ college, paper, attemptClient }) => {
+  await attemptClient.saveAnswers([2]);
   expect(await startTestAttempt(college.student, paper)).toMatchObject({
-    id: sitting.attempt.id,
-    deadline: sitting.attempt.deadline,
+    id: attemptClient.attempt.id,
+    deadline: attemptClient.attempt.deadline,
     answers: { [paper.questionIds[0]]: { value: 2 } },
   });
 });
 
-test('a start after a submit is refused', async ({ college, paper, sitting }) => {
-  await sitting.submitAnswers();
+test('a start after a submit is refused', async ({ college, paper, attemptClient }) => {
+  await attemptClient.submitAnswers();
   expect((await getStartError(college.student, paper)).code).toBe('already_attempted');
 });
 
-test('a start after the deadline is refused', async ({ server, college, paper, sitting }) => {
-  server.clock.setTime(sitting.attempt.deadline);
+test('a start after the deadline is refused', async ({ server, college, paper, attemptClient }) => {
+  server.clock.setTime(attemptClient.attempt.deadline);
   expect((await getStartError(college.student, paper)).code).toBe('already_attempted');
 });
 
-test('an attempt is active until its deadline', async ({ server, college, sitting }) => {
+test('an attempt is active until its deadline', async ({ server, college, attemptClient }) => {
   const isActiveAt = time => hasActiveAttempt(server.context.db, college.student.id, time);
   expect(await isActiveAt(server.clock.now())).toBe(true);
-  expect(await isActiveAt(new Date(sitting.attempt.deadline))).toBe(false);
+  expect(await isActiveAt(new Date(attemptClient.attempt.deadline))).toBe(false);
 });
 
-test('the paper is the same with and without gzip', async ({ server, college, sitting }) => {
+test('the paper is the same with and without gzip', async ({ server, college, attemptClient }) => {
   const fetchPaper = encoding =>
-    fetch(`${server.url}/attempts/${sitting.attempt.id}/paper`, {
+    fetch(`${server.url}/attempts/${attemptClient.attempt.id}/paper`, {
       headers: { authorization: `Bearer ${college.student.token}`, 'accept-encoding': encoding },
     });
   const [gzipped, plain] = [await fetchPaper('gzip'), await fetchPaper('identity')];
@@ -100,25 +100,25 @@ test("no student's reply holds a key, a solution or a correction", async ({ serv
     },
   });
 
-  const sitting = await startSitting(server, student, paper);
+  const attemptClient = await startAttemptClient(server, student, paper);
   const replies = [
-    sitting.attempt,
-    await sitting.saveAnswers(['1']),
-    await sitting.submitAnswers(),
+    attemptClient.attempt,
+    await attemptClient.saveAnswers(['1']),
+    await attemptClient.submitAnswers(),
   ];
   await closeTest(server, paper);
   replies.push(
-    await sitting.getAttempt(),
-    await student.call(attemptRoutes.getPaper, { params: sitting.params }),
+    await attemptClient.getAttempt(),
+    await student.call(attemptRoutes.getPaper, { params: attemptClient.params }),
     await student.call(testRoutes.getBriefing, { params: testParams }),
     await student.call(testRoutes.listTests, { input: {} }),
   );
   expect(JSON.stringify(replies)).not.toMatch(/7391\.4|Secret|"outcome"|"accepted"/);
 });
 
-test('an attempt in progress shows no score', async ({ sitting }) => {
-  await sitting.saveAnswers([0]);
-  expect(await sitting.getAttempt()).toMatchObject({ status: 'inProgress', score: null });
+test('an attempt in progress shows no score', async ({ attemptClient }) => {
+  await attemptClient.saveAnswers([0]);
+  expect(await attemptClient.getAttempt()).toMatchObject({ status: 'inProgress', score: null });
 });
 
 test('concurrent starts lock students in ID order, as batch assignments do', async ({

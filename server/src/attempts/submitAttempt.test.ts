@@ -1,8 +1,13 @@
 import { attemptRoutes } from '@ankpath/core/contract/attempts';
 import { HOUR_MS, MINUTE_MS } from '@ankpath/core/rules/time';
-import { startSitting } from '@ankpath/dev/testing/sitting';
-import { test } from '@ankpath/dev/testing/sittingFixtures';
-import { getStamp, publishTestPaper, releaseSolutions, sitTest } from '@ankpath/dev/testing/tests';
+import { startAttemptClient } from '@ankpath/dev/testing/attemptClient';
+import { test } from '@ankpath/dev/testing/attemptFixtures';
+import {
+  getStamp,
+  publishTestPaper,
+  releaseSolutions,
+  completeTestAttempt,
+} from '@ankpath/dev/testing/tests';
 import { describe, expect } from 'vitest';
 import { getScoreCounts } from '../scoring/scoreCounts';
 
@@ -14,9 +19,12 @@ function decideHeldAnswers(user, paper, input) {
   return user.call(attemptRoutes.decideHeldAnswers, { params: { id: paper.id }, input });
 }
 
-test('a submit scores saved and unsent answers, with a receipt', async ({ server, sitting }) => {
-  await sitting.saveAnswers([0]);
-  expect(await sitting.submitAnswers([undefined, 1, null])).toMatchObject({
+test('a submit scores saved and unsent answers, with a receipt', async ({
+  server,
+  attemptClient,
+}) => {
+  await attemptClient.saveAnswers([0]);
+  expect(await attemptClient.submitAnswers([undefined, 1, null])).toMatchObject({
     status: 'submitted',
     submittedAt: getStamp(server),
     score: 3,
@@ -29,45 +37,47 @@ test('a submit scores saved and unsent answers, with a receipt', async ({ server
 test('every question type is marked', async ({ server, college }) => {
   const questions = [{ type: 'single' }, { type: 'multi' }, { type: 'numeric' }];
   const paper = await publishTestPaper(server, college, { questions });
-  expect((await sitTest(server, college.student, paper, [0, [2, 0], '2.50'])).score).toBe(12);
+  expect(
+    (await completeTestAttempt(server, college.student, paper, [0, [2, 0], '2.50'])).score,
+  ).toBe(12);
 });
 
-test('a repeated submit returns the same result', async ({ server, sitting }) => {
+test('a repeated submit returns the same result', async ({ server, attemptClient }) => {
   const stamp = getStamp(server);
-  const first = await sitting.submitAnswers([{ value: 0, at: stamp }], stamp);
+  const first = await attemptClient.submitAnswers([{ value: 0, at: stamp }], stamp);
   server.clock.advanceTime(MINUTE_MS);
-  expect(await sitting.submitAnswers([{ value: 0, at: stamp }], stamp)).toEqual(first);
+  expect(await attemptClient.submitAnswers([{ value: 0, at: stamp }], stamp)).toEqual(first);
 });
 
-test('a time-out that arrives before the deadline only saves', async ({ sitting }) => {
-  expect(await sitting.submitAnswers([0], sitting.attempt.deadline)).toMatchObject({
+test('a time-out that arrives before the deadline only saves', async ({ attemptClient }) => {
+  expect(await attemptClient.submitAnswers([0], attemptClient.attempt.deadline)).toMatchObject({
     status: 'inProgress',
     score: null,
     answeredCount: 1,
   });
 });
 
-test('an attempt reads as auto-submitted at its deadline', async ({ server, sitting }) => {
-  await sitting.saveAnswers([0]);
-  server.clock.setTime(sitting.attempt.deadline);
-  expect(await sitting.getAttempt()).toMatchObject({
+test('an attempt reads as auto-submitted at its deadline', async ({ server, attemptClient }) => {
+  await attemptClient.saveAnswers([0]);
+  server.clock.setTime(attemptClient.attempt.deadline);
+  expect(await attemptClient.getAttempt()).toMatchObject({
     status: 'autoSubmitted',
-    submittedAt: sitting.attempt.deadline,
+    submittedAt: attemptClient.attempt.deadline,
     score: 4,
   });
 });
 
 test('answers given in time are scored when they arrive an hour late', async ({
   server,
-  sitting,
+  attemptClient,
 }) => {
   const inTime = { value: 0, at: getStamp(server) };
-  server.clock.setTime(sitting.attempt.deadline);
+  server.clock.setTime(attemptClient.attempt.deadline);
   const afterDeadline = { value: 0, at: getStamp(server, 1) };
   await server.runDueJobs();
   server.clock.advanceTime(HOUR_MS);
   expect(
-    await sitting.submitAnswers([inTime, afterDeadline], sitting.attempt.deadline),
+    await attemptClient.submitAnswers([inTime, afterDeadline], attemptClient.attempt.deadline),
   ).toMatchObject({
     status: 'autoSubmitted',
     score: 4,
@@ -77,30 +87,36 @@ test('answers given in time are scored when they arrive an hour late', async ({
   });
 });
 
-test('an offline submit completes an auto-submitted attempt', async ({ server, sitting }) => {
+test('an offline submit completes an auto-submitted attempt', async ({ server, attemptClient }) => {
   const stamp = getStamp(server);
-  server.clock.setTime(sitting.attempt.deadline);
+  server.clock.setTime(attemptClient.attempt.deadline);
   await server.runDueJobs();
-  expect(await sitting.submitAnswers([{ value: 0, at: stamp }], stamp)).toMatchObject({
+  expect(await attemptClient.submitAnswers([{ value: 0, at: stamp }], stamp)).toMatchObject({
     status: 'submitted',
     submittedAt: stamp,
     score: 4,
   });
 });
 
-test('a stamp after the window plus 5 minutes is refused', async ({ server, paper, sitting }) => {
+test('a stamp after the window plus 5 minutes is refused', async ({
+  server,
+  paper,
+  attemptClient,
+}) => {
   server.clock.setTime(paper.solutionsAt);
-  await expect(sitting.submitAnswers([], getStamp(server, 1))).rejects.toThrow('submit_too_late');
+  await expect(attemptClient.submitAnswers([], getStamp(server, 1))).rejects.toThrow(
+    'submit_too_late',
+  );
 });
 
 test('a save racing two submits is scored if acknowledged', async ({ server, college, paper }) => {
   const students = await Promise.all(Array.from({ length: 30 }, () => college.addStudent()));
   async function raceSaveAndSubmits(student) {
-    const sitting = await startSitting(server, student, paper);
+    const attemptClient = await startAttemptClient(server, student, paper);
     const [firstSubmit, save, secondSubmit] = await Promise.allSettled([
-      sitting.submitAnswers(),
-      sitting.saveAnswers([0]),
-      sitting.submitAnswers(),
+      attemptClient.submitAnswers(),
+      attemptClient.saveAnswers([0]),
+      attemptClient.submitAnswers(),
     ]);
     expect(firstSubmit.value.score).toBe(save.status === 'fulfilled' ? 4 : 0);
     expect(secondSubmit.value).toEqual(firstSubmit.value);
@@ -113,41 +129,45 @@ test('a save racing two submits is scored if acknowledged', async ({ server, col
 });
 
 describe('a further submit', () => {
-  test('holds changes stamped before the first', async ({ server, paper, sitting }) => {
+  test('holds changes stamped before the first', async ({ server, paper, attemptClient }) => {
     const queuedChange = { value: 0, at: getStamp(server, -1) };
-    await sitting.submitAnswers([0]);
+    await attemptClient.submitAnswers([0]);
     const heldAnswers = { status: 'pending', count: 1 };
-    expect(await sitting.submitAnswers([undefined, queuedChange])).toMatchObject({
+    expect(await attemptClient.submitAnswers([undefined, queuedChange])).toMatchObject({
       score: 4,
       answeredCount: 1,
       heldAnswers,
     });
 
     await releaseSolutions(server, paper);
-    expect(await sitting.getAttempt()).toMatchObject({ score: 8, answeredCount: 2, heldAnswers });
+    expect(await attemptClient.getAttempt()).toMatchObject({
+      score: 8,
+      answeredCount: 2,
+      heldAnswers,
+    });
   });
 
-  test('ignores changes stamped after the first', async ({ server, sitting }) => {
-    const first = await sitting.submitAnswers([1]);
+  test('ignores changes stamped after the first', async ({ server, attemptClient }) => {
+    const first = await attemptClient.submitAnswers([1]);
     server.clock.advanceTime(1);
-    expect(await sitting.submitAnswers([0, 0, 0])).toEqual(first);
+    expect(await attemptClient.submitAnswers([0, 0, 0])).toEqual(first);
   });
 });
 
 describe('answers that arrive after solutions', () => {
   /** The student saved one correct answer and sends two more late. A classmate scored 8. */
-  async function submitAfterSolutions({ server, college, paper, sitting }) {
-    await sitTest(server, await college.addStudent(), paper, [0, 0]);
+  async function submitAfterSolutions({ server, college, paper, attemptClient }) {
+    await completeTestAttempt(server, await college.addStudent(), paper, [0, 0]);
     const change = { value: 0, at: getStamp(server) };
-    await sitting.saveAnswers([change]);
+    await attemptClient.saveAnswers([change]);
     await releaseSolutions(server, paper);
-    const sendSubmit = () => sitting.submitAnswers([change, change, change], change.at);
+    const sendSubmit = () => attemptClient.submitAnswers([change, change, change], change.at);
     return { attempt: await sendSubmit(), repeatSubmit: sendSubmit };
   }
 
   const lateTest = test.extend({
-    late: async ({ server, college, paper, sitting }, use) => {
-      await use(await submitAfterSolutions({ server, college, paper, sitting }));
+    late: async ({ server, college, paper, attemptClient }, use) => {
+      await use(await submitAfterSolutions({ server, college, paper, attemptClient }));
     },
   });
 
@@ -187,21 +207,21 @@ describe('answers that arrive after solutions', () => {
   test('cannot replace an answer that was saved with a future stamp', async ({
     server,
     paper,
-    sitting,
+    attemptClient,
   }) => {
     const forgedStamp = getStamp(server, MINUTE_MS);
-    await sitting.saveAnswers([{ value: 1, at: getStamp(server, 40 * MINUTE_MS) }]);
+    await attemptClient.saveAnswers([{ value: 1, at: getStamp(server, 40 * MINUTE_MS) }]);
     await releaseSolutions(server, paper);
-    const attempt = await sitting.submitAnswers([{ value: 0, at: forgedStamp }], forgedStamp);
+    const attempt = await attemptClient.submitAnswers([{ value: 0, at: forgedStamp }], forgedStamp);
     expect(attempt.score).toBe(-1);
   });
 
   test('are held for homework 5 minutes after the deadline', async ({ server, college }) => {
     const paper = await publishTestPaper(server, college, { solutions: 'afterSubmit' });
-    const sitting = await startSitting(server, college.student, paper);
+    const attemptClient = await startAttemptClient(server, college.student, paper);
     const change = { value: 0, at: getStamp(server, 1) };
     server.clock.advanceTime(65 * MINUTE_MS);
-    const { heldAnswers } = await sitting.submitAnswers([change], change.at);
+    const { heldAnswers } = await attemptClient.submitAnswers([change], change.at);
     expect(heldAnswers).toEqual({ status: 'pending', count: 1 });
   });
 });
@@ -212,19 +232,19 @@ describe('the list of late submits', () => {
     [1, 1],
   ])(
     'has for a submit 5 minutes and %i ms after its deadline %i entries',
-    async ([extraMs, expectedCount], { server, college, paper, sitting }) => {
-      server.clock.setTime(sitting.attempt.deadline);
+    async ([extraMs, expectedCount], { server, college, paper, attemptClient }) => {
+      server.clock.setTime(attemptClient.attempt.deadline);
       server.clock.advanceTime(5 * MINUTE_MS + extraMs);
-      await sitting.submitAnswers([], sitting.attempt.deadline);
+      await attemptClient.submitAnswers([], attemptClient.attempt.deadline);
       expect((await listLateSubmits(college.teacher, paper)).items).toHaveLength(expectedCount);
     },
   );
 
   async function holdNationwideAnswer(server, college) {
     const paper = await publishTestPaper(server, college, { scope: 'national' });
-    const sitting = await startSitting(server, college.student, paper);
-    await sitting.submitAnswers();
-    await sitting.submitAnswers([0]);
+    const attemptClient = await startAttemptClient(server, college.student, paper);
+    await attemptClient.submitAnswers();
+    await attemptClient.submitAnswers([0]);
     return paper;
   }
 

@@ -5,7 +5,11 @@ import { DAY_MS } from '@ankpath/core/rules/time';
 import { test } from '@ankpath/dev/testing/fixtures';
 import { createTestQuestion } from '@ankpath/dev/testing/questions';
 import { createChallengedTest, runTestToRelease } from '@ankpath/dev/testing/series';
-import { publishTestPaper, sitTest, startTestAttempt } from '@ankpath/dev/testing/tests';
+import {
+  publishTestPaper,
+  completeTestAttempt,
+  startTestAttempt,
+} from '@ankpath/dev/testing/tests';
 import { describe, expect } from 'vitest';
 
 const { raiseChallenge, decideGroup } = challengeRoutes;
@@ -28,14 +32,14 @@ const listGroups = async (user, input = {}) =>
 describe('raising', () => {
   test('waits until the solutions are out', async ({ server, college }) => {
     const paper = await publishTestPaper(server, college);
-    await sitTest(server, college.student, paper, [1]);
+    await completeTestAttempt(server, college.student, paper, [1]);
     const error = await college.student.callExpectingError(raiseChallenge, buildChallenge(paper));
     expect(error.code).toBe('solutions_not_out');
   });
 
   test("follows the student's own submit for homework", async ({ server, college }) => {
     const paper = await publishTestPaper(server, college, { solutions: 'afterSubmit' });
-    await sitTest(server, college.student, paper, [1]);
+    await completeTestAttempt(server, college.student, paper, [1]);
     await college.student.call(raiseChallenge, buildChallenge(paper, 1));
     expect(await listOwnChallenges(college.student)).toEqual([
       {
@@ -148,7 +152,7 @@ describe('deciding', () => {
 
     await startTestAttempt(college.student, laterPaper);
     expect(await listOwnChallenges(college.student)).toEqual([]);
-    await sitTest(server, college.student, laterPaper, [0]);
+    await completeTestAttempt(server, college.student, laterPaper, [0]);
     expect(await listOwnChallenges(college.student)).toHaveLength(1);
   });
 

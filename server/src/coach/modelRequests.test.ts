@@ -1,7 +1,7 @@
 import { mentorRoutes } from '@ankpath/core/contract/mentor';
 import { buildMessage, createTestPlan } from '@ankpath/dev/testing/coach';
 import { test } from '@ankpath/dev/testing/coachFixtures';
-import { sitNewTopicTest } from '@ankpath/dev/testing/topicHistory';
+import { completeNewTopicTest } from '@ankpath/dev/testing/topicHistory';
 import { expect } from 'vitest';
 import { createModelClient } from './modelClient';
 
@@ -13,7 +13,7 @@ const getLastMessages = model => model.requests.at(-1).body.messages;
 
 test('no request holds a name, a college ID or a record ID', async ({ server, college, model }) => {
   const { student, teacher, campus, batch } = college;
-  const { topic } = await sitNewTopicTest(server, college, 'WWWWWC', {
+  const { topic } = await completeNewTopicTest(server, college, 'WWWWWC', {
     title: `Retest for ${student.name}`,
   });
   await createTestPlan(server, student, { chapterIds: [topic.chapterId] });
@@ -34,7 +34,7 @@ test('no request holds a name, a college ID or a record ID', async ({ server, co
 });
 
 test("the mentor is sent the student's recent figures", async ({ server, college, model }) => {
-  const { topic } = await sitNewTopicTest(server, college, 'WWWCC');
+  const { topic } = await completeNewTopicTest(server, college, 'WWWCC');
   await sendText(college.student, 'How am I doing?');
   const figuresLine = getLastMessages(model)[0].content.split('\n').at(-1);
   expect(JSON.parse(figuresLine)).toEqual({

@@ -11,7 +11,7 @@ import {
   getTestAttempt,
   publishTestPaper,
   releaseSolutions,
-  sitTest,
+  completeTestAttempt,
 } from '@ankpath/dev/testing/tests';
 import { describe, expect } from 'vitest';
 
@@ -26,8 +26,8 @@ const deleteUser = async (admin, user) =>
 /** The student ranks first and the other campus's student second. */
 async function createRanking(server, college, options) {
   const paper = await publishTestPaper(server, college, { scope: 'national', ...options });
-  await sitTest(server, college.student, paper, [0, 0, 0]);
-  const secondAttempt = await sitTest(server, college.other.student, paper, [0]);
+  await completeTestAttempt(server, college.student, paper, [0, 0, 0]);
+  const secondAttempt = await completeTestAttempt(server, college.other.student, paper, [0]);
   await releaseSolutions(server, paper);
   return secondAttempt;
 }

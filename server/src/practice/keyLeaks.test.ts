@@ -11,7 +11,12 @@ import {
   publishTopicTest,
   startPractice,
 } from '@ankpath/dev/testing/practice';
-import { closeTest, getStamp, releaseSolutions, sitTest } from '@ankpath/dev/testing/tests';
+import {
+  closeTest,
+  getStamp,
+  releaseSolutions,
+  completeTestAttempt,
+} from '@ankpath/dev/testing/tests';
 import { describe, expect } from 'vitest';
 
 const ALL_PATHS = [
@@ -95,7 +100,7 @@ describe('every path to a question is closed', () => {
   test('until the last millisecond before its solutions are out', async ({ server, college }) => {
     const { topic, listOpenPaths } = await prepareQuestion(server, college);
     const paper = await publishTopicTest(server, college, topic);
-    await sitTest(server, college.student, paper, [null]);
+    await completeTestAttempt(server, college.student, paper, [null]);
     await closeTest(server, paper);
     server.clock.setTime(new Date(Date.parse(paper.solutionsAt) - 1));
     expect(await listOpenPaths()).toEqual([]);
@@ -104,7 +109,7 @@ describe('every path to a question is closed', () => {
   test('when only a classmate has submitted its homework', async ({ server, college }) => {
     const { topic, listOpenPaths } = await prepareQuestion(server, college);
     const paper = await publishTopicTest(server, college, topic, { solutions: 'afterSubmit' });
-    await sitTest(server, await college.addStudent(), paper, [null]);
+    await completeTestAttempt(server, await college.addStudent(), paper, [null]);
     expect(await listOpenPaths()).toEqual([]);
   });
 
@@ -138,7 +143,7 @@ describe('every path to a question is open', () => {
   test('once the student has submitted its homework', async ({ server, college }) => {
     const { topic, listOpenPaths } = await prepareQuestion(server, college);
     const paper = await publishTopicTest(server, college, topic, { solutions: 'afterSubmit' });
-    await sitTest(server, college.student, paper, [null]);
+    await completeTestAttempt(server, college.student, paper, [null]);
     expect(await listOpenPaths()).toEqual(ALL_PATHS);
   });
 

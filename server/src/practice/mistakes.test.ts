@@ -10,7 +10,11 @@ import {
   runPracticeSession,
   startPractice,
 } from '@ankpath/dev/testing/practice';
-import { publishTestPaper, releaseSolutions, sitTest } from '@ankpath/dev/testing/tests';
+import {
+  publishTestPaper,
+  releaseSolutions,
+  completeTestAttempt,
+} from '@ankpath/dev/testing/tests';
 import { expect } from 'vitest';
 
 const listMistakes = student => student.call(practiceRoutes.listMistakes);
@@ -52,7 +56,7 @@ test("a test's wrong answers, and not its blanks, are listed once solutions are 
   college,
 }) => {
   const paper = await publishTestPaper(server, college);
-  await sitTest(server, college.student, paper, [0, 1, null]);
+  await completeTestAttempt(server, college.student, paper, [0, 1, null]);
   expect((await listMistakes(college.student)).items).toEqual([]);
   await releaseSolutions(server, paper);
   expect((await listMistakes(college.student)).items).toMatchObject([
@@ -63,13 +67,13 @@ test("a test's wrong answers, and not its blanks, are listed once solutions are 
 test('wrong answers from a test and from practice add up', async ({ server, college }) => {
   const topic = await createPracticeMistake(server, college);
   const paper = await publishTopicTest(server, college, topic, { solutions: 'afterSubmit' });
-  await sitTest(server, college.student, paper, [1]);
+  await completeTestAttempt(server, college.student, paper, [1]);
   expect((await listMistakes(college.student)).items).toMatchObject([{ wrongCount: 2 }]);
 });
 
 test('concurrent first reads after a test all list its mistakes', async ({ server, college }) => {
   const paper = await publishTestPaper(server, college);
-  await sitTest(server, college.student, paper, [1, 1, 1]);
+  await completeTestAttempt(server, college.student, paper, [1, 1, 1]);
   await releaseSolutions(server, paper);
   const replies = await Promise.all([1, 2, 3].map(() => listMistakes(college.student)));
   expect(replies.map(reply => reply.items.length)).toEqual([3, 3, 3]);
@@ -82,7 +86,7 @@ test('an answer that a key correction accepts stops being a mistake', async ({
   const topic = await createPracticeTopic(server, college.teacher, 1);
   const { id, ...source } = topic.questions[0];
   const paper = await publishTopicTest(server, college, topic);
-  await sitTest(server, college.student, paper, [1]);
+  await completeTestAttempt(server, college.student, paper, [1]);
   await releaseSolutions(server, paper);
   expect((await listMistakes(college.student)).items).toHaveLength(1);
 

@@ -12,7 +12,7 @@ import {
   runPracticeSession,
   startPractice,
 } from '@ankpath/dev/testing/practice';
-import { releaseSolutions, sitTest } from '@ankpath/dev/testing/tests';
+import { releaseSolutions, completeTestAttempt } from '@ankpath/dev/testing/tests';
 import { describe, expect } from 'vitest';
 
 const getQuestionIds = answers => answers.map(answer => answer.question.id);
@@ -81,7 +81,7 @@ test('serves unseen, then last answered wrong, then longest unseen', async ({
 test('counts test questions as seen only if they were opened', async ({ server, college }) => {
   const topic = await createPracticeTopic(server, college.teacher, 3);
   const paper = await publishTopicTest(server, college, topic);
-  await sitTest(server, college.student, paper, [0, 1, undefined]);
+  await completeTestAttempt(server, college.student, paper, [0, 1, undefined]);
   await releaseSolutions(server, paper);
   const answers = await runPracticeSession(server, college.student, topic, repeatResult(true, 3));
   expect(getQuestionIds(answers)).toEqual(paper.questionIds.toReversed());

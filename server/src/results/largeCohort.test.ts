@@ -2,7 +2,11 @@ import { correctionRoutes } from '@ankpath/core/contract/corrections';
 import { resultRoutes } from '@ankpath/core/contract/results';
 import { insertOpenAttempts } from '@ankpath/dev/testing/cohort';
 import { test } from '@ankpath/dev/testing/fixtures';
-import { publishTestPaper, releaseSolutions, sitTest } from '@ankpath/dev/testing/tests';
+import {
+  publishTestPaper,
+  releaseSolutions,
+  completeTestAttempt,
+} from '@ankpath/dev/testing/tests';
 import { expect } from 'vitest';
 
 /** Above 500 attempts, question statistics are refreshed by a job and not by their reader. */
@@ -23,7 +27,7 @@ test('Review withholds a count made against an old key until the recount', async
   }));
   await server.context.db.insertInto('users').values(classmates).execute();
   const paper = await publishTestPaper(server, college, { scope: 'national', questions: 1 });
-  const params = { id: (await sitTest(server, student, paper, [3])).id };
+  const params = { id: (await completeTestAttempt(server, student, paper, [3])).id };
   await insertOpenAttempts(server.context, paper.id);
   await releaseSolutions(server, paper);
   await college.headOffice.call(correctionRoutes.createCorrection, {

@@ -1,7 +1,11 @@
 import { correctionRoutes } from '@ankpath/core/contract/corrections';
 import { testResultRoutes } from '@ankpath/core/contract/testResults';
 import { test } from '@ankpath/dev/testing/fixtures';
-import { publishTestPaper, releaseSolutions, sitTest } from '@ankpath/dev/testing/tests';
+import {
+  publishTestPaper,
+  releaseSolutions,
+  completeTestAttempt,
+} from '@ankpath/dev/testing/tests';
 import Papa from 'papaparse';
 import { expect } from 'vitest';
 import { exportRankList } from './rankListExport';
@@ -18,7 +22,7 @@ async function downloadRows(staff, { id }) {
 async function startSmallBatchExport(server, college) {
   const paper = await publishTestPaper(server, college);
   for (const values of [[0, 0], [0], [0], [0], [1]]) {
-    await sitTest(server, await college.addStudent(), paper, values);
+    await completeTestAttempt(server, await college.addStudent(), paper, values);
   }
   await releaseSolutions(server, paper);
   return { paper, ...(await exportRankList(server.context, college.teacher, paper.id, {}, 2)) };
@@ -26,7 +30,7 @@ async function startSmallBatchExport(server, college) {
 
 test('exports a row of figures per student', async ({ server, college }) => {
   const paper = await publishTestPaper(server, college);
-  await sitTest(server, college.student, paper, [1, 1]);
+  await completeTestAttempt(server, college.student, paper, [1, 1]);
   await releaseSolutions(server, paper);
 
   expect(await downloadRows(college.teacher, paper)).toEqual([
@@ -51,7 +55,7 @@ test('exports a row of figures per student', async ({ server, college }) => {
 
 test('leaves ranks empty while they are pending', async ({ server, college }) => {
   const paper = await publishTestPaper(server, college);
-  await sitTest(server, college.student, paper, [0]);
+  await completeTestAttempt(server, college.student, paper, [0]);
 
   expect(await downloadRows(college.teacher, paper)).toMatchObject([
     { 'Rank (pending)': '', Score: '4' },
@@ -60,15 +64,15 @@ test('leaves ranks empty while they are pending', async ({ server, college }) =>
 
 test('keeps a name that looks like a formula as text', async ({ server, college }) => {
   const paper = await publishTestPaper(server, college);
-  await sitTest(server, await college.addStudent({ name: '=1+1' }), paper, [0]);
+  await completeTestAttempt(server, await college.addStudent({ name: '=1+1' }), paper, [0]);
 
   expect(await downloadRows(college.teacher, paper)).toMatchObject([{ Name: "'=1+1" }]);
 });
 
 test("leaves out another campus's students for a campus admin", async ({ server, college }) => {
   const paper = await publishTestPaper(server, college, { scope: 'national' });
-  await sitTest(server, college.student, paper, [0]);
-  await sitTest(server, college.other.student, paper, [0]);
+  await completeTestAttempt(server, college.student, paper, [0]);
+  await completeTestAttempt(server, college.other.student, paper, [0]);
 
   expect(await downloadRows(college.admin, paper)).toMatchObject([
     { 'College ID': college.student.collegeId },

@@ -8,7 +8,7 @@ import {
   closeTest,
   publishTestPaper,
   releaseSolutions,
-  sitTest,
+  completeTestAttempt,
   startTestAttempt,
 } from '@ankpath/dev/testing/tests';
 import { describe, expect } from 'vitest';
@@ -18,7 +18,7 @@ const getResult = (student, { id }) => student.call(resultRoutes.getResult, { pa
 describe('before solutions are out', () => {
   test('shows the score, accuracy, time per subject and chapters', async ({ server, college }) => {
     const paper = await publishTestPaper(server, college);
-    const attempt = await sitTest(server, college.student, paper, [0, 1, null]);
+    const attempt = await completeTestAttempt(server, college.student, paper, [0, 1, null]);
 
     expect(await getResult(college.student, attempt)).toMatchObject({
       attempt: { answeredCount: 2, solutionsAt: paper.solutionsAt },
@@ -34,7 +34,7 @@ describe('before solutions are out', () => {
 
   test('shows provisional ranks but no analysis at the close', async ({ server, college }) => {
     const paper = await publishTestPaper(server, college);
-    const attempt = await sitTest(server, college.student, paper, [0, 1, null]);
+    const attempt = await completeTestAttempt(server, college.student, paper, [0, 1, null]);
     await closeTest(server, paper);
 
     expect(await getResult(college.student, attempt)).toMatchObject({
@@ -51,7 +51,7 @@ describe('before solutions are out', () => {
     const { chemistry } = await createTestSyllabus(server);
     const questions = [{}, {}, {}, { topicId: chemistry.chapters[0].topics[0].id }];
     const paper = await publishTestPaper(server, college, { questions });
-    const attempt = await sitTest(server, college.student, paper, [0, 1, 0, 0]);
+    const attempt = await completeTestAttempt(server, college.student, paper, [0, 1, 0, 0]);
     await closeTest(server, paper);
 
     expect(await getResult(college.student, attempt)).toMatchObject({
@@ -79,7 +79,7 @@ test('homework shows its analysis at the submit, while ranks are pending', async
   college,
 }) => {
   const paper = await publishTestPaper(server, college, { solutions: 'afterSubmit' });
-  const attempt = await sitTest(server, college.student, paper, [0, null]);
+  const attempt = await completeTestAttempt(server, college.student, paper, [0, null]);
 
   expect(await getResult(college.student, attempt)).toMatchObject({
     ranking: null,
@@ -89,7 +89,7 @@ test('homework shows its analysis at the submit, while ranks are pending', async
 
 test('tells what each key correction changed for the student', async ({ server, college }) => {
   const paper = await publishTestPaper(server, college);
-  const attempt = await sitTest(server, college.student, paper, [0, 0, 0]);
+  const attempt = await completeTestAttempt(server, college.student, paper, [0, 0, 0]);
   await releaseSolutions(server, paper);
   const [questionId] = paper.questionIds;
   for (const change of [
@@ -119,7 +119,7 @@ test('tells what each key correction changed for the student', async ({ server, 
 describe('held answers', () => {
   async function holdAnswers(server, college) {
     const paper = await publishTestPaper(server, college);
-    await sitTest(server, await college.addStudent(), paper, [0]);
+    await completeTestAttempt(server, await college.addStudent(), paper, [0]);
     return { paper, attempt: await submitAfterRelease(server, college.student, paper, [0, 0]) };
   }
 
@@ -153,10 +153,15 @@ test('Progress lists finished tests oldest first, compared only once closed', as
 }) => {
   const { student } = college;
   const closed = await publishTestPaper(server, college, { title: 'Closed' });
-  await sitTest(server, student, closed, [0, 0, 0]);
-  await sitTest(server, await college.addStudent(), closed, [1]);
+  await completeTestAttempt(server, student, closed, [0, 0, 0]);
+  await completeTestAttempt(server, await college.addStudent(), closed, [1]);
   await releaseSolutions(server, closed);
-  await sitTest(server, student, await publishTestPaper(server, college, { title: 'Open' }), [1]);
+  await completeTestAttempt(
+    server,
+    student,
+    await publishTestPaper(server, college, { title: 'Open' }),
+    [1],
+  );
   await startTestAttempt(student, await publishTestPaper(server, college));
 
   const { tests } = await student.call(resultRoutes.getProgress);

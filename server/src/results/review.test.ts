@@ -5,7 +5,7 @@ import { test } from '@ankpath/dev/testing/fixtures';
 import {
   publishTestPaper,
   releaseSolutions,
-  sitTest,
+  completeTestAttempt,
   startTestAttempt,
 } from '@ankpath/dev/testing/tests';
 import { describe, expect } from 'vitest';
@@ -21,7 +21,9 @@ describe('Review', () => {
     college,
   }) => {
     const paper = await publishTestPaper(server, college, { questions: 1 });
-    const attempt = await sitTest(server, college.student, paper, [{ value: 2, marked: true }]);
+    const attempt = await completeTestAttempt(server, college.student, paper, [
+      { value: 2, marked: true },
+    ]);
     server.clock.setTime(getTimeBeforeRelease(paper));
 
     const { questions } = await getReview(college.student, attempt);
@@ -43,14 +45,14 @@ describe('Review', () => {
 
   test('sends no glyph of a solution until solutions are out', async ({ server, college }) => {
     const paper = await publishTestPaper(server, college, { questions: [{ solution: '$42$' }] });
-    const attempt = await sitTest(server, college.student, paper, [0]);
+    const attempt = await completeTestAttempt(server, college.student, paper, [0]);
 
     expect((await getReview(college.student, attempt)).glyphs).toEqual({});
   });
 
   test('holds keys, marks and solutions from their release', async ({ server, college }) => {
     const paper = await publishTestPaper(server, college);
-    const attempt = await sitTest(server, college.student, paper, [0, 1]);
+    const attempt = await completeTestAttempt(server, college.student, paper, [0, 1]);
     server.clock.setTime(paper.solutionsAt);
 
     const { questions } = await getReview(college.student, attempt);
@@ -67,7 +69,7 @@ describe('Review', () => {
 describe('a question that is reused in a later test', () => {
   async function startLaterTest(server, college) {
     const paper = await publishTestPaper(server, college, { questions: 2 });
-    const attempt = await sitTest(server, college.student, paper, [1, 1]);
+    const attempt = await completeTestAttempt(server, college.student, paper, [1, 1]);
     await releaseSolutions(server, paper);
     const questionIds = paper.questionIds.slice(0, 1);
     const laterPaper = await publishTestPaper(server, college, { questionIds });
@@ -104,7 +106,7 @@ describe('a question that is reused in a later test', () => {
 
   test('has its feedback again after the submit', async ({ server, college }) => {
     const { attempt, laterPaper } = await startLaterTest(server, college);
-    await sitTest(server, college.student, laterPaper, [0]);
+    await completeTestAttempt(server, college.student, laterPaper, [0]);
 
     expect((await getReview(college.student, attempt)).questions[0].feedback).not.toBeNull();
   });

@@ -1,7 +1,7 @@
 import { resultRoutes } from '@ankpath/core/contract/results';
 import { test } from '@ankpath/dev/testing/fixtures';
 import { createTestQuestions } from '@ankpath/dev/testing/questions';
-import { publishTestPaper, sitTest } from '@ankpath/dev/testing/tests';
+import { publishTestPaper, completeTestAttempt } from '@ankpath/dev/testing/tests';
 import fc from 'fast-check';
 import { expect } from 'vitest';
 
@@ -20,7 +20,7 @@ async function createCohortRunner(server, college) {
     const paper = await publishTestPaper(server, college, { questionIds });
     const attempts = [];
     for (const index of order) {
-      attempts[index] = await sitTest(server, students[index], paper, sheets[index]);
+      attempts[index] = await completeTestAttempt(server, students[index], paper, sheets[index]);
     }
     server.clock.setTime(paper.solutionsAt);
     return Promise.all(

@@ -6,7 +6,7 @@ import {
   createDraftPaper,
   publishTestPaper,
   releaseSolutions,
-  sitTest,
+  completeTestAttempt,
   startTestAttempt,
 } from '@ankpath/dev/testing/tests';
 import { describe, expect } from 'vitest';
@@ -27,7 +27,7 @@ describe('while a test is open', () => {
     const { teacher, student } = college;
     const [writer, absentee] = [await college.addStudent(), await college.addStudent()];
     const paper = await publishTestPaper(server, college);
-    await sitTest(server, student, paper, [0]);
+    await completeTestAttempt(server, student, paper, [0]);
     await startTestAttempt(writer, paper);
 
     const participation = { submitted: 1, inProgress: 1, absent: 1 };
@@ -42,7 +42,7 @@ describe('while a test is open', () => {
 
   test('lists scores without ranks', async ({ server, college }) => {
     const paper = await publishTestPaper(server, college);
-    await sitTest(server, college.student, paper, [0]);
+    await completeTestAttempt(server, college.student, paper, [0]);
 
     expect(await listStudents(college.teacher, paper)).toMatchObject([
       { marks: { score: 4, standing: null } },
@@ -77,17 +77,17 @@ describe('absent students', () => {
 });
 
 describe('in a nationwide test', () => {
-  async function sitAtBothCampuses(server, college) {
+  async function submitAtBothCampuses(server, college) {
     const paper = await publishTestPaper(server, college, { scope: 'national' });
-    await sitTest(server, college.student, paper, [0, 1]);
-    await sitTest(server, college.other.student, paper, [0, 0]);
+    await completeTestAttempt(server, college.student, paper, [0, 1]);
+    await completeTestAttempt(server, college.other.student, paper, [0, 0]);
     return paper;
   }
 
   test.for(['teacher', 'admin'])(
     'a campus %s sees only the names of their own students',
     async (role, { server, college }) => {
-      const paper = await sitAtBothCampuses(server, college);
+      const paper = await submitAtBothCampuses(server, college);
       const [absentee] = [await college.addStudent(), await college.other.addStudent()];
       const groupId = college.other.campus.id;
 
@@ -104,7 +104,7 @@ describe('in a nationwide test', () => {
     server,
     college,
   }) => {
-    const paper = await sitAtBothCampuses(server, college);
+    const paper = await submitAtBothCampuses(server, college);
     await releaseSolutions(server, paper);
 
     const [{ marks }] = await listStudents(college.teacher, paper, { groupId: college.batch.id });
@@ -116,7 +116,7 @@ describe('in a nationwide test', () => {
   });
 
   test("a batch filter gives that batch's counts and distribution", async ({ server, college }) => {
-    const paper = await sitAtBothCampuses(server, college);
+    const paper = await submitAtBothCampuses(server, college);
 
     expect(await getOverview(college.teacher, paper, { groupId: college.batch.id })).toMatchObject({
       participation: { submitted: 1, absent: 0 },
@@ -125,7 +125,7 @@ describe('in a nationwide test', () => {
   });
 
   test("another teacher's batch is not a valid filter", async ({ server, college }) => {
-    const { id } = await sitAtBothCampuses(server, college);
+    const { id } = await submitAtBothCampuses(server, college);
     const request = { params: { id }, input: { groupId: college.other.batch.id } };
 
     const error = await college.teacher.callExpectingError(
@@ -140,7 +140,7 @@ describe('in a nationwide test', () => {
     server,
     college,
   }) => {
-    const paper = await sitAtBothCampuses(server, college);
+    const paper = await submitAtBothCampuses(server, college);
     const request = { params: { id: paper.id }, input: {} };
     const getAccess = async () => ({
       status: (await college.admin.sendRequest(testResultRoutes.getQuestionResults, request))
@@ -164,7 +164,7 @@ test('warns of a key that the top scorers contradict, until it is corrected', as
     [0, 0, 2],
     [1, 1, 0],
   ]) {
-    await sitTest(server, await college.addStudent(), paper, values);
+    await completeTestAttempt(server, await college.addStudent(), paper, values);
   }
   await releaseSolutions(server, paper);
   const questionId = paper.questionIds[2];
@@ -182,8 +182,8 @@ test('warns of a key that the top scorers contradict, until it is corrected', as
 test('finds a student by any words of their name', async ({ server, college }) => {
   const paper = await publishTestPaper(server, college);
   const imran = await college.addStudent({ name: 'Imran Shaikh' });
-  await sitTest(server, college.student, paper, [0]);
-  await sitTest(server, imran, paper, [0]);
+  await completeTestAttempt(server, college.student, paper, [0]);
+  await completeTestAttempt(server, imran, paper, [0]);
 
   expect(await listStudentIds(college.teacher, paper, { search: 'shaikh IM' })).toEqual([imran.id]);
 });

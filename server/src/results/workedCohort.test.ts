@@ -2,7 +2,12 @@ import { resultRoutes } from '@ankpath/core/contract/results';
 import { testResultRoutes } from '@ankpath/core/contract/testResults';
 import { createTestCollege } from '@ankpath/dev/testing/accounts';
 import { createTestSyllabus } from '@ankpath/dev/testing/questions';
-import { getStamp, publishTestPaper, releaseSolutions, sitTest } from '@ankpath/dev/testing/tests';
+import {
+  getStamp,
+  publishTestPaper,
+  releaseSolutions,
+  completeTestAttempt,
+} from '@ankpath/dev/testing/tests';
 import { startTestServer } from '@ankpath/dev/testing/testServer';
 import { beforeAll, describe, expect, test } from 'vitest';
 
@@ -65,10 +70,15 @@ beforeAll(async () => {
       value: index === 7 && letter === 'A' ? [0] : OPTION_INDEXES[letter],
       timeSec: 40,
     }));
-    await sitTest(server, classmate, paper, specs);
+    await completeTestAttempt(server, classmate, paper, specs);
   }
   const { student, headOffice } = college;
-  const attempt = await sitTest(server, student, paper, buildOwnSheet(getStamp(server)));
+  const attempt = await completeTestAttempt(
+    server,
+    student,
+    paper,
+    buildOwnSheet(getStamp(server)),
+  );
   await releaseSolutions(server, paper);
 
   result = await student.call(resultRoutes.getResult, { params: { id: attempt.id } });

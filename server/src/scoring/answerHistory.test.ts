@@ -2,8 +2,13 @@ import { attemptRoutes } from '@ankpath/core/contract/attempts';
 import { correctionRoutes } from '@ankpath/core/contract/corrections';
 import { MINUTE_MS } from '@ankpath/core/rules/time';
 import { createTestSyllabus } from '@ankpath/dev/testing/questions';
-import { test } from '@ankpath/dev/testing/sittingFixtures';
-import { getStamp, publishTestPaper, releaseSolutions, sitTest } from '@ankpath/dev/testing/tests';
+import { test } from '@ankpath/dev/testing/attemptFixtures';
+import {
+  getStamp,
+  publishTestPaper,
+  releaseSolutions,
+  completeTestAttempt,
+} from '@ankpath/dev/testing/tests';
 import { expect } from 'vitest';
 import { refreshStudentAttempts } from './scoreDueAttempts';
 
@@ -35,9 +40,9 @@ test('the job dates answers at the finish, in paper order', async ({
   server,
   college,
   paper,
-  sitting,
+  attemptClient,
 }) => {
-  await sitting.submitAnswers([0, { value: 1, timeSec: 12 }]);
+  await attemptClient.submitAnswers([0, { value: 1, timeSec: 12 }]);
   const dates = { answeredAt: server.clock.now(), solutionsAt: new Date(paper.solutionsAt) };
   server.clock.advanceTime(MINUTE_MS);
   await server.runDueJobs();
@@ -51,28 +56,32 @@ test('the job dates answers at the finish, in paper order', async ({
 test('an abandoned attempt enters the history without a job', async ({
   server,
   college,
-  sitting,
+  attemptClient,
 }) => {
-  await sitting.saveAnswers([1]);
-  server.clock.setTime(sitting.attempt.deadline);
+  await attemptClient.saveAnswers([1]);
+  server.clock.setTime(attemptClient.attempt.deadline);
   expect(await listVisibleOutcomes(server, college.student)).toEqual(['wrong', 'blank', 'blank']);
 });
 
-test('concurrent writers record each answer once', async ({ server, college, sitting }) => {
-  await sitting.submitAnswers([1, 1, 1]);
+test('concurrent writers record each answer once', async ({ server, college, attemptClient }) => {
+  await attemptClient.submitAnswers([1, 1, 1]);
   const listOutcomes = () => listVisibleOutcomes(server, college.student);
   const [outcomes] = await Promise.all([listOutcomes(), listOutcomes(), server.runDueJobs()]);
   expect(outcomes).toEqual(['wrong', 'wrong', 'wrong']);
 });
 
-test('a submit from a fast clock is visible at once', async ({ server, college, sitting }) => {
-  await sitting.submitAnswers([], getStamp(server, 30 * MINUTE_MS));
+test('a submit from a fast clock is visible at once', async ({
+  server,
+  college,
+  attemptClient,
+}) => {
+  await attemptClient.submitAnswers([], getStamp(server, 30 * MINUTE_MS));
   expect(await listVisibleOutcomes(server, college.student)).toHaveLength(3);
 });
 
 test('a topic with two questions waits for the solutions', async ({ server, college }) => {
   const paper = await publishTestPaper(server, college, { questions: 2 });
-  await sitTest(server, college.student, paper, [0, 1]);
+  await completeTestAttempt(server, college.student, paper, [0, 1]);
   expect(await listVisibleOutcomes(server, college.student)).toEqual([]);
   server.clock.setTime(paper.solutionsAt);
   expect(await listVisibleOutcomes(server, college.student)).toEqual(['correct', 'wrong']);
@@ -82,14 +91,14 @@ test('a topic with one answer waits for the solutions', async ({ server, college
   const { topics } = (await createTestSyllabus(server)).physics.chapters[0];
   const questions = topics.flatMap(topic => Array(3).fill({ topicId: topic.id }));
   const paper = await publishTestPaper(server, college, { questions });
-  await sitTest(server, college.student, paper, [1, 1, 1, 0]);
+  await completeTestAttempt(server, college.student, paper, [1, 1, 1, 0]);
   expect(await listVisibleOutcomes(server, college.student)).toEqual(['wrong', 'wrong', 'wrong']);
   server.clock.setTime(paper.solutionsAt);
   expect(await listVisibleOutcomes(server, college.student)).toContain('correct');
 });
 
-test('the history follows each correction', async ({ server, college, paper, sitting }) => {
-  await sitting.submitAnswers([1, 1]);
+test('the history follows each correction', async ({ server, college, paper, attemptClient }) => {
+  await attemptClient.submitAnswers([1, 1]);
   await releaseSolutions(server, paper);
   await correctFirstQuestion(college, paper, { dropped: true });
   expect(await listVisibleOutcomes(server, college.student)).toEqual(['wrong', 'blank']);
@@ -97,9 +106,9 @@ test('the history follows each correction', async ({ server, college, paper, sit
   expect(await listVisibleOutcomes(server, college.student)).toEqual(['correct', 'wrong', 'blank']);
 });
 
-test('held answers enter only when accepted', async ({ server, college, paper, sitting }) => {
-  await sitting.submitAnswers();
-  await sitting.submitAnswers([0]);
+test('held answers enter only when accepted', async ({ server, college, paper, attemptClient }) => {
+  await attemptClient.submitAnswers();
+  await attemptClient.submitAnswers([0]);
   await releaseSolutions(server, paper);
   expect(await listVisibleOutcomes(server, college.student)).toEqual(['blank', 'blank', 'blank']);
 

@@ -1,9 +1,14 @@
 import { correctionRoutes } from '@ankpath/core/contract/corrections';
 import { questionRoutes } from '@ankpath/core/contract/questions';
 import { createTestSyllabus } from '@ankpath/dev/testing/questions';
-import { startSitting } from '@ankpath/dev/testing/sitting';
-import { test } from '@ankpath/dev/testing/sittingFixtures';
-import { closeTest, getTestAttempt, publishTestPaper, sitTest } from '@ankpath/dev/testing/tests';
+import { startAttemptClient } from '@ankpath/dev/testing/attemptClient';
+import { test } from '@ankpath/dev/testing/attemptFixtures';
+import {
+  closeTest,
+  getTestAttempt,
+  publishTestPaper,
+  completeTestAttempt,
+} from '@ankpath/dev/testing/tests';
 import { describe, expect } from 'vitest';
 import { getMarkedAttempt } from '../attempts/markedAttempt';
 import { eraseStudentAttempts } from './erasure';
@@ -12,18 +17,20 @@ import { getScoringState } from './rankStatus';
 import { getScoreCounts, getStandings, summarizeScoreCounts } from './scoreCounts';
 
 /** New students sit `paper`, one per list of answers. */
-async function sitCohort(server, campus, paper, answerLists) {
-  const sittings = [];
+async function submitCohort(server, campus, paper, answerLists) {
+  const attemptClients = [];
   for (const answers of answerLists) {
-    const sitting = await startSitting(server, await campus.addStudent(), paper);
-    await sitting.submitAnswers(answers);
-    sittings.push(sitting);
+    const attemptClient = await startAttemptClient(server, await campus.addStudent(), paper);
+    await attemptClient.submitAnswers(answers);
+    attemptClients.push(attemptClient);
   }
-  return sittings;
+  return attemptClients;
 }
 
-async function listField(sittings, field) {
-  const attempts = await Promise.all(sittings.map(sitting => sitting.getAttempt()));
+async function listField(attemptClients, field) {
+  const attempts = await Promise.all(
+    attemptClients.map(attemptClient => attemptClient.getAttempt()),
+  );
   return attempts.map(attempt => attempt[field]);
 }
 
@@ -41,28 +48,33 @@ function correctFirstQuestion(college, paper, change) {
 
 describe('ranks', () => {
   test('are shared by tied scores', async ({ server, college, paper }) => {
-    const sittings = await sitCohort(server, college, paper, [[0, 0], [0], [null, 0], [1]]);
+    const attemptClients = await submitCohort(server, college, paper, [
+      [0, 0],
+      [0],
+      [null, 0],
+      [1],
+    ]);
     await closeTest(server, paper);
-    expect(await listField(sittings, 'rank')).toEqual([1, 2, 2, 4]);
-    expect(await listField(sittings, 'percentile')).toEqual([100, 75, 75, 25]);
+    expect(await listField(attemptClients, 'rank')).toEqual([1, 2, 2, 4]);
+    expect(await listField(attemptClients, 'percentile')).toEqual([100, 75, 75, 25]);
   });
 
   test('tie for scores that differ as floats', async ({ server, college }) => {
     const options = { questions: 4, correctMarks: 0.3, wrongMarks: -0.1 };
     const paper = await publishTestPaper(server, college, options);
-    const sittings = await sitCohort(server, college, paper, [[0, 1, 1, 1], []]);
+    const attemptClients = await submitCohort(server, college, paper, [[0, 1, 1, 1], []]);
     await closeTest(server, paper);
-    expect(await listField(sittings, 'rank')).toEqual([1, 1]);
+    expect(await listField(attemptClients, 'rank')).toEqual([1, 1]);
   });
 
   test('are pending until open attempts are scored', async ({
     server,
     college,
     paper,
-    sitting,
+    attemptClient,
   }) => {
-    await sitting.saveAnswers([0, 0]);
-    const [finished] = await sitCohort(server, college, paper, [[0]]);
+    await attemptClient.saveAnswers([0, 0]);
+    const [finished] = await submitCohort(server, college, paper, [[0]]);
     server.clock.setTime(paper.endAt);
     expect(await finished.getAttempt()).toMatchObject({ rank: null, rankStatus: 'pending' });
 
@@ -74,8 +86,8 @@ describe('ranks', () => {
     const { chemistry } = await createTestSyllabus(server);
     const questions = [{}, {}, { topicId: chemistry.chapters[0].topics[0].id }];
     const paper = await publishTestPaper(server, college, { scope: 'national', questions });
-    await sitCohort(server, college, paper, [[null, null, 0], []]);
-    await sitCohort(server, college.other, paper, [[0, 0]]);
+    await submitCohort(server, college, paper, [[null, null, 0], []]);
+    await submitCohort(server, college.other, paper, [[0, 0]]);
 
     const groupIds = [paper.id, college.campus.id, college.batch.id, chemistry.id];
     const queries = groupIds.map(groupId => ({ testId: paper.id, groupId, score: 4 }));
@@ -97,31 +109,35 @@ describe('a correction', () => {
     [{ dropped: true }, [4, 4, 4, 4, 4], { raisedCount: 4, loweredCount: 0 }],
   ])('%j changes the scores that its preview counts', async (row, { server, college, paper }) => {
     const [change, expectedScores, expectedCounts] = row;
-    const sittings = await sitCohort(server, college, paper, ANSWER_LISTS);
+    const attemptClients = await submitCohort(server, college, paper, ANSWER_LISTS);
     const args = toCorrectionArguments(paper, change);
     const preview = await college.teacher.call(correctionRoutes.previewCorrection, args);
     expect(preview).toEqual({ attemptCount: 5, ...expectedCounts });
 
     await correctFirstQuestion(college, paper, change);
-    expect(await listField(sittings, 'score')).toEqual(expectedScores);
+    expect(await listField(attemptClients, 'score')).toEqual(expectedScores);
   });
 
   test('changes the ranks of a class without a job', async ({ server, college, paper }) => {
-    const sittings = await sitCohort(server, college, paper, ANSWER_LISTS);
+    const attemptClients = await submitCohort(server, college, paper, ANSWER_LISTS);
     await closeTest(server, paper);
     await correctFirstQuestion(college, paper, { accepted: [1] });
-    expect(await listField(sittings, 'rank')).toEqual([4, 1, 1, 4, 3]);
+    expect(await listField(attemptClients, 'rank')).toEqual([4, 1, 1, 4, 3]);
   });
 
-  test('applies to an attempt that is still open', async ({ college, paper, sitting }) => {
+  test('applies to an attempt that is still open', async ({ college, paper, attemptClient }) => {
     await correctFirstQuestion(college, paper, { accepted: [1] });
-    expect((await sitting.submitAnswers([1])).score).toBe(4);
+    expect((await attemptClient.submitAnswers([1])).score).toBe(4);
   });
 
-  test('stands beside the frozen key', async ({ server, college, paper, sitting }) => {
-    await sitting.submitAnswers([0]);
+  test('stands beside the frozen key', async ({ server, college, paper, attemptClient }) => {
+    await attemptClient.submitAnswers([0]);
     await correctFirstQuestion(college, paper, { accepted: [1] });
-    const marked = await getMarkedAttempt(server.context, college.student, sitting.attempt.id);
+    const marked = await getMarkedAttempt(
+      server.context,
+      college.student,
+      attemptClient.attempt.id,
+    );
     expect(marked.questions[0]).toMatchObject({ frozenKey: 0, accepted: [1], outcome: 'wrong' });
     expect(marked.totals.score).toBe(-1);
   });
@@ -163,15 +179,15 @@ describe('cohort figures', () => {
     [],
   ];
 
-  async function sitMixedPaper(server, college) {
+  async function submitMixedPaper(server, college) {
     const questions = [{ type: 'single' }, { type: 'multi' }, { type: 'numeric' }];
     const paper = await publishTestPaper(server, college, { questions });
-    await sitCohort(server, college, paper, ANSWER_LISTS);
+    await submitCohort(server, college, paper, ANSWER_LISTS);
     return paper;
   }
 
   test('per question match the worked example', async ({ server, college }) => {
-    const paper = await sitMixedPaper(server, college);
+    const paper = await submitMixedPaper(server, college);
     expect(await getQuestionStats(server.context, paper.id)).toMatchObject({
       attemptCount: 4,
       topScorerCount: 1,
@@ -184,7 +200,7 @@ describe('cohort figures', () => {
   });
 
   test('per subject match the worked example', async ({ server, college }) => {
-    const paper = await sitMixedPaper(server, college);
+    const paper = await submitMixedPaper(server, college);
     const { subjectId } = paper.sections[0];
     const counts = await getScoreCounts(server.context.db, paper.id, [subjectId]);
     expect(summarizeScoreCounts(counts.get(subjectId))).toEqual({
@@ -194,7 +210,7 @@ describe('cohort figures', () => {
   });
 
   test('follow a correction', async ({ server, college }) => {
-    const paper = await sitMixedPaper(server, college);
+    const paper = await submitMixedPaper(server, college);
     await closeTest(server, paper);
     await correctFirstQuestion(college, paper, { accepted: [3] });
     const { questions } = await getQuestionStats(server.context, paper.id);
@@ -203,8 +219,8 @@ describe('cohort figures', () => {
 
   test('of a batch leave out other batches', async ({ server, college }) => {
     const paper = await publishTestPaper(server, college, { scope: 'national' });
-    await sitCohort(server, college, paper, [[0]]);
-    await sitCohort(server, college.other, paper, [[1], [1]]);
+    await submitCohort(server, college, paper, [[0]]);
+    await submitCohort(server, college.other, paper, [[1], [1]]);
     const stats = await getQuestionStats(server.context, paper.id, [college.other.batch.id]);
     expect(stats.questions[0]).toMatchObject({ correctCount: 0, wrongCount: 2 });
   });
@@ -212,8 +228,8 @@ describe('cohort figures', () => {
 
 test('an erasure mends ranks and cohort figures', async ({ server, college, paper }) => {
   const { context } = server;
-  const [erased] = await sitCohort(server, college, paper, [[0, 0]]);
-  const attempt = await sitTest(server, college.student, paper, [0]);
+  const [erased] = await submitCohort(server, college, paper, [[0, 0]]);
+  const attempt = await completeTestAttempt(server, college.student, paper, [0]);
   await closeTest(server, paper);
   const { revision } = await getScoringState(context.db, paper.id, server.clock.now());
 

@@ -3,7 +3,7 @@ import { userRoutes } from '@ankpath/core/contract/users';
 import { createTestCollege } from '@ankpath/dev/testing/accounts';
 import { test as baseTest } from '@ankpath/dev/testing/fixtures';
 import { createTestSeries, runTestToRelease } from '@ankpath/dev/testing/series';
-import { publishTestPaper, sitTest } from '@ankpath/dev/testing/tests';
+import { publishTestPaper, completeTestAttempt } from '@ankpath/dev/testing/tests';
 import { describe, expect } from 'vitest';
 
 const STUDENT_COUNT = 112;
@@ -18,9 +18,9 @@ const getSeriesLeaderboard = (student, paper) =>
 const showName = student =>
   student.call(userRoutes.updatePreferences, { input: { showNameOnLeaderboard: true } });
 
-async function runSeriesTest(server, college, sittings, questions = 3) {
+async function runSeriesTest(server, college, submissions, questions = 3) {
   const { id: seriesId } = await createTestSeries(server);
-  return runTestToRelease(server, college, { scope: 'national', seriesId, questions }, sittings);
+  return runTestToRelease(server, college, { scope: 'national', seriesId, questions }, submissions);
 }
 
 const test = baseTest.extend({
@@ -34,11 +34,11 @@ const test = baseTest.extend({
         ),
       );
       await Promise.all(students.map(showName));
-      const sittings = students.map((student, index) => [
+      const submissions = students.map((student, index) => [
         student,
         Array(index % QUESTION_COUNT).fill(0),
       ]);
-      const paper = await runSeriesTest(server, college, sittings, QUESTION_COUNT);
+      const paper = await runSeriesTest(server, college, submissions, QUESTION_COUNT);
       await use({ students, paper });
     },
     { scope: 'file' },
@@ -97,7 +97,7 @@ describe('the test leaderboard', () => {
 
   test('is empty while the test is open', async ({ server, college }) => {
     const paper = await publishTestPaper(server, college, { scope: 'national' });
-    await sitTest(server, college.student, paper, [0]);
+    await completeTestAttempt(server, college.student, paper, [0]);
     expect(await getTestLeaderboard(college.student, paper)).toMatchObject({
       rankStatus: 'pending',
       top: [],

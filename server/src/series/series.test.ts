@@ -3,7 +3,12 @@ import { DAY_MS } from '@ankpath/core/rules/time';
 import { test } from '@ankpath/dev/testing/fixtures';
 import { createTestSyllabus } from '@ankpath/dev/testing/questions';
 import { createTestSeries } from '@ankpath/dev/testing/series';
-import { createDraftPaper, getStamp, publishTestPaper, sitTest } from '@ankpath/dev/testing/tests';
+import {
+  createDraftPaper,
+  getStamp,
+  publishTestPaper,
+  completeTestAttempt,
+} from '@ankpath/dev/testing/tests';
 import { describe, expect } from 'vitest';
 
 async function listSeriesIds(user) {
@@ -56,7 +61,7 @@ describe("a student's list", () => {
     const { id } = await createTestSeries(server, { stream: 'NEET' });
     const paper = await publishTestPaper(server, college, { scope: 'national', seriesId: id });
     expect(await listSeriesIds(college.student)).not.toContain(id);
-    await sitTest(server, college.student, paper, [0]);
+    await completeTestAttempt(server, college.student, paper, [0]);
     expect(await listSeriesIds(college.student)).toContain(id);
   });
 });

@@ -8,7 +8,7 @@ import {
   getStamp,
   publishTestPaper,
   releaseSolutions,
-  sitTest,
+  completeTestAttempt,
   startTestAttempt,
 } from '@ankpath/dev/testing/tests';
 import { expect } from 'vitest';
@@ -24,7 +24,7 @@ const test = baseTest.extend({
       testOptions,
       getDetails,
       getStanding: async student => (await getDetails(student)).standing,
-      runTest: (...sittings) => runTestToRelease(server, college, testOptions, sittings),
+      runTest: (...submissions) => runTestToRelease(server, college, testOptions, submissions),
     });
   },
   asha: ({ college }, use) => use(college.student),
@@ -63,7 +63,12 @@ test('ranks only those who sat half of the closed tests', async ({ series, asha,
 });
 
 test('leaves out a test that is still open', async ({ server, college, series, asha }) => {
-  await sitTest(server, asha, await publishTestPaper(server, college, series.testOptions), [0]);
+  await completeTestAttempt(
+    server,
+    asha,
+    await publishTestPaper(server, college, series.testOptions),
+    [0],
+  );
   await server.runDueJobs();
   expect(await series.getDetails(asha)).toMatchObject({
     takenCount: 1,
@@ -90,7 +95,7 @@ test('is marked as updating until it has followed', async ({ server, college, se
 
 test('counts held answers once accepted', async ({ server, college, series, asha, kabir }) => {
   const paper = await publishTestPaper(server, college, series.testOptions);
-  await sitTest(server, kabir, paper, [0]);
+  await completeTestAttempt(server, kabir, paper, [0]);
   const { id } = await startTestAttempt(asha, paper);
   server.clock.advanceTime(1000);
   const input = { answers: buildAnswers(server, paper, [0, 0]), submittedAt: getStamp(server) };

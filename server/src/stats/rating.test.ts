@@ -6,9 +6,9 @@ import {
   createPracticeTopic,
   runPracticeSession,
 } from '@ankpath/dev/testing/practice';
-import { startSitting } from '@ankpath/dev/testing/sitting';
+import { startAttemptClient } from '@ankpath/dev/testing/attemptClient';
 import { publishTestPaper } from '@ankpath/dev/testing/tests';
-import { practiseNewTopic, sitNewTopicTest } from '@ankpath/dev/testing/topicHistory';
+import { practiseNewTopic, completeNewTopicTest } from '@ankpath/dev/testing/topicHistory';
 import { describe, expect } from 'vitest';
 
 const getRating = college => college.student.call(statRoutes.getRating);
@@ -43,7 +43,7 @@ test('a new student has a rating of 0 and no history', async ({ college }) => {
 });
 
 test('the rating combines tests, mastery and plan tasks', async ({ server, college }) => {
-  await sitNewTopicTest(server, college, 'CCCWB');
+  await completeNewTopicTest(server, college, 'CCCWB');
   await practiseNewTopic(server, college, [true, false, false, false]);
   await insertCompletedPlan(server, college);
   // 0.5 × 55 + 0.3 × (75 + 25) / 2 + 0.2 × 100 = 62.5
@@ -60,8 +60,8 @@ test('an abandoned attempt counts from its deadline, before any job runs', async
   college,
 }) => {
   const paper = await publishTestPaper(server, college);
-  const sitting = await startSitting(server, college.student, paper);
-  await sitting.saveAnswers([0, 0, 0]);
+  const attemptClient = await startAttemptClient(server, college.student, paper);
+  await attemptClient.saveAnswers([0, 0, 0]);
   expect((await getRating(college)).rating).toBe(0);
   server.clock.advanceTime(HOUR_MS);
   expect((await getRating(college)).rating).toBe(80);

@@ -8,7 +8,7 @@ import {
   runPracticeSession,
 } from '@ankpath/dev/testing/practice';
 import { releaseSolutions } from '@ankpath/dev/testing/tests';
-import { practiseNewTopic, sitNewTopicTest } from '@ankpath/dev/testing/topicHistory';
+import { practiseNewTopic, completeNewTopicTest } from '@ankpath/dev/testing/topicHistory';
 import { describe, expect } from 'vitest';
 
 const getTopicStats = college => college.student.call(statRoutes.getTopicStats);
@@ -19,14 +19,14 @@ test('a wrong answer loses 5 marks, and a blank loses 4 without being an attempt
   server,
   college,
 }) => {
-  await sitNewTopicTest(server, college, 'CWB');
+  await completeNewTopicTest(server, college, 'CWB');
   expect((await getTopicStats(college)).items).toMatchObject([
     { studentId: college.student.id, attempted: 2, correct: 1, mastery: 50, marksLost: 9 },
   ]);
 });
 
 test('practice adds attempts to a tested topic and loses no marks', async ({ server, college }) => {
-  const { topic, paper } = await sitNewTopicTest(server, college, 'CWB');
+  const { topic, paper } = await completeNewTopicTest(server, college, 'CWB');
   await releaseSolutions(server, paper);
   await runPracticeSession(server, college.student, topic, [false, false]);
   expect((await getTopicStats(college)).items).toMatchObject([
@@ -35,7 +35,7 @@ test('practice adds attempts to a tested topic and loses no marks', async ({ ser
 });
 
 test('a dropped question has no part in the figures', async ({ server, college }) => {
-  const { paper } = await sitNewTopicTest(server, college, 'WWC');
+  const { paper } = await completeNewTopicTest(server, college, 'WWC');
   await releaseSolutions(server, paper);
   await college.teacher.call(correctionRoutes.createCorrection, {
     params: { id: paper.id },
@@ -52,14 +52,14 @@ describe('the danger list', () => {
     ['leaves out 15 correct of the last 20', `${'W'.repeat(10)}${'C'.repeat(15)}`, false],
     ['leaves out 6 correct of 8', 'WWCCCCCC', false],
   ] as const)('%s', async ([, outcomes, isExpected], { server, college }) => {
-    const { topic } = await sitNewTopicTest(server, college, outcomes, {
+    const { topic } = await completeNewTopicTest(server, college, outcomes, {
       solutions: 'afterSubmit',
     });
     expect(await getDangerIds(college)).toEqual(isExpected ? [topic.topicId] : []);
   });
 
   test('holds a topic to the end of day 60, and not on day 61', async ({ server, college }) => {
-    const { topic } = await sitNewTopicTest(server, college, 'WWWWW');
+    const { topic } = await completeNewTopicTest(server, college, 'WWWWW');
     advanceToDayStart(server, 61);
     server.clock.advanceTime(-1);
     expect(await getDangerIds(college)).toEqual([topic.topicId]);
@@ -73,8 +73,8 @@ describe('the danger list', () => {
   test('is ordered by marks lost, then by wrong answers', async ({ server, college }) => {
     const fourth = await practiseNewTopic(server, college, repeatResult(false, 5));
     const third = await practiseNewTopic(server, college, repeatResult(false, 7));
-    const { topic: second } = await sitNewTopicTest(server, college, 'WWWCC');
-    const { topic: first } = await sitNewTopicTest(server, college, 'WWCCCBB');
+    const { topic: second } = await completeNewTopicTest(server, college, 'WWWCC');
+    const { topic: first } = await completeNewTopicTest(server, college, 'WWCCCBB');
     const expectedIds = [first, second, third, fourth].map(topic => topic.topicId);
     expect(await getDangerIds(college)).toEqual(expectedIds);
   });
@@ -97,7 +97,7 @@ describe('the danger list', () => {
 
 describe('until solutions are out', () => {
   test('a topic with two questions in the paper is not counted', async ({ server, college }) => {
-    const { paper } = await sitNewTopicTest(server, college, 'CW');
+    const { paper } = await completeNewTopicTest(server, college, 'CW');
     expect((await getTopicStats(college)).items).toEqual([]);
     await releaseSolutions(server, paper);
     expect((await getTopicStats(college)).items).toMatchObject([{ attempted: 2 }]);
@@ -107,13 +107,13 @@ describe('until solutions are out', () => {
     server,
     college,
   }) => {
-    await sitNewTopicTest(server, college, 'CC');
+    await completeNewTopicTest(server, college, 'CC');
     expect((await college.student.call(statRoutes.getRating)).averageMastery).toBe(0);
     expect((await college.student.call(statRoutes.getSubjectAccuracy)).items).toEqual([]);
   });
 
   test('the last results are not in paper order', async ({ server, college }) => {
-    const { paper } = await sitNewTopicTest(server, college, 'WCWC');
+    const { paper } = await completeNewTopicTest(server, college, 'WCWC');
     expect((await getTopicStats(college)).items[0].lastResults).toEqual([true, true, false, false]);
     await releaseSolutions(server, paper);
     expect((await getTopicStats(college)).items[0].lastResults).toEqual([false, true, false, true]);

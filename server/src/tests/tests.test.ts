@@ -4,7 +4,7 @@ import { testRoutes } from '@ankpath/core/contract/tests';
 import { DAY_MS, HOUR_MS } from '@ankpath/core/rules/time';
 import { test } from '@ankpath/dev/testing/fixtures';
 import { createTestQuestion, createTestSyllabus } from '@ankpath/dev/testing/questions';
-import { startSitting } from '@ankpath/dev/testing/sitting';
+import { startAttemptClient } from '@ankpath/dev/testing/attemptClient';
 import {
   buildTestInput,
   closeTest,
@@ -12,7 +12,7 @@ import {
   getStamp,
   publishTestPaper,
   releaseSolutions,
-  sitTest,
+  completeTestAttempt,
 } from '@ankpath/dev/testing/tests';
 import { describe, expect } from 'vitest';
 import { isQuestionWithheld } from './audience';
@@ -75,7 +75,7 @@ describe('publishing', () => {
     const input = { ...question, stem: 'Edited', answer: 1 };
     await college.teacher.call(questionRoutes.updateQuestion, { ...toParams(question), input });
 
-    const attempt = await sitTest(server, college.student, paper, [0]);
+    const attempt = await completeTestAttempt(server, college.student, paper, [0]);
     const { questions } = await college.student.call(attemptRoutes.getPaper, toParams(attempt));
     expect(JSON.stringify(questions[0].stem)).toContain('Original');
     expect(attempt.score).toBe(4);
@@ -185,7 +185,7 @@ describe("a student's list", () => {
     const finished = await publishTestPaper(server, college);
     const open = await publishTestPaper(server, college);
     const papers = [missed, finished, open];
-    await sitTest(server, college.student, finished, [0]);
+    await completeTestAttempt(server, college.student, finished, [0]);
     server.clock.setTime(missed.endAt);
 
     expect(await listTestIds(college.student, { view: 'college' }, papers)).toEqual([open.id]);
@@ -218,9 +218,9 @@ describe("a student's list", () => {
     college,
   }) => {
     const paper = await publishTestPaper(server, college);
-    const sitting = await startSitting(server, college.student, paper);
-    await sitting.saveAnswers([0]);
-    server.clock.setTime(sitting.attempt.deadline);
+    const attemptClient = await startAttemptClient(server, college.student, paper);
+    await attemptClient.saveAnswers([0]);
+    server.clock.setTime(attemptClient.attempt.deadline);
     const input = { view: 'completed', scope: 'college' };
     const { items } = await college.student.call(testRoutes.listTests, { input });
     expect(items).toMatchObject([{ attempt: { status: 'autoSubmitted', score: 4, rank: null } }]);
@@ -231,7 +231,7 @@ describe("a student's list", () => {
     college,
   }) => {
     const paper = await publishTestPaper(server, college);
-    await sitTest(server, college.student, paper, [0]);
+    await completeTestAttempt(server, college.student, paper, [0]);
     const { db } = server.context;
     await db.deleteFrom('batchMembers').where('userId', '=', college.student.id).execute();
     expect(await listTestIds(college.student, {}, [paper])).toEqual([paper.id]);
@@ -294,7 +294,7 @@ describe('isQuestionWithheld', () => {
 
   test('ends for homework only for the student who submitted', async ({ server, college }) => {
     const paper = await publishTestPaper(server, college, { solutions: 'afterSubmit' });
-    await sitTest(server, college.student, paper, []);
+    await completeTestAttempt(server, college.student, paper, []);
     expect(await isWithheldFrom(server, college.student, paper)).toBe(false);
     expect(await isWithheldFrom(server, await college.addStudent(), paper)).toBe(true);
   });

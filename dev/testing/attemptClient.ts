@@ -15,7 +15,7 @@ import {
 import type { TestServer } from './testServer';
 
 /** One student's attempt, with its calls bound. */
-export interface Sitting {
+export interface AttemptClient {
   /** As it was at the start. */
   attempt: Attempt;
   params: { id: string };
@@ -25,11 +25,11 @@ export interface Sitting {
   getAttempt(): Promise<Attempt>;
 }
 
-export async function startSitting(
+export async function startAttemptClient(
   server: TestServer,
   student: ApiClient,
   test: Test,
-): Promise<Sitting> {
+): Promise<AttemptClient> {
   const attempt = await startTestAttempt(student, test);
   const params = { id: attempt.id };
   return {
