@@ -10,7 +10,7 @@ interface Preferences {
   appearance: Appearance;
   /** Null follows the device's language. */
   language: Language | null;
-  /** Multiplies the size of a question's text in the test player. */
+  /** Multiplies the size of a question's text in the player, practice and Review. */
   questionTextScale: number;
 }
 

@@ -12,6 +12,7 @@ import { useStudyOverview } from '../../hooks/queries/useStats';
 import { useStudentTests } from '../../hooks/queries/useStudentTests';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import type { TabScreenProps } from '../../types/navigation';
+import { joinDetails } from '../../utils/joinDetails';
 import { MistakesRow } from '../practice/MistakesRow';
 import { ModeTiles } from '../practice/ModeTiles';
 import { PasswordReminder } from '../profile/PasswordReminder';
@@ -33,7 +34,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'HomeTab'>): ReactElem
   return (
     <Page
       title={t('home.greeting', { name: givenName })}
-      subtitle={[user.batchNames[0], user.campusName].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(user.batchNames[0], user.campusName)}
       titleLeading={<Logo size={38} />}
       actions={
         <Touchable aria-label={t('home.profile')} onPress={() => navigation.navigate('Profile')}>
@@ -50,7 +51,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'HomeTab'>): ReactElem
       <UpcomingTests query={testsQuery} />
       {overview && <TopDangerTopics overview={overview} />}
       {overview && overview.dueMistakeCount > 0 && (
-        <Card>
+        <Card compact>
           <MistakesRow dueCount={overview.dueMistakeCount} />
         </Card>
       )}

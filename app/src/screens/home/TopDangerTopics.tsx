@@ -2,12 +2,10 @@ import type { StudyOverview } from '@ankpath/core/contract/stats';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
-import { spacing } from '../../theme';
 import { LossBadge } from '../practice/LossBadge';
 import { describeNoDanger } from '../practice/topicText';
 import { usePractiseTopic } from '../practice/usePractiseTopic';
@@ -28,7 +26,7 @@ export function TopDangerTopics({ overview }: { overview: StudyOverview }): Reac
           <Text color="textMuted">{describeNoDanger(overview)}</Text>
         </Card>
       ) : (
-        <Card style={styles.rows}>
+        <Card compact>
           {overview.topDanger.map(topic => (
             <ListRow
               key={topic.topicId}
@@ -42,5 +40,3 @@ export function TopDangerTopics({ overview }: { overview: StudyOverview }): Reac
     </>
   );
 }
-
-const styles = StyleSheet.create({ rows: { gap: 0, paddingVertical: spacing.xs } });

@@ -23,13 +23,13 @@ export function PaperPlayer(props: PaperPlayerProps): ReactElement {
   const { t } = useTranslation();
   const { attempt, paper } = props;
   const position = usePaperPosition(attempt, paper);
-  const { section, question, questionIndex, selectQuestion, moveBy } = position;
+  const { section, question, questionIndex, selectQuestion, selectAdjacentQuestion } = position;
   const { sheet, openPalette, openSubmit, openLeave, closeSheet, leaveTest } = usePlayerSheet();
   useQuestionVisit(attempt, question.id);
 
   const keyActions: Record<string, () => void> = {
-    arrowleft: () => moveBy(-1),
-    arrowright: () => moveBy(1),
+    arrowleft: () => selectAdjacentQuestion(-1),
+    arrowright: () => selectAdjacentQuestion(1),
     delete: () => attempt.clearValue(question.id),
     escape: closeSheet,
     m: () => attempt.toggleMark(question.id),

@@ -28,7 +28,8 @@ export const QuestionPage = memo(function QuestionPageContent({
   onSubmit,
   ...position
 }: QuestionPageProps): ReactElement {
-  const { sections, section, question, questionIndex, selectSection, moveBy } = position;
+  const { sections, section, question, questionIndex, selectSection, selectAdjacentQuestion } =
+    position;
   const scrollRef = useRef<ScrollView>(null);
   useLayoutEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
@@ -53,7 +54,7 @@ export const QuestionPage = memo(function QuestionPageContent({
       <NavigationControls
         isFirst={questionIndex === 0}
         isLast={questionIndex === paper.questions.length - 1}
-        onMove={moveBy}
+        onMove={selectAdjacentQuestion}
         onOpenPalette={onOpenPalette}
         onFinish={onSubmit}
       />
@@ -64,7 +65,7 @@ export const QuestionPage = memo(function QuestionPageContent({
   return (
     <Page background="plain" toolbar={header} footer={footer} scrollRef={scrollRef}>
       {/* The key reloads a figure that was missing, once the download completes. */}
-      <SwipeArea key={downloadWarning ? 'incomplete' : 'complete'} onSwipe={moveBy}>
+      <SwipeArea key={downloadWarning ? 'incomplete' : 'complete'} onSwipe={selectAdjacentQuestion}>
         {mountedQuestions.map(mounted => (
           <Activity key={mounted.id} mode={mounted === question ? 'visible' : 'hidden'}>
             <AttemptQuestion attempt={attempt} paper={paper} question={mounted} />

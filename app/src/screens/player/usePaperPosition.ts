@@ -12,7 +12,7 @@ export interface PaperPosition {
   selectQuestion(questionIndex: number): void;
   /** Returns to the section's last open question. */
   selectSection(startIndex: number): void;
-  moveBy(step: 1 | -1): void;
+  selectAdjacentQuestion(step: 1 | -1): void;
 }
 
 function findInitialIndex(attempt: LocalAttempt, paper: Paper): number {
@@ -37,10 +37,18 @@ export function usePaperPosition(attempt: LocalAttempt, paper: Paper): PaperPosi
   const selectSection = useCallback((startIndex: number) => {
     selectQuestion(lastIndexesByStartIndex.current.get(startIndex) ?? startIndex);
   }, []);
-  const moveBy = useCallback(
+  const selectAdjacentQuestion = useCallback(
     (step: 1 | -1) =>
       selectQuestion(index => (paper.questions[index + step] ? index + step : index)),
     [paper],
   );
-  return { sections, section, question, questionIndex, selectQuestion, selectSection, moveBy };
+  return {
+    sections,
+    section,
+    question,
+    questionIndex,
+    selectQuestion,
+    selectSection,
+    selectAdjacentQuestion,
+  };
 }

@@ -3,7 +3,7 @@ import { isEarlySign } from '@ankpath/core/rules/topics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
-import { formatNumber } from '../../utils/formatNumber';
+import { describeMarksLost } from './topicText';
 
 /** The marks that a topic lost or, if it failed only in practice, its wrong answers. */
 export function LossBadge({ topic }: { topic: TopicFigures }): ReactElement {
@@ -11,7 +11,7 @@ export function LossBadge({ topic }: { topic: TopicFigures }): ReactElement {
   const { marksLost, recentWrongCount } = topic;
   const label =
     marksLost > 0
-      ? t('practice.topic.marksLost', { count: marksLost, number: formatNumber(marksLost) })
+      ? describeMarksLost(marksLost)
       : t('practice.topic.wrongAnswers', { count: recentWrongCount });
   return <Badge label={label} tone={isEarlySign(topic) ? 'caution' : 'wrong'} />;
 }

@@ -1,6 +1,5 @@
 import type { Mistake } from '@ankpath/core/contract/practice';
 import type { WithGlyphs } from '@ankpath/core/contract/richText';
-import { toIndiaDate } from '@ankpath/core/rules/time';
 import { useNavigation } from '@react-navigation/native';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
@@ -13,16 +12,15 @@ import { ListPage } from '../../components/ListPage';
 import { RichText } from '../../components/RichText';
 import { Text } from '../../components/Text';
 import { useMistakes } from '../../hooks/queries/usePractice';
-import { serverClock } from '../../services/serverClock';
 import type { ScreenProps } from '../../types/navigation';
-import { formatDay } from '../../utils/formatTime';
+import { formatDay, getToday } from '../../utils/formatTime';
 import { describeDueMistakes } from './topicText';
 
 function MistakeCard({ mistake }: { mistake: WithGlyphs<Mistake> }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { questionId, dueDate } = mistake;
-  const isDue = dueDate <= toIndiaDate(new Date(serverClock.getTimeMs()));
+  const isDue = dueDate <= getToday();
   return (
     <Card onPress={() => navigation.navigate('PracticeSession', { mode: 'mistakes', questionId })}>
       <Row>

@@ -17,17 +17,17 @@ import { Text } from '../../components/Text';
 import { radii, spacing, type Tone } from '../../theme';
 import { useGridCellStyle } from './useGridCellStyle';
 
-interface TileLook {
+interface TileStyle {
   icon: LucideIcon;
   tone: Tone | 'ink';
 }
 
-interface TileProps extends TileLook {
+interface TileProps extends TileStyle {
   label: string;
   onPress: () => void;
 }
 
-const MODE_LOOKS: Record<SetupMode, TileLook> = {
+const MODE_STYLES: Record<SetupMode, TileStyle> = {
   standard: { icon: Target, tone: 'ink' },
   ncert: { icon: BookOpen, tone: 'teal' },
   speed: { icon: Timer, tone: 'caution' },
@@ -54,7 +54,7 @@ export function ModeTiles(): ReactElement {
     <Row gap="gap" align="stretch" wrap>
       {SETUP_MODES.map(mode => (
         <Tile
-          {...MODE_LOOKS[mode]}
+          {...MODE_STYLES[mode]}
           key={mode}
           label={t(`practice.modes.${mode}`)}
           onPress={() => navigation.navigate('PracticeSetup', { mode })}

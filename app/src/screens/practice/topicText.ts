@@ -29,6 +29,10 @@ export function describeMastery(counts: AnswerCounts): string {
     : i18n.t('practice.topic.mastery', { percent: formatPercent(computeMastery(counts)) });
 }
 
+export function describeMarksLost(marks: number): string {
+  return i18n.t('practice.topic.marksLost', { count: marks, number: formatNumber(marks) });
+}
+
 export function describeQuestionCount(count: number): string {
   return i18n.t('practice.topic.questions', { count, number: formatNumber(count) });
 }

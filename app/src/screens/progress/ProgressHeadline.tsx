@@ -13,7 +13,7 @@ interface ProgressHeadlineProps {
   ratings: DailyRating[];
 }
 
-function formatShare(part: number, whole: number): string {
+function formatRatio(part: number, whole: number): string {
   return whole === 0 ? NO_FIGURE : formatPercent((100 * part) / whole);
 }
 
@@ -31,8 +31,8 @@ export function ProgressHeadline({
       <StatRow
         onInk
         stats={[
-          { value: formatShare(score, maxScore), label: t('progress.latestTest') },
-          { value: formatShare(correctCount, answerCount), label: t('results.accuracy') },
+          { value: formatRatio(score, maxScore), label: t('progress.latestTest') },
+          { value: formatRatio(correctCount, answerCount), label: t('results.accuracy') },
           { value: formatNumber(ratings.at(-1)?.rating ?? 0), label: t('progress.rating.title') },
         ]}
       />

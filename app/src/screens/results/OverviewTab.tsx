@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PercentileTargets } from '../series/PercentileTargets';
 import { AnswersCard } from './AnswersCard';
 import { DistributionCard } from './DistributionCard';
 import { FindingsCard } from './FindingsCard';
@@ -29,6 +30,7 @@ export function OverviewTab(props: ResultPartProps): ReactElement {
       {ranking && (
         <>
           <RanksCard test={result.test} ranking={ranking} />
+          <PercentileTargets targets={ranking.percentileTargets} />
           <AnswersCard result={result} />
         </>
       )}

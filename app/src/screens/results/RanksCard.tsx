@@ -5,11 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Divider } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
-import { StatRow } from '../../components/StatRow';
 import { Text } from '../../components/Text';
-import { formatSignedNumber } from '../../utils/formatNumber';
 import { formatPercentile, formatRank } from '../../utils/formatResults';
 
 interface RanksCardProps {
@@ -39,14 +36,6 @@ export function RanksCard({ test, ranking }: RanksCardProps): ReactElement {
           trailing={<Text weight="bold">{formatRank(standing)}</Text>}
         />
       ))}
-      <Divider />
-      <Text variant="label">{t('results.ranks.targets')}</Text>
-      <StatRow
-        stats={ranking.percentileTargets.map(({ percentile, missingMarks }) => ({
-          value: missingMarks === 0 ? t('results.ranks.reached') : formatSignedNumber(missingMarks),
-          label: t('results.ranks.target', { percentile }),
-        }))}
-      />
       {test.scope === 'national' && (
         <Button
           label={t('results.ranks.leaderboard')}

@@ -2,14 +2,13 @@ import type { Result } from '@ankpath/core/contract/results';
 import { getTestSolutionsAt } from '@ankpath/core/rules/release';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { StatRow } from '../../components/StatRow';
 import { Text } from '../../components/Text';
-import { typography } from '../../theme';
 import { formatNumber } from '../../utils/formatNumber';
 import { formatAccuracy, formatPercentile, NO_FIGURE } from '../../utils/formatResults';
 import { formatTime } from '../../utils/formatTime';
+import { ScoreText } from './ScoreText';
 
 export function ScoreCard({ result }: { result: Result }): ReactElement {
   const { t } = useTranslation();
@@ -24,13 +23,7 @@ export function ScoreCard({ result }: { result: Result }): ReactElement {
   const finalAt = getTestSolutionsAt({ endAt: new Date(test.endAt) });
   return (
     <Card variant="ink" accessibilityLabel={t('results.score')}>
-      <Text variant="display" color="gold" align="center">
-        {formatNumber(summary.score)}
-        <Text
-          color="onInkMuted"
-          style={styles.maxScore}
-        >{` / ${formatNumber(summary.maxScore)}`}</Text>
-      </Text>
+      <ScoreText score={summary.score} suffix={`/ ${formatNumber(summary.maxScore)}`} />
       <StatRow
         onInk
         stats={[
@@ -47,8 +40,3 @@ export function ScoreCard({ result }: { result: Result }): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  // On Android, a nested Text's line height applies to its whole line.
-  maxScore: { lineHeight: typography.display.lineHeight },
-});

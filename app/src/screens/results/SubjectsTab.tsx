@@ -17,7 +17,7 @@ import { formatDuration } from '../../utils/formatTime';
 import { MeterRow } from './MeterRow';
 import type { ResultPartProps } from './resultPartProps';
 
-function formatFigures({ score, accuracy, timeSec }: CohortMeans, scoreDecimals: number): string[] {
+function formatMeans({ score, accuracy, timeSec }: CohortMeans, scoreDecimals: number): string[] {
   return [formatNumber(score, scoreDecimals), formatAccuracy(accuracy), formatDuration(timeSec)];
 }
 
@@ -35,8 +35,8 @@ function SubjectCard({ subject }: { subject: SubjectResult }): ReactElement {
   }
   const comparisonRows = comparison
     ? [
-        { header: t('results.average'), cells: formatFigures(comparison.average, 1) },
-        { header: t('results.top'), cells: formatFigures(comparison.top, 1) },
+        { header: t('results.average'), cells: formatMeans(comparison.average, 1) },
+        { header: t('results.top'), cells: formatMeans(comparison.top, 1) },
       ]
     : [];
   return (
@@ -71,7 +71,7 @@ function SubjectCard({ subject }: { subject: SubjectResult }): ReactElement {
           t('results.accuracy'),
           t('results.tabs.time'),
         ]}
-        rows={[{ header: t('results.you'), cells: formatFigures(summary, 2) }, ...comparisonRows]}
+        rows={[{ header: t('results.you'), cells: formatMeans(summary, 2) }, ...comparisonRows]}
       />
     </Card>
   );
@@ -120,7 +120,7 @@ export function SubjectsTab({ result: { subjects, analysis } }: ResultPartProps)
             title={t('results.subjects.byType')}
             parts={analysis.questionTypes.map(part => ({
               ...part,
-              label: t(`results.questionTypes.${part.type}`),
+              label: t(`questions.types.${part.type}`),
             }))}
           />
         </>

@@ -7,8 +7,9 @@ import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { formatMarks } from '../../utils/formatResults';
 import { formatDateTime } from '../../utils/formatTime';
+import { describeMarksLost } from '../practice/topicText';
+import { usePractiseTopic } from '../practice/usePractiseTopic';
 
 interface WinBackSheetProps {
   result: Result;
@@ -21,12 +22,13 @@ export function WinBackSheet({
 }: WinBackSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const practiseTopic = usePractiseTopic();
   const topics = analysis?.costliestTopics ?? [];
   const [costliestTopic] = topics;
 
-  function openPractice({ chapterId, topicId }: TopicLoss): void {
+  function openPractice(topic: TopicLoss): void {
     onClose();
-    navigation.navigate('PracticeSession', { mode: 'mixed', chapterId, topicId });
+    practiseTopic(topic);
   }
 
   function openDangerAreas(): void {
@@ -55,12 +57,7 @@ export function WinBackSheet({
           key={topic.topicId}
           title={topic.topicName}
           subtitle={topic.chapterName}
-          trailing={
-            <Badge
-              tone="wrong"
-              label={t('results.winBack.lost', { marks: formatMarks(topic.marksLost) })}
-            />
-          }
+          trailing={<Badge tone="wrong" label={describeMarksLost(topic.marksLost)} />}
           onPress={() => openPractice(topic)}
         />
       ))}

@@ -51,7 +51,7 @@ export function LeaderboardPage({
       {board.rankedCount > 0 && (
         <Row>
           <Text variant="caption" color="textMuted" grow>
-            {t('series.rankOf', { rankedCount: formatNumber(board.rankedCount) })}
+            {t('results.rankAmong', { total: formatNumber(board.rankedCount) })}
           </Text>
           <Text variant="caption" color="textMuted">
             {scoreHeading}

@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useSeriesList } from '../../hooks/queries/useSeries';
-import { SeriesFigures } from './SeriesFigures';
+import { SeriesStats } from './SeriesStats';
 
 /** One card for each of the student's series. Refresh it with `invalidateSeriesQueries`. */
 export function SeriesHeadlines(): ReactNode {
@@ -25,7 +25,7 @@ export function SeriesHeadlines(): ReactNode {
         </Text>
         <Icon icon={ChevronRight} size={18} color="onInk" />
       </Row>
-      <SeriesFigures series={series} />
+      <SeriesStats series={series} />
     </Card>
   ));
 }

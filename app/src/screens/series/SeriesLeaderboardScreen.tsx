@@ -16,7 +16,7 @@ export function SeriesLeaderboardScreen({ route }: ScreenProps<'SeriesLeaderboar
       query={query}
       scoreHeading={t('series.meanPercentile')}
       formatScore={formatPercentile}
-      emptyMessage={t('series.leaderboard.nobodyRanked')}
+      emptyMessage={t('series.leaderboard.noRanks')}
     >
       <Text>{t('series.leaderboard.seriesRule')}</Text>
       {query.data?.isUpdating && <Notice message={t('series.updating')} />}

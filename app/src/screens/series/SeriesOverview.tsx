@@ -10,7 +10,7 @@ import { LineChart } from '../../components/LineChart';
 import { Notice } from '../../components/Notice';
 import { SectionHeading } from '../../components/SectionHeading';
 import { formatShortDate } from '../../utils/formatTime';
-import { SeriesFigures } from './SeriesFigures';
+import { SeriesStats } from './SeriesStats';
 
 function UnrankedNotice({ series }: { series: SeriesDetails }): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ function UnrankedNotice({ series }: { series: SeriesDetails }): ReactElement {
       ? t('series.noClosedTest')
       : t('series.tooFewTests', {
           requiredCount: getRequiredTestCount(closedTestCount),
-          satCount: standing?.testCount ?? 0,
+          takenCount: standing?.testCount ?? 0,
         });
   return <Notice message={message} />;
 }
@@ -34,7 +34,7 @@ export function SeriesOverview({ series }: { series: SeriesDetails }): ReactElem
   return (
     <>
       <Card variant="ink">
-        <SeriesFigures series={series} />
+        <SeriesStats series={series} />
         {series.closedTestCount > 0 && (
           <Button
             variant="gold"
@@ -51,7 +51,7 @@ export function SeriesOverview({ series }: { series: SeriesDetails }): ReactElem
             label={t('series.chartTitle')}
             xLabels={closedTests.map(test => formatShortDate(test.startAt))}
             pointTitles={closedTests.map(test => test.title)}
-            series={[{ label: t('series.percentile'), values: percentiles }]}
+            series={[{ label: t('results.percentile'), values: percentiles }]}
             domain={[80, 100]}
           />
         </Card>

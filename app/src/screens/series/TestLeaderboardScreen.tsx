@@ -20,9 +20,9 @@ function OwnStanding({ board }: { board: TestLeaderboard }): ReactElement | null
   const stats = [
     {
       value: formatNumber(own.rank),
-      label: t('series.rankOf', { rankedCount: formatNumber(rankedCount) }),
+      label: t('results.rankAmong', { total: formatNumber(rankedCount) }),
     },
-    { value: formatPercentile(own.percentile), label: t('series.percentile') },
+    { value: formatPercentile(own.percentile), label: t('results.percentile') },
     {
       value: formatNumber(own.score),
       label: t('series.leaderboard.scoreOutOf', { maxScore: formatNumber(maxScore) }),
@@ -49,7 +49,7 @@ export function TestLeaderboardScreen({ route }: ScreenProps<'Leaderboard'>): Re
       query={query}
       scoreHeading={t('series.leaderboard.score')}
       formatScore={formatNumber}
-      emptyMessage={t(isPending ? 'series.leaderboard.pending' : 'series.leaderboard.nobodySat')}
+      emptyMessage={t(isPending ? 'series.leaderboard.pending' : 'series.leaderboard.noAttempts')}
     >
       {board && <OwnStanding board={board} />}
       {board?.rankStatus === 'provisional' && (

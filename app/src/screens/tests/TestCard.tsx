@@ -11,7 +11,7 @@ import { Touchable } from '../../components/Touchable';
 import { useOpenTest } from '../../hooks/useOpenTest';
 import { canAnswerTest, useTestAvailability } from '../../hooks/useTestAvailability';
 import { spacing } from '../../theme';
-import { AttemptFigures } from './AttemptFigures';
+import { AttemptScore } from './AttemptScore';
 import { AvailabilityBadge } from './AvailabilityBadge';
 import { OpeningCountdown } from './OpeningCountdown';
 
@@ -42,7 +42,7 @@ export function TestCard({ test, children }: TestCardProps): ReactElement {
           <AvailabilityBadge availability={availability} />
         </Row>
         <TestSchedule test={test} />
-        {test.attempt && <AttemptFigures attempt={test.attempt} maxScore={test.maxScore} />}
+        {test.attempt && <AttemptScore attempt={test.attempt} maxScore={test.maxScore} />}
       </Touchable>
       {children}
       {availability === 'locked' ? (

@@ -4,7 +4,7 @@ import type { CancelTimer, SyncEnvironment } from './environment';
 /** A killed app loses at most this much of a question's time. */
 const CHECKPOINT_INTERVAL_MS = 5 * SECOND_MS;
 /** A longer interval between checkpoints means that the phone slept or its clock jumped. */
-const MAX_CHARGE_MS = 3 * CHECKPOINT_INTERVAL_MS;
+const MAX_ELAPSED_MS = 3 * CHECKPOINT_INTERVAL_MS;
 
 export interface VisitTimer {
   startVisit(questionId: string): void;
@@ -28,7 +28,7 @@ export function createVisitTimer(
     const { questionId, checkpointMs, cancelTimer } = visit;
     visit = undefined;
     cancelTimer();
-    const elapsedMs = Math.min(Math.max(clock.getTimeMs() - checkpointMs, 0), MAX_CHARGE_MS);
+    const elapsedMs = Math.min(Math.max(clock.getTimeMs() - checkpointMs, 0), MAX_ELAPSED_MS);
     const unreportedMs = elapsedMs + (remaindersMs.get(questionId) ?? 0);
     remaindersMs.set(questionId, unreportedMs % SECOND_MS);
     onSeconds(questionId, Math.floor(unreportedMs / SECOND_MS));

@@ -13,7 +13,7 @@ import { Text } from '../../../components/Text';
 import { useDangerAreas } from '../../../hooks/queries/useStats';
 import type { ScreenProps } from '../../../types/navigation';
 import { getErrorMessage } from '../../../utils/errorMessage';
-import { formatNumber } from '../../../utils/formatNumber';
+import { formatMarks } from '../../../utils/formatResults';
 import { formatDateTime } from '../../../utils/formatTime';
 import { ClearedTopics } from './ClearedTopics';
 import { DangerCard } from './DangerCard';
@@ -28,13 +28,12 @@ function Introduction({ areas, onOpenTests }: IntroductionProps): ReactElement {
   const { t } = useTranslation();
   const { dangerCount, marksLost, earlySigns, topicCount } = areas;
   if (dangerCount > 0) {
-    const marks = t('practice.danger.marks', { count: marksLost, number: formatNumber(marksLost) });
     return (
       <Text>
         <Trans
           i18nKey={marksLost > 0 ? 'practice.danger.cost' : 'practice.danger.noCost'}
           count={dangerCount}
-          values={{ marks }}
+          values={{ marks: formatMarks(marksLost) }}
           components={{ bold: <Text weight="bold" /> }}
         />{' '}
         {t('practice.danger.howToClear')}

@@ -18,7 +18,7 @@ import type { Tone } from '../../../theme';
 
 const DOUBLE_TAP_INTERVAL_MS = 350;
 
-const OUTCOME_LOOKS: Record<PracticeOutcome, { icon: LucideIcon; color: Tone }> = {
+const OUTCOME_STYLES: Record<PracticeOutcome, { icon: LucideIcon; color: Tone }> = {
   correct: { icon: CircleCheck, color: 'right' },
   wrong: { icon: CircleX, color: 'wrong' },
   timedOut: { icon: TimerOff, color: 'wrong' },
@@ -51,7 +51,7 @@ export function FeedbackFooter({
   return (
     <>
       <Row role="status" aria-live="polite" justify="space-between" wrap>
-        <IconText {...OUTCOME_LOOKS[outcome]} variant="label">
+        <IconText {...OUTCOME_STYLES[outcome]} variant="label">
           {t(`practice.session.outcomes.${outcome}`)}
         </IconText>
         {levelChange && levelChange.to > levelChange.from && (

@@ -4,26 +4,27 @@ import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page } from '../../../components/Page';
-import { QueryState } from '../../../components/QueryState';
+import { PendingPage } from '../../../components/PendingPage';
 import { useNewSession, useSessionQuestion } from '../../../hooks/queries/usePractice';
 import type { ScreenProps } from '../../../types/navigation';
 import { QuestionPage } from './QuestionPage';
 import { SummaryPage } from './SummaryPage';
 
-interface PendingPageProps {
+interface PendingSessionProps {
   title: string;
   query: UseQueryResult;
 }
 
-function PendingPage({ title, query }: PendingPageProps): ReactElement {
+function PendingSession({ title, query }: PendingSessionProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Page title={title} navigationButton="close" background="plain">
-      <QueryState query={query} offlineMessage={t('practice.offline')}>
-        {() => null}
-      </QueryState>
-    </Page>
+    <PendingPage
+      title={title}
+      navigationButton="close"
+      background="plain"
+      query={query}
+      offlineMessage={t('practice.offline')}
+    />
   );
 }
 
@@ -38,7 +39,7 @@ function ActiveSession({ session }: { session: PracticeSession }): ReactElement 
   const title = session.title ?? t('practice.mistakes.title');
 
   if (!query.data) {
-    return <PendingPage title={title} query={query} />;
+    return <PendingSession title={title} query={query} />;
   }
   const { question, ...served } = query.data;
   if (hasFinished || !question) {
@@ -70,6 +71,6 @@ export function PracticeSessionScreen({ route }: ScreenProps<'PracticeSession'>)
   return query.data ? (
     <ActiveSession key={query.data.id} session={query.data} />
   ) : (
-    <PendingPage title={t('common.tabs.practice')} query={query} />
+    <PendingSession title={t('common.tabs.practice')} query={query} />
   );
 }

@@ -13,10 +13,10 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Page } from '../../../components/Page';
 import { QueryState } from '../../../components/QueryState';
 import { StatRow } from '../../../components/StatRow';
-import { Text } from '../../../components/Text';
 import { useSessionSummary } from '../../../hooks/queries/usePractice';
 import { formatPercent } from '../../../utils/formatNumber';
 import { formatDuration } from '../../../utils/formatTime';
+import { ScoreText } from '../../results/ScoreText';
 import { LastResults } from '../danger/LastResults';
 import { TopicHeading } from '../danger/TopicHeading';
 import { DrillComparison } from './DrillComparison';
@@ -38,13 +38,10 @@ function ScoreCard({ summary, showsLevel }: ScoreCardProps): ReactElement {
   }
   return (
     <Card variant="ink">
-      <Text variant="display" color="gold" align="center">
-        {summary.correct}
-        <Text variant="reading" color="onInkMuted">
-          {' '}
-          {t('practice.summary.outOf', { attempted: summary.attempted })}
-        </Text>
-      </Text>
+      <ScoreText
+        score={summary.correct}
+        suffix={t('practice.summary.outOf', { attempted: summary.attempted })}
+      />
       <StatRow stats={stats} onInk />
     </Card>
   );

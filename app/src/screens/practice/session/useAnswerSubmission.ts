@@ -6,7 +6,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useSubmitPracticeAnswer } from '../../../hooks/queries/usePractice';
 import { isConnectionError } from '../../../services/api/apiError';
 import { serverClock } from '../../../services/serverClock';
-import { useConnectionStore } from '../../../store/connectionStore';
+import { subscribeToReconnect } from '../../../store/connectionStore';
 
 export interface AnswerSubmission {
   /** When the question was first shown, on the server's clock. */
@@ -43,15 +43,12 @@ export function useAnswerSubmission(
     }
   }
 
-  const handleConnectionChange = useEffectEvent((isOnline: boolean) => {
-    if (isOnline && isConnectionError(error)) {
+  const handleReconnect = useEffectEvent(() => {
+    if (isConnectionError(error)) {
       sendAnswer();
     }
   });
-  useEffect(
-    () => useConnectionStore.subscribe(({ isOnline }) => handleConnectionChange(isOnline)),
-    [],
-  );
+  useEffect(() => subscribeToReconnect(() => handleReconnect()), []);
 
   return {
     shownAtMs,

@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
+import { joinDetails } from '../../../utils/joinDetails';
 import { describeMastery, describeQuestionCount } from '../topicText';
 import type { SetupOption } from './setupOptions';
 
@@ -14,7 +15,6 @@ interface OptionRowProps {
 }
 
 export function OptionRow({ option, note, isSelected, onPress }: OptionRowProps): ReactElement {
-  const details = [describeQuestionCount(option.questionCount), describeMastery(option), note];
   return (
     <ListRow
       role="radio"
@@ -23,7 +23,11 @@ export function OptionRow({ option, note, isSelected, onPress }: OptionRowProps)
         <Icon icon={isSelected ? CircleCheck : Circle} color={isSelected ? 'text' : 'textMuted'} />
       }
       title={option.name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(
+        describeQuestionCount(option.questionCount),
+        describeMastery(option),
+        note,
+      )}
       showChevron={false}
       onPress={onPress}
     />

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Page } from '../../../components/Page';
-import { QueryState } from '../../../components/QueryState';
+import { PendingPage } from '../../../components/PendingPage';
 import { Text } from '../../../components/Text';
 import { combineQueries } from '../../../hooks/queries/combineQueries';
 import { useQuestionAvailability } from '../../../hooks/queries/usePractice';
@@ -136,11 +136,11 @@ export function PracticeSetupScreen({ route }: ScreenProps<'PracticeSetup'>): Re
   });
   if (!query.data) {
     return (
-      <Page title={t('practice.setup.title')}>
-        <QueryState query={query} offlineMessage={t('practice.offline')}>
-          {() => null}
-        </QueryState>
-      </Page>
+      <PendingPage
+        title={t('practice.setup.title')}
+        query={query}
+        offlineMessage={t('practice.offline')}
+      />
     );
   }
   const { syllabus, availability, topicStats, savedChoice } = query.data;

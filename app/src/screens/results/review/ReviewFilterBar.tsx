@@ -2,8 +2,8 @@ import type { Review } from '@ankpath/core/contract/results';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { Chip } from '../../../components/Chip';
+import { FilterBar } from '../../../components/FilterBar';
 import { Row } from '../../../components/Layout';
 import { SubjectChip } from '../SubjectChip';
 import { ANSWER_FILTERS, filterQuestions, type ReviewFilter } from './reviewFilter';
@@ -39,26 +39,24 @@ export function ReviewFilterBar({
     answer => hasAttempt && (answer !== 'wrong' || review.areSolutionsOut),
   );
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-      <Row>
-        <SubjectChip
-          sections={review.sections}
-          subjectId={filter.subjectId}
-          onChange={subjectId => onChange({ ...filter, subjectId })}
-        />
-        {answerFilters.map(answer => {
-          const isSelected = filter.answer === answer;
-          const matchCount = filterQuestions(review.questions, { ...filter, answer }).length;
-          return (
-            <Chip
-              key={answer}
-              label={`${t(`results.review.filters.${answer}`)} ${matchCount}`}
-              selected={isSelected}
-              onPress={() => onChange({ ...filter, answer: isSelected ? undefined : answer })}
-            />
-          );
-        })}
-      </Row>
-    </ScrollView>
+    <FilterBar>
+      <SubjectChip
+        sections={review.sections}
+        subjectId={filter.subjectId}
+        onChange={subjectId => onChange({ ...filter, subjectId })}
+      />
+      {answerFilters.map(answer => {
+        const isSelected = filter.answer === answer;
+        const matchCount = filterQuestions(review.questions, { ...filter, answer }).length;
+        return (
+          <Chip
+            key={answer}
+            label={`${t(`results.review.filters.${answer}`)} ${matchCount}`}
+            selected={isSelected}
+            onPress={() => onChange({ ...filter, answer: isSelected ? undefined : answer })}
+          />
+        );
+      })}
+    </FilterBar>
   );
 }

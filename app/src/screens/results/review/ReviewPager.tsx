@@ -13,12 +13,16 @@ import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Layout';
 import { Page } from '../../../components/Page';
 import { QueryState } from '../../../components/QueryState';
+import { useHardwareKeys } from '../../../hooks/useHardwareKeys';
 import type { QuestionSelection } from '../../../types/routes/results';
 import { formatDateTime } from '../../../utils/formatTime';
+import { SwipeArea } from '../../player/SwipeArea';
 import { ReviewedQuestion } from './ReviewedQuestion';
 import { filterQuestions, type ReviewFilter } from './reviewFilter';
 import { ReviewFilterBar } from './ReviewFilterBar';
 import { ReviewPalette } from './ReviewPalette';
+
+const ARROW_KEY_STEPS: Record<string, 1 | -1> = { ArrowLeft: -1, ArrowRight: 1 };
 
 interface ReviewPagerProps {
   title: string;
@@ -40,17 +44,32 @@ export function ReviewPager({
   const [currentId, setCurrentId] = useState<string>();
   const [isPaletteOpen, setIsPaletteOpen] = useState(false);
   const questions = filterQuestions(query.data?.questions ?? [], filter);
-  const position = Math.max(
+  const currentIndex = Math.max(
     0,
     questions.findIndex(({ id }) => id === currentId),
   );
-  const question = questions[position];
+  const question = questions[currentIndex];
 
   function showQuestion(questionId: string | undefined): void {
     setCurrentId(questionId);
     setIsPaletteOpen(false);
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }
+
+  function showAdjacentQuestion(step: 1 | -1): void {
+    const adjacentQuestion = questions[currentIndex + step];
+    if (adjacentQuestion) {
+      showQuestion(adjacentQuestion.id);
+    }
+  }
+
+  useHardwareKeys(key => {
+    const step = ARROW_KEY_STEPS[key];
+    if (step) {
+      showAdjacentQuestion(step);
+    }
+    return step !== undefined;
+  });
 
   function applyFilter(nextFilter: ReviewFilter): void {
     setFilter(nextFilter);
@@ -68,12 +87,14 @@ export function ReviewPager({
     }
     return (
       <>
-        <ReviewedQuestion
-          key={question.id}
-          review={review}
-          question={question}
-          hasAttempt={hasAttempt}
-        />
+        <SwipeArea onSwipe={showAdjacentQuestion}>
+          <ReviewedQuestion
+            key={question.id}
+            review={review}
+            question={question}
+            hasAttempt={hasAttempt}
+          />
+        </SwipeArea>
         {isPaletteOpen && (
           <ReviewPalette
             review={review}
@@ -101,13 +122,13 @@ export function ReviewPager({
         icon={ChevronLeft}
         label={t('common.previous')}
         variant="outline"
-        disabled={position === 0}
-        onPress={() => showQuestion(questions[position - 1]?.id)}
+        disabled={currentIndex === 0}
+        onPress={() => showAdjacentQuestion(-1)}
       />
       <Button
-        label={t('results.review.position', { number: position + 1, total: questions.length })}
+        label={t('results.review.position', { number: currentIndex + 1, total: questions.length })}
         accessibilityLabel={t('results.review.openPalette', {
-          number: position + 1,
+          number: currentIndex + 1,
           total: questions.length,
         })}
         variant="outline"
@@ -118,8 +139,8 @@ export function ReviewPager({
         label={t('common.next')}
         trailingIcon={ChevronRight}
         grow
-        disabled={position === questions.length - 1}
-        onPress={() => showQuestion(questions[position + 1]?.id)}
+        disabled={currentIndex === questions.length - 1}
+        onPress={() => showAdjacentQuestion(1)}
       />
     </Row>
   );

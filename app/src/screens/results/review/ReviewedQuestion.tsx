@@ -12,6 +12,7 @@ import { Notice } from '../../../components/Notice';
 import { QuestionView } from '../../../components/QuestionView';
 import { StatRow, type Stat } from '../../../components/StatRow';
 import { Text } from '../../../components/Text';
+import { usePreferencesStore } from '../../../store/preferencesStore';
 import { formatNumber, formatPercent } from '../../../utils/formatNumber';
 import { formatAnswerValue, formatQuestionLabel } from '../../../utils/formatResults';
 import { formatDateTime, formatDuration } from '../../../utils/formatTime';
@@ -27,7 +28,7 @@ interface ReviewedQuestionProps {
   hasAttempt: boolean;
 }
 
-function QuestionFigures({ review, question, hasAttempt }: ReviewedQuestionProps): ReactElement {
+function QuestionStats({ review, question, hasAttempt }: ReviewedQuestionProps): ReactElement {
   const { t } = useTranslation();
   const { feedback } = question;
   const stats: Stat[] = [];
@@ -59,6 +60,7 @@ export function ReviewedQuestion(props: ReviewedQuestionProps): ReactElement {
   const { t } = useTranslation();
   const { review, question, hasAttempt } = props;
   const { feedback } = question;
+  const textScale = usePreferencesStore(state => state.questionTextScale);
   const label = formatQuestionLabel(review.sections, review.questions.indexOf(question));
   const lossName =
     hasAttempt && feedback?.lossClass && t(`results.lossClasses.${feedback.lossClass}`);
@@ -94,6 +96,7 @@ export function ReviewedQuestion(props: ReviewedQuestionProps): ReactElement {
         question={question}
         glyphs={review.glyphs}
         value={question.value}
+        textScale={textScale}
         feedback={feedback ?? undefined}
       />
       {!feedback && (
@@ -106,7 +109,7 @@ export function ReviewedQuestion(props: ReviewedQuestionProps): ReactElement {
           }
         />
       )}
-      <QuestionFigures {...props} />
+      <QuestionStats {...props} />
       {feedback && <ChallengeButton questionId={question.id} testId={review.testId} />}
     </>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../components/FormFields';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
+import { PendingPage } from '../../../components/PendingPage';
 import { RichText } from '../../../components/RichText';
 import { SubmitButton } from '../../../components/SubmitButton';
 import { UnsavedChangesGuard } from '../../../components/UnsavedChangesGuard';
@@ -16,7 +17,6 @@ import { showSuccessNotice } from '../../../services/notices';
 import type { ScreenProps } from '../../../types/navigation';
 import { MarkdownField } from '../../questions/editor/MarkdownField';
 import { PreviewCard } from '../../questions/PreviewCard';
-import { PendingPage } from '../PendingPage';
 
 interface FormulaEditorProps {
   title: string;
@@ -90,7 +90,7 @@ export function FormulaEditorScreen({ route }: ScreenProps<'FormulaEditor'>): Re
   const query = useEditedFormula(formulaId);
   const title = t(formulaId ? 'study.formulas.edit' : 'study.formulas.add');
   return query.data === undefined ? (
-    <PendingPage title={title} query={query} />
+    <PendingPage title={title} background="plain" query={query} />
   ) : (
     <FormulaEditor title={title} chapterId={chapterId} formula={query.data} />
   );

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../components/FormFields';
 import { Page } from '../../../components/Page';
+import { PendingPage } from '../../../components/PendingPage';
 import { RichText } from '../../../components/RichText';
 import { SubmitButton } from '../../../components/SubmitButton';
 import { UnsavedChangesGuard } from '../../../components/UnsavedChangesGuard';
@@ -15,7 +16,6 @@ import { showSuccessNotice } from '../../../services/notices';
 import type { ScreenProps } from '../../../types/navigation';
 import { MarkdownField } from '../../questions/editor/MarkdownField';
 import { PreviewCard } from '../../questions/PreviewCard';
-import { PendingPage } from '../PendingPage';
 
 interface NoteEditorProps {
   title: string;
@@ -71,7 +71,7 @@ export function NoteEditorScreen({ route }: ScreenProps<'NoteEditor'>): ReactEle
   const query = useEditedNote(materialId);
   const title = t(materialId ? 'study.material.editNote' : 'study.material.writeNote');
   return query.data === undefined ? (
-    <PendingPage title={title} query={query} />
+    <PendingPage title={title} background="plain" query={query} />
   ) : (
     <NoteEditor
       title={title}

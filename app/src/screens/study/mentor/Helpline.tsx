@@ -2,21 +2,13 @@ import { HELPLINE_NUMBER } from '@ankpath/core/contract/mentor';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Divider, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
-import { showInfoNotice } from '../../../services/notices';
+import { callHelpline } from '../../../services/helpline';
 
 export function Helpline(): ReactElement {
   const { t } = useTranslation();
-  const values = { number: HELPLINE_NUMBER };
-
-  function callHelpline(): void {
-    Linking.openURL(`tel:${HELPLINE_NUMBER}`).catch(() =>
-      showInfoNotice(t('study.mentor.cannotCall', values)),
-    );
-  }
 
   return (
     <>
@@ -28,7 +20,7 @@ export function Helpline(): ReactElement {
           variant="outline"
           compact
           icon={Phone}
-          label={t('study.mentor.call', values)}
+          label={t('study.mentor.call', { number: HELPLINE_NUMBER })}
           onPress={callHelpline}
         />
       </Row>

@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { FormMultiSelectField, FormTextField } from '../../../components/FormFields';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
+import { PendingPage } from '../../../components/PendingPage';
 import { SubmitButton } from '../../../components/SubmitButton';
 import { Text } from '../../../components/Text';
 import { UnsavedChangesGuard } from '../../../components/UnsavedChangesGuard';
@@ -20,8 +21,8 @@ import { useLibrary } from '../../../hooks/queries/useLibrary';
 import { useCreatePlan, usePlans } from '../../../hooks/queries/usePlans';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../../types/navigation';
+import { getToday } from '../../../utils/formatTime';
 import { joinDetails } from '../../../utils/joinDetails';
-import { PendingPage } from '../PendingPage';
 import { ExamDateField } from './ExamDateField';
 
 const DEFAULT_DAILY_HOURS = 2;
@@ -35,11 +36,12 @@ interface PlanFormProps {
 /** A replacement starts from the current plan's settings and unfinished chapters. */
 function getDefaultValues(kind: PlanKind, currentPlan: Plan | undefined): PlanInput {
   const openTasks = currentPlan?.tasks.filter(task => !task.done) ?? [];
+  const targetDate = currentPlan?.targetDate ?? '';
   return {
     kind,
     chapterIds: [...new Set(openTasks.map(task => task.chapterId))],
     dailyHours: currentPlan?.dailyHours ?? DEFAULT_DAILY_HOURS,
-    targetDate: currentPlan?.targetDate ?? '',
+    targetDate: targetDate < getToday() ? '' : targetDate,
   };
 }
 
@@ -105,6 +107,6 @@ export function NewPlanScreen({ route }: ScreenProps<'NewPlan'>): ReactElement {
   return query.data ? (
     <PlanForm kind={kind} {...query.data} />
   ) : (
-    <PendingPage title={t(`study.plans.${kind}.new`)} query={query} />
+    <PendingPage title={t(`study.plans.${kind}.new`)} background="plain" query={query} />
   );
 }

@@ -7,6 +7,7 @@ import { Notice } from '../../../components/Notice';
 import { StatRow } from '../../../components/StatRow';
 import { useStudyOverview } from '../../../hooks/queries/useStats';
 import { formatNumber } from '../../../utils/formatNumber';
+import { NO_FIGURE } from '../../../utils/formatResults';
 import { formatDate } from '../../../utils/formatTime';
 import { countDoneTasks } from './planDisplay';
 
@@ -31,7 +32,10 @@ export function PlanSummary({ plan }: { plan: Plan }): ReactElement {
   const stats = [
     { value: `${countDoneTasks(plan)} / ${plan.tasks.length}`, label: t('study.plans.tasksDone') },
     { value: formatNumber(plan.dailyHours), label: t('study.plans.dailyHours') },
-    { value: rating === undefined ? '–' : formatNumber(rating), label: t('study.plans.rating') },
+    {
+      value: rating === undefined ? NO_FIGURE : formatNumber(rating),
+      label: t('study.plans.rating'),
+    },
   ];
   return (
     <Column gap="gap">

@@ -7,13 +7,13 @@ import { formatNumber } from '../../utils/formatNumber';
 import { formatPercentile, NO_FIGURE } from '../../utils/formatResults';
 
 /** The content of a series' ink card. */
-export function SeriesFigures({ series }: { series: SeriesSummary }): ReactElement {
+export function SeriesStats({ series }: { series: SeriesSummary }): ReactElement {
   const { t } = useTranslation();
   const { standing, takenCount, testCount } = series;
   const rank = standing?.rank
     ? {
         value: formatNumber(standing.rank),
-        label: t('series.rankOf', { rankedCount: formatNumber(standing.rankedCount) }),
+        label: t('results.rankAmong', { total: formatNumber(standing.rankedCount) }),
       }
     : { value: NO_FIGURE, label: t('series.seriesRank') };
   const meanPercentile = {

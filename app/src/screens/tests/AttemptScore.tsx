@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { IconText } from '../../components/IconText';
 import { formatNumber } from '../../utils/formatNumber';
 
-interface AttemptFiguresProps {
+interface AttemptScoreProps {
   attempt: AttemptSummary;
   maxScore: number;
 }
 
-export function AttemptFigures({ attempt, maxScore }: AttemptFiguresProps): ReactElement | null {
+export function AttemptScore({ attempt, maxScore }: AttemptScoreProps): ReactElement | null {
   const { t } = useTranslation();
   if (attempt.score === null) {
     return null;
