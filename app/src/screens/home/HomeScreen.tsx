@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { Logo } from '../../components/Logo';
 import { Page } from '../../components/Page';
 import { QueryState } from '../../components/QueryState';
+import { SectionHeading } from '../../components/SectionHeading';
 import { Skeleton } from '../../components/Skeleton';
 import { Touchable } from '../../components/Touchable';
 import { usePlans } from '../../hooks/queries/usePlans';
@@ -17,6 +18,7 @@ import { MistakesRow } from '../practice/MistakesRow';
 import { ModeTiles } from '../practice/ModeTiles';
 import { PasswordReminder } from '../profile/PasswordReminder';
 import { TodayTasks } from '../study/plans/TodayTasks';
+import { HomeErrorState } from './HomeErrorState';
 import { RatingCard } from './RatingCard';
 import { TopDangerTopics } from './TopDangerTopics';
 import { UpcomingTests } from './UpcomingTests';
@@ -31,6 +33,10 @@ export function HomeScreen({ navigation }: TabScreenProps<'HomeTab'>): ReactElem
   // Skips leading initials, as in "K. S. Ananya".
   const givenName = user.name.split(/[\s.]+/).find(word => word.length > 1) ?? user.name;
 
+  function refetchAll(): Promise<unknown> {
+    return Promise.all([overviewQuery.refetch(), testsQuery.refetch(), plansQuery.refetch()]);
+  }
+
   return (
     <Page
       title={t('home.greeting', { name: givenName })}
@@ -41,14 +47,18 @@ export function HomeScreen({ navigation }: TabScreenProps<'HomeTab'>): ReactElem
           <Avatar name={user.name} background="card" />
         </Touchable>
       }
-      onRefresh={() =>
-        Promise.all([overviewQuery.refetch(), testsQuery.refetch(), plansQuery.refetch()])
-      }
+      onRefresh={refetchAll}
     >
-      <QueryState query={overviewQuery} skeleton={<Skeleton cardCount={1} />}>
-        {({ rating }) => <RatingCard rating={rating} />}
-      </QueryState>
-      <UpcomingTests query={testsQuery} />
+      {overviewQuery.isLoadingError && testsQuery.isLoadingError ? (
+        <HomeErrorState error={testsQuery.error} onRetry={refetchAll} />
+      ) : (
+        <>
+          <QueryState query={overviewQuery} skeleton={<Skeleton cardCount={1} />}>
+            {({ rating }) => <RatingCard rating={rating} />}
+          </QueryState>
+          <UpcomingTests query={testsQuery} />
+        </>
+      )}
       {overview && <TopDangerTopics overview={overview} />}
       {overview && overview.dueMistakeCount > 0 && (
         <Card compact>
@@ -57,6 +67,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'HomeTab'>): ReactElem
       )}
       <TodayTasks plans={plansQuery.data ?? []} />
       <PasswordReminder />
+      <SectionHeading title={t('common.tabs.practice')} />
       <ModeTiles />
     </Page>
   );

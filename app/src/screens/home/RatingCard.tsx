@@ -1,4 +1,5 @@
 import type { CurrentRating } from '@ankpath/core/contract/stats';
+import type { TFunction } from 'i18next';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,15 @@ import { formatNumber } from '../../utils/formatNumber';
 import { RatingGauge } from './RatingGauge';
 import { RatingSheet } from './RatingSheet';
 
+function describeWeekChange(t: TFunction, { rating, weekChange }: CurrentRating): string {
+  if (weekChange === 0) {
+    return t(rating === 0 ? 'home.rating.notStarted' : 'home.rating.unchanged');
+  }
+  return t(weekChange > 0 ? 'home.rating.up' : 'home.rating.down', {
+    points: Math.abs(weekChange),
+  });
+}
+
 export function RatingCard({ rating }: { rating: CurrentRating }): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -21,11 +31,7 @@ export function RatingCard({ rating }: { rating: CurrentRating }): ReactElement 
     mastery: formatNumber(rating.averageMastery, 0),
     plan: formatNumber(rating.planPercent, 0),
   });
-  const direction = rating.weekChange > 0 ? 'up' : 'down';
-  const changeText =
-    rating.weekChange === 0
-      ? t('home.rating.unchanged')
-      : t(`home.rating.${direction}`, { points: Math.abs(rating.weekChange) });
+  const changeText = describeWeekChange(t, rating);
 
   return (
     <>

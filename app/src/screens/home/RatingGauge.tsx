@@ -5,11 +5,11 @@ import { Gradient } from '../../components/Gradient';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../theme';
 
-const WIDTH = 128;
-const HEIGHT = 74;
-const RADIUS = 54;
+const WIDTH = 112;
+const HEIGHT = 66;
+const RADIUS = 47;
 const CENTRE = WIDTH / 2;
-const ARC_PROPS = { fill: 'none', strokeWidth: 13, strokeLinecap: 'round' } as const;
+const ARC_PROPS = { fill: 'none', strokeWidth: 12, strokeLinecap: 'round' } as const;
 
 /** The arc from the left end of the half circle, over `fraction` of it. */
 function buildArcPath(fraction: number): string {
@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
   gauge: { width: WIDTH, height: HEIGHT, alignItems: 'center', justifyContent: 'flex-end' },
   // Inset, so that pixel rounding cannot show an edge of it around the cover.
   gradient: { position: 'absolute', top: 2, right: 2, bottom: 2, left: 2 },
-  value: { fontSize: 34, lineHeight: 40 },
+  value: { fontSize: 31, lineHeight: 36 },
 });

@@ -46,7 +46,7 @@ export function DistributionCard({
       <StatRow
         stats={[
           { value: formatNumber(average.score, 1), label: t('results.average') },
-          { value: formatNumber(top.score, 1), label: t('results.top') },
+          { value: formatNumber(top.score, 1), label: t('results.topAverage') },
           { value: formatNumber(highestScore), label: t('results.highest') },
         ]}
       />

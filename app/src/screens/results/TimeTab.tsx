@@ -10,7 +10,7 @@ import { StatRow } from '../../components/StatRow';
 import { Text } from '../../components/Text';
 import { formatNumber, formatSignedNumber } from '../../utils/formatNumber';
 import { formatQuestionLabel } from '../../utils/formatResults';
-import { formatDuration, formatMinutes } from '../../utils/formatTime';
+import { formatDuration } from '../../utils/formatTime';
 import { MeterRow } from './MeterRow';
 import { OutcomeBadge, OutcomeLegend } from './OutcomeBadge';
 import { OUTCOME_STYLES } from './outcomes';
@@ -67,8 +67,8 @@ function WorkOrderCard({ result, onOpenQuestions }: ResultPartProps): ReactEleme
       <BarChart
         label={t('results.time.orderChart')}
         formatValue={minutes => formatDuration(minutes * 60)}
-        bars={questions.map(({ label, outcome, timeSec }, position) => ({
-          label: String(position + 1),
+        bars={questions.map(({ label, outcome, timeSec }, index) => ({
+          label: String(index + 1),
           title: `${label} · ${t(`results.outcomes.${outcome}`)}`,
           value: timeSec / 60,
           color: OUTCOME_STYLES[outcome].tone,
@@ -110,7 +110,7 @@ export function TimeTab(props: ResultPartProps): ReactElement {
         <Text variant="caption" color="textMuted">
           {t('results.time.total', {
             time: formatDuration(summary.timeSec),
-            duration: formatMinutes(test.durationMin),
+            duration: formatDuration(test.durationMin * 60),
           })}
         </Text>
         {subjects.map(({ subjectId, name, timeSec }) => (

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useOpenTest } from '../../hooks/useOpenTest';
@@ -15,6 +16,7 @@ export function CompactTestCard({ test }: { test: TestSummary }): ReactElement {
   const openTest = useOpenTest();
   const availability = useTestAvailability(test);
   const isLocked = availability === 'locked';
+  const actionLabel = t(`tests.shortActions.${availability}`);
   const time = isLocked
     ? t('tests.opensAt', { time: formatDateTime(test.startAt) })
     : t('tests.closesAt', { time: formatDateTime(test.endAt) });
@@ -29,13 +31,21 @@ export function CompactTestCard({ test }: { test: TestSummary }): ReactElement {
             {`${time} · ${formatMinutes(test.durationMin)}`}
           </Text>
         </Column>
-        <Button
-          compact
-          label={t(`tests.shortActions.${availability}`)}
-          icon={isLocked ? Lock : undefined}
-          variant={canAnswerTest(availability) ? 'gold' : 'outline'}
-          onPress={() => openTest(test)}
-        />
+        {isLocked ? (
+          <IconButton
+            icon={Lock}
+            label={actionLabel}
+            variant="outline"
+            onPress={() => openTest(test)}
+          />
+        ) : (
+          <Button
+            compact
+            label={actionLabel}
+            variant={canAnswerTest(availability) ? 'gold' : 'outline'}
+            onPress={() => openTest(test)}
+          />
+        )}
       </Row>
     </Card>
   );

@@ -1,6 +1,7 @@
 import { computeMastery, getMasteryBand } from '@ankpath/core/rules/topics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Column } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createStylesHook, radii, spacing, useTheme } from '../../../theme';
@@ -30,10 +31,20 @@ export function ChapterTile({ chapter, onPress }: ChapterTileProps): ReactElemen
       ]}
     >
       <Text variant={isUntouched ? 'body' : 'label'}>{chapter.name}</Text>
-      <Text variant="caption" weight={isUntouched ? 'regular' : 'bold'} color={BAND_TONES[band]}>
-        {!isUntouched && `${formatPercent(computeMastery(chapter))} · `}
-        {t(`practice.mastery.bands.${band}`)}
-      </Text>
+      <Column gap="none">
+        <Text variant="caption" weight={isUntouched ? 'regular' : 'bold'} color={BAND_TONES[band]}>
+          {!isUntouched && `${formatPercent(computeMastery(chapter))} · `}
+          {t(`practice.mastery.bands.${band}`)}
+        </Text>
+        {!isUntouched && (
+          <Text variant="caption">
+            {t('practice.topic.rightOf', {
+              correct: chapter.correct,
+              attempted: chapter.attempted,
+            })}
+          </Text>
+        )}
+      </Column>
     </Touchable>
   );
 }
