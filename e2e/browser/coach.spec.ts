@@ -1,5 +1,5 @@
 import { mentorRoutes } from '@ankpath/core/contract/mentor';
-import { DAY_MS, HOUR_MS } from '@ankpath/core/rules/time';
+import { addDays, DAY_MS, HOUR_MS, toIndiaDate } from '@ankpath/core/rules/time';
 import { buildMessage, createTestPlan } from '@ankpath/dev/testing/coach';
 import { createTestNote } from '@ankpath/dev/testing/library';
 import { createPracticeTopic } from '@ankpath/dev/testing/practice';
@@ -78,6 +78,20 @@ test('a revision plan for an upcoming test says what will not fit', async ({
   await expectAccessible(page);
   await clickButton(page, 'Create plan');
   await expect(getVisibleText(page, '0.5 hours of work won’t fit before the exam')).toBeVisible();
+});
+
+test("a new revision plan does not start from the last plan's expired date", async ({
+  page,
+  server,
+  college,
+}) => {
+  const targetDate = addDays(toIndiaDate(server.clock.now()), 1);
+  await createTestPlan(server, college.student, { kind: 'revision', targetDate });
+  server.clock.advanceTime(2 * DAY_MS);
+  await signIn(page, college.student);
+  await openPlan(page, 'Revision plan');
+  await clickButton(page, 'New plan');
+  await expect(page.getByLabel('Exam date')).toHaveValue('');
 });
 
 test('a failed plan request keeps the last plan', async ({ page, server, college, model }) => {

@@ -183,3 +183,8 @@ test('warnings show at 10 minutes and at 1 minute', async ({ page, server, colle
     await expect(page.getByRole('alert')).toHaveText(warning);
   }
 });
+
+test('a 10-minute test does not start with a time warning', async ({ page, server, college }) => {
+  await enterNewTest(page, server, college, { durationMin: 10 });
+  expect(await page.getByText('10 minutes left').count()).toBe(0);
+});

@@ -118,6 +118,28 @@ test('Review finds questions by filter and by palette', async ({ page, server, c
   await expect(getHeading(page, 'Chemistry Q2')).toBeVisible();
 });
 
+test.describe('Review moves to the next question', () => {
+  test.beforeEach(async ({ page, server, college }) => {
+    const paper = await publishTestPaper(server, college);
+    await openResult(page, college.student, await sitTest(server, college.student, paper, [0]));
+    await clickButton(page, 'Review answers');
+    await expect(getHeading(page, 'Question 1')).toBeVisible();
+  });
+
+  test('on a swipe to the left', async ({ page }) => {
+    await page.mouse.move(300, 640);
+    await page.mouse.down();
+    await page.mouse.move(100, 640, { steps: 8 });
+    await page.mouse.up();
+    await expect(getHeading(page, 'Question 2')).toBeVisible();
+  });
+
+  test('on the right arrow key', async ({ page }) => {
+    await page.keyboard.press('ArrowRight');
+    await expect(getHeading(page, 'Question 2')).toBeVisible();
+  });
+});
+
 test('Result explains held answers and a corrected key', async ({ page, server, college }) => {
   const paper = await publishTestPaper(server, college);
   const attempt = await submitAfterRelease(server, college.student, paper, [1]);

@@ -2,9 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { Icon } from '../Icon';
-import { Column } from '../Layout';
+import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 import { Touchable, type TouchableProps } from '../Touchable';
 
@@ -16,6 +17,8 @@ interface ListRowProps extends Pick<
   subtitle?: string;
   icon?: LucideIcon;
   leading?: ReactNode;
+  /** Beside the title, or below it when the system's text is large. */
+  badge?: ReactNode;
   /** Must hold no control when the row has `onPress`. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -28,11 +31,13 @@ export function ListRow({
   subtitle,
   icon,
   leading,
+  badge,
   trailing,
   onPress,
   showChevron = onPress !== undefined,
   ...touchableProps
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
       {icon && <Icon icon={icon} />}
@@ -44,7 +49,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {isLargeText && badge ? <Row style={styles.badgeBelow}>{badge}</Row> : null}
       </Column>
+      {!isLargeText && badge}
       {trailing}
       {showChevron && <Icon icon={ChevronRight} size={18} color="textMuted" />}
     </>
@@ -70,5 +77,6 @@ const styles = StyleSheet.create({
     gap: spacing.gap,
     paddingVertical: spacing.xs,
   },
+  badgeBelow: { paddingVertical: spacing.xs },
   disabled: { opacity: 0.4 },
 });

@@ -31,7 +31,7 @@ export function TopDangerTopics({ overview }: { overview: StudyOverview }): Reac
             <ListRow
               key={topic.topicId}
               title={topic.topicName}
-              trailing={<LossBadge topic={topic} />}
+              badge={<LossBadge topic={topic} />}
               onPress={() => practiseTopic(topic)}
             />
           ))}

@@ -56,7 +56,7 @@ export function AttemptInProgress({ attempt }: { attempt: LocalAttempt }): React
       title={title}
       navigationButton="close"
       background="plain"
-      actions={<ExamTimer deadline={attempt.deadline} />}
+      actions={<ExamTimer attempt={attempt} />}
       footer={skipButton}
     >
       {error ? (

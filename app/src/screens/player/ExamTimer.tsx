@@ -8,6 +8,7 @@ import { Icon } from '../../components/Icon';
 import { IconText } from '../../components/IconText';
 import { Row } from '../../components/Layout';
 import { useClockValue } from '../../hooks/useClockValue';
+import type { LocalAttempt } from '../../services/attemptSync/localAttempt';
 import { MIN_TOUCH_SIZE, radii, useTheme } from '../../theme';
 
 /** Most urgent first. */
@@ -17,30 +18,40 @@ const WARNINGS = [
 ] as const;
 const WARNING_DURATION_MS = 15 * SECOND_MS;
 
-function useLatestWarning(deadline: string): (typeof WARNINGS)[number] | undefined {
-  const index = useClockValue(nowMs =>
-    WARNINGS.findIndex(({ minutes }) => Date.parse(deadline) - nowMs <= minutes * MINUTE_MS),
+function useLatestWarning({
+  startedAt,
+  deadline,
+}: LocalAttempt): (typeof WARNINGS)[number] | undefined {
+  const deadlineMs = Date.parse(deadline);
+  const durationMs = deadlineMs - Date.parse(startedAt);
+  // A short test gets only the most urgent warning, or it would show one from its start.
+  const warnings = WARNINGS.filter(
+    ({ minutes }, index) => index === 0 || minutes * MINUTE_MS < durationMs,
   );
-  return WARNINGS[index];
+  const latestIndex = useClockValue(nowMs =>
+    warnings.findIndex(({ minutes }) => deadlineMs - nowMs <= minutes * MINUTE_MS),
+  );
+  return warnings[latestIndex];
 }
 
-export function ExamTimer({ deadline }: { deadline: string }): ReactElement {
+export function ExamTimer({ attempt }: { attempt: LocalAttempt }): ReactElement {
   const { colors } = useTheme();
-  const warning = useLatestWarning(deadline);
+  const warning = useLatestWarning(attempt);
   const backgroundColor = warning ? colors.tones[warning.tone].fill : colors.ink;
   return (
     <Row style={[styles.timer, { backgroundColor }]}>
       <Icon icon={Timer} size={18} color={warning ? 'onFill' : 'gold'} />
-      <Countdown endsAt={deadline} variant="subheading" color="onInk" />
+      <Countdown endsAt={attempt.deadline} variant="subheading" color="onInk" />
     </Row>
   );
 }
 
 /** A line that shows briefly at each warning time. It takes no tap to dismiss. */
-export function TimeWarning({ deadline }: { deadline: string }): ReactElement | null {
+export function TimeWarning({ attempt }: { attempt: LocalAttempt }): ReactElement | null {
   const { t } = useTranslation();
-  const warning = useLatestWarning(deadline);
-  const hideAtMs = Date.parse(deadline) - (warning?.minutes ?? 0) * MINUTE_MS + WARNING_DURATION_MS;
+  const warning = useLatestWarning(attempt);
+  const hideAtMs =
+    Date.parse(attempt.deadline) - (warning?.minutes ?? 0) * MINUTE_MS + WARNING_DURATION_MS;
   const isRecent = useClockValue(nowMs => nowMs < hideAtMs);
   if (!warning || !isRecent) {
     return null;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Column, Row } from '../../components/Layout';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { LocalAttempt } from '../../services/attemptSync/localAttempt';
 import { ExamTimer } from './ExamTimer';
 import type { PaperSection } from './paperSections';
@@ -24,13 +25,16 @@ export const PlayerHeader = memo(function PlayerHeaderContent({
   onSubmit,
 }: PlayerHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const saveIndicator = <SaveIndicator attempt={attempt} />;
   return (
     <Column gap="gap">
-      <Row>
-        <ExamTimer deadline={attempt.deadline} />
-        <SaveIndicator attempt={attempt} />
+      <Row justify="space-between">
+        <ExamTimer attempt={attempt} />
+        {!isLargeText && saveIndicator}
         <Button label={t('player.submit.open')} variant="outline" compact onPress={onSubmit} />
       </Row>
+      {isLargeText && <Row>{saveIndicator}</Row>}
       {sections.length > 1 && (
         <SegmentedTabs
           options={sections.map(({ name, startIndex }) => ({ value: startIndex, label: name }))}

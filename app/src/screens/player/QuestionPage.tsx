@@ -49,7 +49,7 @@ export const QuestionPage = memo(function QuestionPageContent({
     <>
       <NotSavedNotice attempt={attempt} />
       {downloadWarning !== undefined && <Notice tone="caution" message={downloadWarning} />}
-      <TimeWarning deadline={attempt.deadline} />
+      <TimeWarning attempt={attempt} />
       <AnswerControls attempt={attempt} questionId={question.id} />
       <NavigationControls
         isFirst={questionIndex === 0}

@@ -3,7 +3,7 @@ import { Text, View } from 'react-native';
 import { createStylesHook, fonts, radii, typography } from '../../theme';
 import type { QuestionStatus } from './questionStatus';
 
-const LEGEND_SHAPE_SIZE = 30;
+export const LEGEND_SHAPE_SIZE = 30;
 
 interface StatusShapeProps {
   status: QuestionStatus;

@@ -1,6 +1,7 @@
 import type { Paper } from '@ankpath/core/contract/attempts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Divider, Row } from '../../components/Layout';
@@ -15,7 +16,7 @@ import {
   QUESTION_STATUSES,
   type QuestionStatus,
 } from './questionStatus';
-import { StatusShape } from './StatusShape';
+import { LEGEND_SHAPE_SIZE, StatusShape } from './StatusShape';
 
 interface SectionSummaryProps {
   name: string;
@@ -32,9 +33,15 @@ function SectionSummary({ name, statuses }: SectionSummaryProps): ReactElement {
       <Text variant="label" grow>
         {name}
       </Text>
-      {QUESTION_STATUSES.map(status => (
-        <StatusShape key={status} status={status} number={countStatus(statuses, status)} />
-      ))}
+      {QUESTION_STATUSES.map(status =>
+        statuses.includes(status) ? (
+          <StatusShape key={status} status={status} number={countStatus(statuses, status)} />
+        ) : (
+          <Text key={status} color="textMuted" align="center" style={styles.zeroCount}>
+            0
+          </Text>
+        ),
+      )}
     </Row>
   );
 }
@@ -73,3 +80,5 @@ export function SubmitSheet({ attempt, paper, onClose }: SubmitSheetProps): Reac
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ zeroCount: { minWidth: LEGEND_SHAPE_SIZE } });

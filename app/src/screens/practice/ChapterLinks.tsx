@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 interface ChapterLinksProps {
   chapterId: string;
@@ -14,6 +15,7 @@ interface ChapterLinksProps {
 export function ChapterLinks({ chapterId, grow, onNavigate }: ChapterLinksProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
 
   function openScreen(name: 'ChapterFormulas' | 'ChapterMaterial'): void {
     onNavigate?.();
@@ -24,13 +26,13 @@ export function ChapterLinks({ chapterId, grow, onNavigate }: ChapterLinksProps)
     <>
       <Button
         variant="outline"
-        grow={grow}
+        grow={grow || isLargeText}
         label={t('practice.topic.formulas')}
         onPress={() => openScreen('ChapterFormulas')}
       />
       <Button
         variant="outline"
-        grow={grow}
+        grow={grow || isLargeText}
         label={t('practice.topic.notes')}
         onPress={() => openScreen('ChapterMaterial')}
       />

@@ -26,7 +26,6 @@ export function MeterRow({
   onPress,
 }: MeterRowProps): ReactElement {
   const hasDetail = detail !== undefined;
-  const style = [styles.row, hasDetail && styles.detailed];
   const content = (
     <>
       <Row align="flex-end">
@@ -46,17 +45,21 @@ export function MeterRow({
     </>
   );
   return onPress ? (
-    <Touchable onPress={() => onPress()} style={style}>
+    <Touchable onPress={() => onPress()} style={styles.row}>
       {content}
     </Touchable>
   ) : (
-    <View accessible style={style}>
+    <View accessible style={styles.row}>
       {content}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', gap: spacing.xs },
-  detailed: { paddingVertical: spacing.xs },
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
 });

@@ -57,7 +57,7 @@ export function WinBackSheet({
           key={topic.topicId}
           title={topic.topicName}
           subtitle={topic.chapterName}
-          trailing={<Badge tone="wrong" label={describeMarksLost(topic.marksLost)} />}
+          badge={<Badge tone="wrong" label={describeMarksLost(topic.marksLost)} />}
           onPress={() => openPractice(topic)}
         />
       ))}

@@ -8,21 +8,16 @@ import { joinDetails } from '../../utils/joinDetails';
 interface ChapterCardProps {
   chapter: LibraryChapter;
   detail: string;
-  trailing?: ReactNode;
+  badge?: ReactNode;
   onPress: () => void;
 }
 
-export function ChapterCard({
-  chapter,
-  detail,
-  trailing,
-  onPress,
-}: ChapterCardProps): ReactElement {
+export function ChapterCard({ chapter, detail, badge, onPress }: ChapterCardProps): ReactElement {
   const { t } = useTranslation();
   const subtitle = joinDetails(t('questions.classLevel', { level: chapter.classLevel }), detail);
   return (
     <Card compact onPress={onPress}>
-      <ListRow title={chapter.name} subtitle={subtitle} trailing={trailing} showChevron />
+      <ListRow title={chapter.name} subtitle={subtitle} badge={badge} showChevron />
     </Card>
   );
 }

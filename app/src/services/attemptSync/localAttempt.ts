@@ -21,7 +21,7 @@ import type { SyncEnvironment } from './environment';
 import { createVisitTimer } from './visitTimer';
 
 /** An attempt on this phone. Updates are ignored once time is up or it has been submitted. */
-export interface LocalAttempt extends Pick<Attempt, 'id' | 'testId' | 'deadline'> {
+export interface LocalAttempt extends Pick<Attempt, 'id' | 'testId' | 'startedAt' | 'deadline'> {
   store: Pick<AttemptStore, 'getState' | 'getInitialState' | 'subscribe'>;
   /** Time is charged to `questionId` until it is closed or another question is opened. */
   openQuestion(questionId: string): void;
@@ -117,6 +117,7 @@ export function createLocalAttempt(
   return {
     id,
     testId,
+    startedAt,
     deadline,
     store,
     openQuestion,

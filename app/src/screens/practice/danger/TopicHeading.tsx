@@ -2,6 +2,7 @@ import type { TopicStat } from '@ankpath/core/contract/stats';
 import type { ReactElement, ReactNode } from 'react';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { formatTopicPath } from '../topicText';
 
 interface TopicHeadingProps {
@@ -10,17 +11,21 @@ interface TopicHeadingProps {
 }
 
 export function TopicHeading({ topic, badge }: TopicHeadingProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <Row>
-      <Column gap="none" grow>
-        <Text role="heading" variant="subheading">
-          {topic.topicName}
-        </Text>
-        <Text variant="caption" color="textMuted">
-          {formatTopicPath(topic)}
-        </Text>
-      </Column>
-      {badge}
-    </Row>
+    <>
+      <Row>
+        <Column gap="none" grow>
+          <Text role="heading" variant="subheading">
+            {topic.topicName}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {formatTopicPath(topic)}
+          </Text>
+        </Column>
+        {!isLargeText && badge}
+      </Row>
+      {isLargeText && badge ? <Row>{badge}</Row> : null}
+    </>
   );
 }

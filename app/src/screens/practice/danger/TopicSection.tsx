@@ -42,7 +42,7 @@ export function TopicSection<Topic extends TopicStat>({
           key={topic.topicId}
           title={topic.topicName}
           subtitle={describeTopic(topic)}
-          trailing={renderBadge(topic)}
+          badge={renderBadge(topic)}
           onPress={() => practiseTopic(topic)}
         />
       ))}

@@ -45,7 +45,7 @@ export function ChapterSheet({ chapter, onClose }: ChapterSheetProps): ReactElem
             key={topic.id}
             title={topic.name}
             subtitle={counts.attempted > 0 ? t('practice.topic.rightOf', counts) : undefined}
-            trailing={
+            badge={
               <Badge tone={BAND_TONES[getMasteryBand(counts)]} label={describeMastery(counts)} />
             }
             onPress={() => startSession(topic.id)}

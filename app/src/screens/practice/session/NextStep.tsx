@@ -56,7 +56,9 @@ function listSuggestions(t: TFunction, { session, summary }: NextStepProps): Sug
   }
   const dangerSuggestion = suggestDangerTopic(t, summary.nextDangerTopic);
   const isStillInDanger = summary.topicStat !== null && isInDanger(summary.topicStat);
-  return isStillInDanger ? [...suggestions, dangerSuggestion] : [dangerSuggestion, ...suggestions];
+  return isStillInDanger || mode === 'speed'
+    ? [...suggestions, dangerSuggestion]
+    : [dangerSuggestion, ...suggestions];
 }
 
 export function NextStep(props: NextStepProps): ReactElement {

@@ -41,7 +41,7 @@ export function MaterialCard({ material, isSaved, canManage }: MaterialCardProps
           sizeBytes !== null && formatFileSize(sizeBytes),
           canManage && material.modelWritten && t('questions.modelWritten'),
         )}
-        trailing={isSaved && <Badge tone="right" icon={Check} label={t('study.material.saved')} />}
+        badge={isSaved && <Badge tone="right" icon={Check} label={t('study.material.saved')} />}
         onPress={() => navigation.navigate('MaterialViewer', { chapterId, materialId })}
       />
       {canManage && (

@@ -41,7 +41,7 @@ export function StudyMaterialScreen(): ReactElement {
           <ChapterCard
             chapter={chapter}
             detail={t('study.material.count', { count: chapter.materialCount })}
-            trailing={
+            badge={
               saved && (
                 <Badge
                   tone="right"
