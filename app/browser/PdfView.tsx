@@ -3,14 +3,7 @@ import { AnnotationMode, getDocument, GlobalWorkerOptions } from 'pdfjs-dist/leg
 import workerUrl from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?url';
 import 'pdfjs-dist/legacy/web/pdf_viewer.css';
 import { EventBus, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
-import {
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  type CSSProperties,
-  type ReactElement,
-} from 'react';
+import { useEffect, useEffectEvent, useRef, type CSSProperties, type ReactElement } from 'react';
 import { Column } from '../src/components/Layout';
 import type { PdfViewProps } from '../src/types/adapters';
 
@@ -21,12 +14,11 @@ const CONTAINER_STYLE: CSSProperties = { position: 'absolute', inset: 0, overflo
 
 export default function PdfView({
   uri,
-  initialPage = 1,
+
   onPageChange,
   onError,
 }: PdfViewProps): ReactElement {
   const containerRef = useRef<HTMLDivElement>(null);
-  const [firstPage] = useState(initialPage);
   const reportPage = useEffectEvent((viewer: PDFViewer) =>
     onPageChange?.(viewer.currentPageNumber, viewer.pagesCount),
   );
@@ -52,7 +44,6 @@ export default function PdfView({
     const resizeObserver = new ResizeObserver(fitPageWidth);
     eventBus.on('pagesinit', () => {
       fitPageWidth();
-      viewer.currentPageNumber = Math.min(firstPage, viewer.pagesCount);
       resizeObserver.observe(container);
       reportPage(viewer);
     });
@@ -73,7 +64,7 @@ export default function PdfView({
       viewer.setDocument(null as never);
       void loadingTask.destroy();
     };
-  }, [uri, firstPage]);
+  }, [uri]);
 
   return (
     <Column grow>

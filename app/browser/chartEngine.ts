@@ -1,6 +1,7 @@
 import type { CanvasKit, CanvasKitInitOptions } from 'canvaskit-wasm';
 import scriptUrl from 'canvaskit-wasm/bin/full/canvaskit.js?url';
 import wasmUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
+import type { ChartEngine } from '../src/types/adapters';
 
 /** Defined by the script at `scriptUrl`. */
 declare const CanvasKitInit: (options: CanvasKitInitOptions) => Promise<CanvasKit>;
@@ -15,11 +16,18 @@ function loadScript(url: string): Promise<void> {
   });
 }
 
-/** Skia's browser build reads the CanvasKit global at the moment it is imported. */
-export async function loadChartEngine(): Promise<void> {
-  if (!document.createElement('canvas').getContext('webgl')) {
-    throw new Error('CanvasKit needs WebGL, which is unavailable');
-  }
-  await loadScript(scriptUrl);
-  Object.assign(globalThis, { CanvasKit: await CanvasKitInit({ locateFile: () => wasmUrl }) });
-}
+// Cached, because a browser allows only a few live WebGL contexts.
+let hasWebGl: boolean | undefined;
+
+export const chartEngine: ChartEngine = {
+  isSupported() {
+    hasWebGl ??= document.createElement('canvas').getContext('webgl') !== null;
+    return hasWebGl;
+  },
+
+  /** Skia's browser build reads the CanvasKit global at the moment it is imported. */
+  async loadEngine() {
+    await loadScript(scriptUrl);
+    Object.assign(globalThis, { CanvasKit: await CanvasKitInit({ locateFile: () => wasmUrl }) });
+  },
+};

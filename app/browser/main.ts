@@ -4,13 +4,14 @@ import { enableScreens } from 'react-native-screens';
 import { name as appName } from '../app.json';
 import { createApp } from '../src/createApp';
 import { i18n } from '../src/i18n';
-import { loadChartEngine } from './chartEngine';
+import { chartEngine } from './chartEngine';
 import { DatePicker } from './DatePicker';
 import { fileCache } from './fileCache';
 import { pickFile } from './filePicker';
 import { saveDownload } from './fileSaver';
 import { Gradient } from './Gradient';
 import { subscribeToKeys } from './keyboard';
+import { preventUnload } from './unloadGuard';
 import { keepScreenAwake } from './wakeLock';
 
 const FRAME_MS = 16;
@@ -42,7 +43,8 @@ const App = createApp({
   pickFile,
   keepScreenAwake,
   subscribeToKeys,
-  loadChartEngine,
+  preventUnload,
+  chartEngine,
 });
 
 AppRegistry.registerComponent(appName, () => App);

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import Pdf from 'react-native-pdf';
 import { createStylesHook } from '../src/theme';
 import type { PdfViewProps } from '../src/types/adapters';
@@ -7,17 +7,15 @@ const FIT_WIDTH = 0;
 
 export function PdfView({
   uri,
-  initialPage = 1,
+
   onPageChange,
   onError,
 }: PdfViewProps): ReactElement {
   const styles = useStyles();
-  // Pdf jumps whenever `page` changes, and callers may store each page as the next initialPage.
-  const [firstPage] = useState(initialPage);
   return (
     <Pdf
       source={{ uri }}
-      page={firstPage}
+
       fitPolicy={FIT_WIDTH}
       trustAllCerts={false}
       onPageChanged={onPageChange}

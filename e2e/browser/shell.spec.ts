@@ -35,6 +35,13 @@ test("the browser's Back button returns to the previous screen", async ({ page, 
   await expect(page.getByRole('tab', { name: 'Study', selected: true })).toBeVisible();
 });
 
+test('a truncated link opens the first tab', async ({ page, college }) => {
+  await signIn(page, college.teacher);
+  await page.goto('/app/?screen=TestResults&params=%7B%22testId');
+
+  await expect(page.getByRole('tab', { name: 'Tests', selected: true })).toBeVisible();
+});
+
 test('appearance and language survive a restart', async ({ page, college }) => {
   await signIn(page, college.teacher);
   await page.getByRole('button', { name: 'Menu' }).click();

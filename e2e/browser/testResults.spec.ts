@@ -65,6 +65,23 @@ test('a teacher reads the rank list and exports it', async ({ page, server, coll
   await expect(getCard(page, 'Imran Shaikh')).toBeVisible();
 });
 
+test('without WebGL a chart lists its values', async ({ page, server, college }) => {
+  const paper = await publishTestPaper(server, college);
+  await sitTest(server, college.student, paper, [0, 1]);
+  await releaseSolutions(server, paper);
+  await page.addInitScript(() => {
+    HTMLCanvasElement.prototype.getContext = () => null;
+  });
+  await openTestResults(page, college.teacher, paper);
+  await page.getByRole('tab', { name: 'Questions' }).click();
+
+  await expect(page.getByRole('listitem')).toHaveText([
+    /Question 1.*100%/,
+    /Question 2.*0%/,
+    /Question 3.*0%/,
+  ]);
+});
+
 test('a suspect key leads to its statistics and its correction', async ({
   page,
   server,

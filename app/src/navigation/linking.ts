@@ -2,6 +2,18 @@ import { findFocusedRoute, type LinkingOptions } from '@react-navigation/native'
 import type { StackRoutes } from '../types/navigation';
 import { TABS } from './tabs';
 
+/** A path whose `params` is not JSON, such as a truncated link, leads to the tabs. */
+function parseRoute(path: string): { name: string; params?: object } {
+  const query = new URLSearchParams(path.split('?')[1]);
+  const paramsJson = query.get('params');
+  try {
+    const params = paramsJson ? (JSON.parse(paramsJson) as object) : undefined;
+    return { name: query.get('screen') ?? 'Tabs', params };
+  } catch {
+    return { name: 'Tabs' };
+  }
+}
+
 /**
  * Keeps the focused screen in the query string after `basePath`, so that Back, Forward and
  * Reload work in a browser. Params are JSON, which preserves numbers and arrays.
@@ -18,12 +30,7 @@ export function createLinking(basePath: string): LinkingOptions<StackRoutes> {
       return `${basePath}?${query}`;
     },
     getStateFromPath(path) {
-      const query = new URLSearchParams(path.split('?')[1]);
-      const paramsJson = query.get('params');
-      const route = {
-        name: query.get('screen') ?? 'Tabs',
-        params: paramsJson ? (JSON.parse(paramsJson) as object) : undefined,
-      };
+      const route = parseRoute(path);
       if (route.name in TABS) {
         return { routes: [{ name: 'Tabs', state: { routes: [route] } }] };
       }

@@ -13,8 +13,7 @@ export interface Settings {
 export interface PdfViewProps {
   /** A local URI from the file cache. */
   uri: string;
-  /** Counted from 1. */
-  initialPage?: number;
+  /** `page` counts from 1. */
   onPageChange?: (page: number, pageCount: number) => void;
   onError: (error: unknown) => void;
 }
@@ -70,6 +69,11 @@ export interface CrashReporter {
   reportError(error: Error): void;
 }
 
+export interface ChartEngine {
+  isSupported(): boolean;
+  loadEngine(): Promise<void>;
+}
+
 export interface Adapters {
   settings: Settings;
   PdfView: ComponentType<PdfViewProps>;
@@ -88,6 +92,8 @@ export interface Adapters {
    * Returns the function that unsubscribes. Absent on platforms that report no key events.
    */
   subscribeToKeys?(listener: (key: string) => boolean): () => void;
+  /** Returns the function that allows unloading again. Absent where the app is not in a tab. */
+  preventUnload?(): () => void;
   /** Absent on platforms where Skia is linked into the app. */
-  loadChartEngine?(): Promise<void>;
+  chartEngine?: ChartEngine;
 }

@@ -13,7 +13,6 @@ import type { PeopleRoutes } from './routes/people';
 import type { PlayerRoutes } from './routes/player';
 import type { PracticeRoutes } from './routes/practice';
 import type { ProfileRoutes } from './routes/profile';
-import type { ProgressRoutes } from './routes/progress';
 import type { QuestionsRoutes } from './routes/questions';
 import type { ResultsRoutes } from './routes/results';
 import type { SeriesRoutes } from './routes/series';
@@ -52,7 +51,6 @@ export type StackRoutes = ShellRoutes &
   PlayerRoutes &
   PracticeRoutes &
   ProfileRoutes &
-  ProgressRoutes &
   QuestionsRoutes &
   ResultsRoutes &
   SeriesRoutes &

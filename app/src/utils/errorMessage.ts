@@ -1,7 +1,8 @@
 import { i18n } from '../i18n';
+import { translateRefusal } from '../i18n/refusals';
 import { ApiError } from '../services/api/apiError';
 
-/** Returns text fit to show for any thrown value. A refusal shows the server's own message. */
+/** Returns text fit to show for any thrown value. An untranslated refusal keeps its message. */
 export function getErrorMessage(error: unknown): string {
   if (!(error instanceof ApiError)) {
     return i18n.t('common.errors.unexpected');
@@ -12,5 +13,8 @@ export function getErrorMessage(error: unknown): string {
   if (error.code === 'overloaded') {
     return i18n.t('common.errors.busy');
   }
-  return error.code === undefined ? i18n.t('common.errors.unexpected') : error.message;
+  if (error.code === undefined) {
+    return i18n.t('common.errors.unexpected');
+  }
+  return translateRefusal(error.code) ?? error.message;
 }

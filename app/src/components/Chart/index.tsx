@@ -17,12 +17,13 @@ import {
   type Domain,
   type PlotProps,
 } from './plot';
+import { PointList } from './PointList';
 import { TouchReadout, type PointDescription } from './TouchReadout';
 
 const ANNOTATION_WIDTH = 80;
 
 const PlotCanvas = lazy(async () => {
-  await getAdapters().loadChartEngine?.();
+  await getAdapters().chartEngine?.loadEngine();
   return import('./PlotCanvas');
 });
 
@@ -62,6 +63,11 @@ export function Chart({
     return <Text color="textMuted">{t('common.noChartData')}</Text>;
   }
 
+  const pointList = <PointList label={label} points={points} annotation={annotation} />;
+  if (getAdapters().chartEngine?.isSupported() === false) {
+    return pointList;
+  }
+
   const axis = computeValueAxis(values, domain);
   const plotHeight = compact ? COMPACT_PLOT_HEIGHT : PLOT_HEIGHT;
   const textEquivalent = points
@@ -72,7 +78,7 @@ export function Chart({
     bottom: plotHeight - getValueOffset(Math.max(0, annotation.value), axis.domain, plotHeight),
   };
   return (
-    <ErrorBoundary fallback={<Text>{textEquivalent}</Text>}>
+    <ErrorBoundary fallback={pointList}>
       <Row
         accessible
         role="img"

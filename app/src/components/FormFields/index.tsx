@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { ChoiceField, type ChoiceFieldProps } from '../ChoiceField';
-import { DateField, DateTimeField, type DateFieldProps } from '../DateField';
+import { DateTimeField, type DateFieldProps } from '../DateField';
 import { ErrorText } from '../ErrorText';
 import {
   MultiSelectField,
@@ -74,12 +74,6 @@ export function FormChoiceField<Values extends FieldValues, Value>(
   props: BoundProps<Values, ChoiceFieldProps<Value>>,
 ): ReactElement {
   return <ChoiceField {...props} {...useBoundValue(props, null)} />;
-}
-
-export function FormDateField<Values extends FieldValues>(
-  props: BoundProps<Values, DateFieldProps>,
-): ReactElement {
-  return <DateField {...props} {...useBoundValue(props, '')} />;
 }
 
 export function FormDateTimeField<Values extends FieldValues>(

@@ -1,7 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePreventUnload } from '../../hooks/usePreventUnload';
+import { ConfirmActions } from '../ConfirmActions';
+import { Notice } from '../Notice';
 import { Sheet } from '../Sheet';
 import { SubmitButton, type SubmitState } from '../SubmitButton';
-import { DiscardDialog } from '../UnsavedChangesGuard/DiscardDialog';
 
 interface FormSheetProps {
   title: string;
@@ -23,8 +26,26 @@ export function FormSheet({
   onClose,
   children,
 }: FormSheetProps): ReactElement {
+  const { t } = useTranslation();
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
-  const footer = (
+  usePreventUnload(form.hasUnsavedChanges);
+
+  const footer = isConfirmingClose ? (
+    <>
+      <Notice
+        tone="caution"
+        title={t('common.unsaved.title')}
+        message={t('common.unsaved.message')}
+      />
+      <ConfirmActions
+        destructive
+        confirmLabel={t('common.unsaved.discard')}
+        cancelLabel={t('common.unsaved.keepEditing')}
+        onConfirm={onClose}
+        onCancel={() => setIsConfirmingClose(false)}
+      />
+    </>
+  ) : (
     <>
       {summary}
       <SubmitButton form={form} label={submitLabel} />
@@ -38,9 +59,6 @@ export function FormSheet({
       onClose={form.hasUnsavedChanges ? () => setIsConfirmingClose(true) : onClose}
     >
       {children}
-      {isConfirmingClose && (
-        <DiscardDialog onDiscard={onClose} onCancel={() => setIsConfirmingClose(false)} />
-      )}
     </Sheet>
   );
 }

@@ -5,7 +5,10 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { createStylesHook } from '../../theme';
 import { SheetPanel, type SheetProps } from './SheetPanel';
 
-/** A bottom sheet on phones, and a centred dialog on wide screens. */
+/**
+ * A bottom sheet on phones, and a centred dialog on wide screens.
+ * iOS runs one modal transition at a time, so one render must not open or close two Sheets.
+ */
 export function Sheet(props: SheetProps): ReactElement | null {
   const styles = useStyles();
   if (!props.visible) {

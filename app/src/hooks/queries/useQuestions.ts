@@ -23,7 +23,7 @@ import { attachPageGlyphs, usePagedQuery, type PagedQuery } from './usePagedQuer
 const PAGE_SIZE = 20;
 const PREVIEW_DELAY_MS = 400;
 
-export const questionKeys = {
+const questionKeys = {
   lists: ['questions', 'list'] as const,
   list: (filters: QuestionFilters) => ['questions', 'list', filters] as const,
   detail: (questionId: string) => ['questions', 'detail', questionId] as const,

@@ -20,7 +20,7 @@ import { queryClient } from '../../services/queryClient';
 /** How often a reply is fetched again while the server is recomputing its ranks. */
 const RANK_POLL_INTERVAL_MS = 15_000;
 
-export const seriesKeys = {
+const seriesKeys = {
   all: ['series'] as const,
   list: ['series', 'list'] as const,
   details: (seriesId: string) => ['series', 'details', seriesId] as const,

@@ -17,7 +17,7 @@ import { api } from '../../services/api';
 import { queryClient } from '../../services/queryClient';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
-export const staffTestKeys = {
+const staffTestKeys = {
   lists: ['staffTests', 'list'] as const,
   list: (filters: TestFilters) => ['staffTests', 'list', filters] as const,
   test: (testId: string) => ['staffTests', 'test', testId] as const,
@@ -45,13 +45,17 @@ export function useStaffTest(id: string): UseQueryResult<Test> {
   });
 }
 
-/** Never cached, because a key correction starts from its keys. */
+/** Never cached, because saving a draft changes it. */
 export function useTestPreview(id: string): UseQueryResult<TestPreview> {
   return useQuery({
     queryKey: staffTestKeys.preview(id),
     queryFn: ({ signal }) => api.call(testRoutes.previewTest, { params: { id }, signal }),
     gcTime: 0,
   });
+}
+
+export function useFetchTestPreview(id: string): UseMutationResult<TestPreview, Error, void> {
+  return useMutation({ mutationFn: () => api.call(testRoutes.previewTest, { params: { id } }) });
 }
 
 /** Creates a draft when `id` is undefined. */

@@ -17,7 +17,7 @@ import {
 import { api } from '../../services/api';
 import { queryClient } from '../../services/queryClient';
 
-export const syllabusKeys = {
+const syllabusKeys = {
   tree: ['syllabus'] as const,
   remedy: (topicId: string) => ['remedy', topicId] as const,
 };

@@ -6,7 +6,6 @@ import { peopleScreens } from './people';
 import { playerScreens } from './player';
 import { practiceScreens } from './practice';
 import { profileScreens } from './profile';
-import { progressScreens } from './progress';
 import { questionsScreens } from './questions';
 import { resultsScreens } from './results';
 import { seriesScreens } from './series';
@@ -21,7 +20,6 @@ export const STACK_SCREENS: StackScreen[] = [
   ...playerScreens,
   ...practiceScreens,
   ...profileScreens,
-  ...progressScreens,
   ...questionsScreens,
   ...resultsScreens,
   ...seriesScreens,

@@ -7,17 +7,12 @@ import { Keyboard } from 'react-native';
 import { FormSwitchRow, FormTextField } from '../../components/FormFields';
 import { FormSheet } from '../../components/FormSheet';
 import { Notice } from '../../components/Notice';
-import { QueryState } from '../../components/QueryState';
 import { describeKeys } from '../../components/QuestionView/describeKeys';
-import { Sheet } from '../../components/Sheet';
-import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { useCreateCorrection, usePreviewCorrection } from '../../hooks/queries/useCorrections';
-import { useTestPreview } from '../../hooks/queries/useStaffTests';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { showSuccessNotice } from '../../services/notices';
 import { formatNumber } from '../../utils/formatNumber';
-import { formatQuestionLabel } from '../../utils/formatResults';
 import { AcceptedKeysField } from './AcceptedKeysField';
 import {
   createCorrectionFormSchema,
@@ -28,13 +23,9 @@ import {
 
 interface CorrectionSheetProps {
   testId: string;
-  questionId: string;
-  onClose: () => void;
-}
-
-interface CorrectionFormProps extends Omit<CorrectionSheetProps, 'questionId'> {
   question: PreviewQuestion;
   questionLabel: string;
+  onClose: () => void;
 }
 
 function PreviewNotice({ preview }: { preview: CorrectionPreview }): ReactElement {
@@ -56,12 +47,12 @@ function PreviewNotice({ preview }: { preview: CorrectionPreview }): ReactElemen
 }
 
 /** The first submit previews the change. A second submit of the same key applies it. */
-function CorrectionForm({
+export function CorrectionSheet({
   testId,
   question,
   questionLabel,
   onClose,
-}: CorrectionFormProps): ReactElement {
+}: CorrectionSheetProps): ReactElement {
   const { t } = useTranslation();
   const previewCorrection = usePreviewCorrection(testId);
   const createCorrection = useCreateCorrection(testId);
@@ -123,31 +114,5 @@ function CorrectionForm({
         multiline
       />
     </FormSheet>
-  );
-}
-
-/** Open for as long as it is mounted. */
-export function CorrectionSheet({
-  testId,
-  questionId,
-  onClose,
-}: CorrectionSheetProps): ReactElement {
-  const { t } = useTranslation();
-  const paper = useTestPreview(testId);
-  const { questions = [], sections = [] } = paper.data ?? {};
-  const question = questions.find(({ id }) => id === questionId);
-  return question ? (
-    <CorrectionForm
-      testId={testId}
-      question={question}
-      questionLabel={formatQuestionLabel(sections, questions.indexOf(question))}
-      onClose={onClose}
-    />
-  ) : (
-    <Sheet visible title={t('challenges.correction.title')} onClose={onClose}>
-      <QueryState query={paper} skeleton={<Spinner />}>
-        {() => <Text>{t('challenges.correction.notInTest')}</Text>}
-      </QueryState>
-    </Sheet>
   );
 }

@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { useDecideChallenges } from '../../hooks/queries/useChallenges';
-import { CorrectionSheet } from './CorrectionSheet';
+import { CorrectKeyButton } from './CorrectKeyButton';
 import { ReasonSheet } from './ReasonSheet';
 
 /** The decisions that staff can take on an open group. */
 export function GroupActions({ group }: { group: ChallengeGroup }): ReactElement {
   const { t } = useTranslation();
   const [status, setStatus] = useState<ChallengeDecision['status'] | null>(null);
-  const [isCorrecting, setIsCorrecting] = useState(false);
   const decideChallenges = useDecideChallenges(group.id);
   return (
     <>
@@ -23,11 +22,7 @@ export function GroupActions({ group }: { group: ChallengeGroup }): ReactElement
           onPress={() => setStatus('rejected')}
         />
         {group.test ? (
-          <Button
-            grow
-            label={t('challenges.correction.title')}
-            onPress={() => setIsCorrecting(true)}
-          />
+          <CorrectKeyButton grow testId={group.test.id} questionId={group.questionId} />
         ) : (
           <Button grow label={t('challenges.accept')} onPress={() => setStatus('accepted')} />
         )}
@@ -37,13 +32,6 @@ export function GroupActions({ group }: { group: ChallengeGroup }): ReactElement
           purpose={status}
           onSubmit={reason => decideChallenges.mutateAsync({ status, reason })}
           onClose={() => setStatus(null)}
-        />
-      )}
-      {isCorrecting && group.test && (
-        <CorrectionSheet
-          testId={group.test.id}
-          questionId={group.questionId}
-          onClose={() => setIsCorrecting(false)}
         />
       )}
     </>

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../components/Page';
-import { QueryState } from '../../components/QueryState';
+import { PendingPage } from '../../components/PendingPage';
 import { SubmitButton } from '../../components/SubmitButton';
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
 import { useUpdateUser, useUser } from '../../hooks/queries/useUsers';
@@ -45,8 +45,6 @@ export function PersonScreen({ route }: ScreenProps<'Person'>): ReactElement {
   return user.data ? (
     <PersonEditor user={user.data} />
   ) : (
-    <Page title={t('people.editPerson')}>
-      <QueryState query={user}>{() => null}</QueryState>
-    </Page>
+    <PendingPage title={t('people.editPerson')} query={user} />
   );
 }

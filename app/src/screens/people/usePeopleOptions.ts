@@ -1,7 +1,8 @@
-import { ROLES, STREAMS, type Role, type Stream } from '@ankpath/core/contract/common';
+import { ROLES, type Role, type Stream } from '@ankpath/core/contract/common';
 import { useTranslation } from 'react-i18next';
 import { useBatches, useCampuses } from '../../hooks/queries/useCampuses';
 import type { Option } from '../../types/option';
+import { getStreamOptions } from '../../utils/streamOptions';
 
 interface PeopleOptions {
   roles: Option<Role>[];
@@ -18,7 +19,7 @@ export function usePeopleOptions(campusId?: string | null): PeopleOptions {
   const spansCampuses = campusId === undefined && campuses.length > 1;
   return {
     roles: ROLES.map(value => ({ value, label: t(`common.roles.${value}`) })),
-    streams: STREAMS.map(value => ({ value, label: t(`common.streams.${value}`) })),
+    streams: getStreamOptions(t),
     campuses: campuses.map(campus => ({ value: campus.id, label: campus.name })),
     batches: batches
       .filter(batch => campusId === undefined || batch.campusId === campusId)

@@ -16,7 +16,6 @@ interface QuestionListProps extends Omit<PageFrameProps, 'toolbar'> {
   /** When given, the questions are checkboxes. */
   selectedIds?: readonly string[];
   onPressQuestion: (question: WithGlyphs<QuestionSummary>) => void;
-  initialFilters?: QuestionFilters;
   listHeader?: ReactNode;
 }
 
@@ -24,12 +23,12 @@ interface QuestionListProps extends Omit<PageFrameProps, 'toolbar'> {
 export function QuestionList({
   selectedIds,
   onPressQuestion,
-  initialFilters = {},
+
   ...pageProps
 }: QuestionListProps): ReactElement {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const [filters, setFilters] = useState(initialFilters);
+  const [filters, setFilters] = useState<QuestionFilters>({});
   const query = useQuestions({ ...filters, search: useDebouncedValue(search.trim()) });
   const isFiltered = search !== '' || Object.values(filters).some(Boolean);
 

@@ -1,4 +1,3 @@
-import { STREAMS } from '@ankpath/core/contract/common';
 import { seriesSchema, type SeriesInput, type SeriesSummary } from '@ankpath/core/contract/series';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
@@ -10,6 +9,7 @@ import { FormSheet } from '../../components/FormSheet';
 import { useDeleteSeries, useSaveSeries } from '../../hooks/queries/useSeries';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { getErrorMessage } from '../../utils/errorMessage';
+import { getStreamOptions } from '../../utils/streamOptions';
 
 interface SeriesSheetProps {
   /** Left out for a new series. */
@@ -57,7 +57,7 @@ export function SeriesSheet({ series, onClose }: SeriesSheetProps): ReactElement
         name="stream"
         label={t('series.manage.stream')}
         hint={t('series.manage.streamHint')}
-        options={STREAMS.map(value => ({ value, label: t(`common.streams.${value}`) }))}
+        options={getStreamOptions(t)}
       />
       {series?.testCount === 0 && <DeleteSeriesButton seriesId={series.id} />}
     </FormSheet>

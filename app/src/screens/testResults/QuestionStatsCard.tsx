@@ -20,6 +20,7 @@ import { formatNumber, formatPercent } from '../../utils/formatNumber';
 import { formatAnswerValue } from '../../utils/formatResults';
 import { formatDuration } from '../../utils/formatTime';
 import { joinDetails } from '../../utils/joinDetails';
+import { CorrectKeyButton } from '../challenges/CorrectKeyButton';
 
 const LOW_ACCURACY_PERCENT = 30;
 const HIGH_ACCURACY_PERCENT = 60;
@@ -37,7 +38,8 @@ interface QuestionStatsCardProps {
   glyphs: GlyphTable;
   attemptCount: number;
   suspectKey?: SuspectKey;
-  onCorrectKey?: () => void;
+  testId: string;
+  canCorrectKey: boolean;
 }
 
 export function getAccuracyTone(correctPercent: number): Tone {
@@ -74,7 +76,7 @@ function OptionCounts({ question, attemptCount }: QuestionStatsCardProps): React
 
 export function QuestionStatsCard(props: QuestionStatsCardProps): ReactElement {
   const { t } = useTranslation();
-  const { question, glyphs, attemptCount, suspectKey, onCorrectKey } = props;
+  const { question, glyphs, attemptCount, suspectKey, testId, canCorrectKey } = props;
   const { label, dropped, correctPercent, meanTimeSec } = question;
   const [isOpen, setIsOpen] = useState(false);
   const hasAccuracy = attemptCount > 0 && !dropped;
@@ -135,12 +137,12 @@ export function QuestionStatsCard(props: QuestionStatsCardProps): ReactElement {
           compact
           onPress={() => setIsOpen(true)}
         />
-        {onCorrectKey && (
-          <Button
-            label={t('testResults.questions.correctKey')}
+        {canCorrectKey && (
+          <CorrectKeyButton
+            testId={testId}
+            questionId={question.id}
             variant={suspectKey ? 'primary' : 'outline'}
             compact
-            onPress={onCorrectKey}
           />
         )}
       </Row>

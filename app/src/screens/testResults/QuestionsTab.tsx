@@ -14,7 +14,6 @@ import { useQuestionResults } from '../../hooks/queries/useTestResults';
 import { formatPercent } from '../../utils/formatNumber';
 import { formatQuestionLabel, locateQuestion } from '../../utils/formatResults';
 import { formatDateTime } from '../../utils/formatTime';
-import { CorrectionSheet } from '../challenges/CorrectionSheet';
 import { SubjectChip } from '../results/SubjectChip';
 import { getAccuracyTone, QuestionStatsCard, type LabelledQuestion } from './QuestionStatsCard';
 import type { ResultsTabProps } from './resultsTabProps';
@@ -42,7 +41,6 @@ function QuestionList(props: ResultsTabProps): ReactElement {
   const { results, filter, pageProps, groupChip, selection, onSelectQuestions } = props;
   const { data, error, refetch } = useQuestionResults(results, filter);
   const [isHardestFirst, setIsHardestFirst] = useState(false);
-  const [correctedId, setCorrectedId] = useState<string>();
   const [subjectId, setSubjectId] = useState<string>();
   const attemptCount = data?.attemptCount ?? 0;
   const questions = data?.questions
@@ -87,31 +85,23 @@ function QuestionList(props: ResultsTabProps): ReactElement {
     </>
   );
   return (
-    <>
-      <ListPage
-        {...pageProps}
-        query={{ data: questions, error, refetch }}
-        listHeader={listHeader}
-        getKey={question => question.id}
-        empty={{ message: t('results.review.noMatch') }}
-        renderItem={question => (
-          <QuestionStatsCard
-            question={question}
-            glyphs={data?.glyphs ?? {}}
-            attemptCount={attemptCount}
-            suspectKey={results.suspectKeys.find(({ questionId }) => questionId === question.id)}
-            onCorrectKey={results.canCorrectKey ? () => setCorrectedId(question.id) : undefined}
-          />
-        )}
-      />
-      {correctedId && (
-        <CorrectionSheet
+    <ListPage
+      {...pageProps}
+      query={{ data: questions, error, refetch }}
+      listHeader={listHeader}
+      getKey={question => question.id}
+      empty={{ message: t('results.review.noMatch') }}
+      renderItem={question => (
+        <QuestionStatsCard
+          question={question}
+          glyphs={data?.glyphs ?? {}}
+          attemptCount={attemptCount}
+          suspectKey={results.suspectKeys.find(({ questionId }) => questionId === question.id)}
           testId={results.test.id}
-          questionId={correctedId}
-          onClose={() => setCorrectedId(undefined)}
+          canCorrectKey={results.canCorrectKey}
         />
       )}
-    </>
+    />
   );
 }
 

@@ -5,7 +5,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { ConfirmActions } from '../../../components/ConfirmActions';
 import { ErrorText } from '../../../components/ErrorText';
 import { Column } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
@@ -50,6 +50,28 @@ function TestActions({ test, onClose }: { test: Test; onClose: () => void }): Re
     showSuccessNotice(t('builder.list.deleted'));
   }
 
+  if (isConfirmingDelete) {
+    return (
+      <Column gap="gap">
+        <Notice
+          tone="caution"
+          title={t('builder.list.deleteTitle')}
+          message={t(
+            test.status === 'draft' ? 'builder.list.deleteDraft' : 'builder.list.deletePublished',
+            { title: test.title },
+          )}
+        />
+        {deleteTest.error && <ErrorText message={getErrorMessage(deleteTest.error)} />}
+        <ConfirmActions
+          destructive
+          confirmLabel={t('builder.list.confirmDelete')}
+          loading={deleteTest.isPending}
+          onConfirm={() => deleteTest.mutate(test.id, { onSuccess: finishDelete })}
+          onCancel={() => setIsConfirmingDelete(false)}
+        />
+      </Column>
+    );
+  }
   return (
     <Column gap="xs">
       <ListRow icon={Eye} title={t('builder.preview.open')} onPress={openPreview} />
@@ -70,20 +92,6 @@ function TestActions({ test, onClose }: { test: Test; onClose: () => void }): Re
           onPress={() => setIsConfirmingDelete(true)}
         />
       )}
-      <ConfirmDialog
-        destructive
-        visible={isConfirmingDelete}
-        title={t('builder.list.deleteTitle')}
-        message={t(
-          test.status === 'draft' ? 'builder.list.deleteDraft' : 'builder.list.deletePublished',
-          { title: test.title },
-        )}
-        confirmLabel={t('builder.list.confirmDelete')}
-        loading={deleteTest.isPending}
-        error={deleteTest.error}
-        onConfirm={() => deleteTest.mutate(test.id, { onSuccess: finishDelete })}
-        onCancel={() => setIsConfirmingDelete(false)}
-      />
     </Column>
   );
 }

@@ -1,4 +1,3 @@
-import { STREAMS } from '@ankpath/core/contract/common';
 import {
   chapterChangesSchema,
   CLASS_LEVELS,
@@ -15,6 +14,7 @@ import {
 import { FormSheet } from '../../../components/FormSheet';
 import { useSaveChapter } from '../../../hooks/queries/useSyllabus';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { getStreamOptions } from '../../../utils/streamOptions';
 
 interface ChapterSheetProps {
   subjectId: string;
@@ -56,7 +56,7 @@ export function ChapterSheet({ subjectId, chapter, onClose }: ChapterSheetProps)
         control={form.control}
         name="streams"
         label={t('questions.fields.streams')}
-        options={STREAMS.map(value => ({ value, label: t(`common.streams.${value}`) }))}
+        options={getStreamOptions(t)}
       />
     </FormSheet>
   );

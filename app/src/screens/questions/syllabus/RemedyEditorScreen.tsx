@@ -3,12 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/Button';
-import { ErrorText } from '../../../components/ErrorText';
 import { FormTextField } from '../../../components/FormFields';
 import { Page } from '../../../components/Page';
-import { QueryState } from '../../../components/QueryState';
+import { PendingPage } from '../../../components/PendingPage';
 import { RichText } from '../../../components/RichText';
+import { SubmitButton } from '../../../components/SubmitButton';
 import { UnsavedChangesGuard } from '../../../components/UnsavedChangesGuard';
 import { useQuestionPreview } from '../../../hooks/queries/useQuestions';
 import { useRemedy, useSaveRemedy, useSyllabus } from '../../../hooks/queries/useSyllabus';
@@ -34,18 +33,13 @@ function RemedyEditor({ topicId, remedy }: { topicId: string; remedy: string }):
     },
   });
   const preview = useQuestionPreview({ stem: form.watch('remedy') });
-  const footer = (
-    <>
-      <ErrorText message={form.submitError} />
-      <Button label={t('common.save')} loading={form.isSubmitting} onPress={form.submitForm} />
-    </>
-  );
+
   return (
     <Page
       title={t('questions.syllabus.editRemedy')}
       subtitle={topic?.name}
       background="plain"
-      footer={footer}
+      footer={<SubmitButton form={form} />}
     >
       <FormTextField
         control={form.control}
@@ -72,9 +66,7 @@ export function RemedyEditorScreen({ route }: ScreenProps<'RemedyEditor'>): Reac
   return query.data ? (
     <RemedyEditor topicId={topicId} remedy={query.data.remedy} />
   ) : (
-    <Page title={t('questions.syllabus.editRemedy')} background="plain">
-      <QueryState query={query}>{() => null}</QueryState>
-    </Page>
+    <PendingPage title={t('questions.syllabus.editRemedy')} background="plain" query={query} />
   );
 }
 

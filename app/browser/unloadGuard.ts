@@ -1,0 +1,5 @@
+export function preventUnload(): () => void {
+  const requestConfirmation = (event: BeforeUnloadEvent): void => event.preventDefault();
+  window.addEventListener('beforeunload', requestConfirmation);
+  return () => window.removeEventListener('beforeunload', requestConfirmation);
+}

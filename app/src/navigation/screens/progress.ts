@@ -1,3 +1,0 @@
-import type { StackScreen } from '../../types/navigation';
-
-export const progressScreens: StackScreen[] = [];
