@@ -8,6 +8,7 @@ import {
 } from '@ankpath/dev/testing/questions';
 import {
   chooseOption,
+  clickButton,
   expect,
   expectAccessible,
   getVisibleText,
@@ -18,16 +19,15 @@ import {
 } from './support';
 
 const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 async function openNewQuestion(page, teacher) {
   await signIn(page, teacher);
   await openTab(page, 'Questions');
-  await pressButton(page, 'New question');
+  await clickButton(page, 'New question');
 }
 
 async function saveAndReadQuestion(page, teacher) {
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
   await expect(getVisibleText(page, 'Question saved')).toBeVisible();
   const { items } = await teacher.call(questionRoutes.listQuestions, { input: { origin: 'mine' } });
   return teacher.call(questionRoutes.getQuestion, { params: { id: items[0].id } });
@@ -39,10 +39,10 @@ test('a teacher writes a question with a formula and a figure', async ({ page, c
   await openNewQuestion(page, college.teacher);
   await getField(page, 'Question').fill('Find $x^2$.');
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Add figure: Question');
+  await clickButton(page, 'Add figure: Question');
   const buffer = Buffer.from(await (await createPictureFile()).arrayBuffer());
   await (await fileChooser).setFiles({ name: 'ramp.png', mimeType: 'image/png', buffer });
-  await pressButton(page, 'Remove D');
+  await clickButton(page, 'Remove D');
   for (const letter of ['A', 'B', 'C']) {
     await getField(page, `Option ${letter}`).fill(`Value ${letter}`);
   }
@@ -54,10 +54,10 @@ test('a teacher writes a question with a formula and a figure', async ({ page, c
 
   await page.getByRole('tab', { name: 'Preview' }).click();
   await expect(page.getByRole('img', { name: 'x squared' })).toBeVisible();
-  await pressButton(page, 'Enlarge: Figure');
-  await pressButton(page, 'Zoom in');
+  await clickButton(page, 'Enlarge: Figure');
+  await clickButton(page, 'Zoom in');
   await expectAccessible(page);
-  await pressButton(page, 'Close');
+  await clickButton(page, 'Close');
 
   expect(await saveAndReadQuestion(page, college.teacher)).toMatchObject({
     options: ['Value A', 'Value B', 'Value C'],
@@ -67,14 +67,29 @@ test('a teacher writes a question with a formula and a figure', async ({ page, c
   await expect(page.getByRole('button', { name: /Find\s+x squared/ })).toBeVisible();
 });
 
+test('a failed save scrolls to the first invalid field', async ({ page, college }) => {
+  await openNewQuestion(page, college.teacher);
+  for (const letter of ['A', 'B', 'C', 'D']) {
+    await getField(page, `Option ${letter}`).fill(`Value ${letter}`);
+  }
+  await page.getByRole('radio', { name: 'B', exact: true }).click();
+  await getField(page, 'Question').fill('Which value is the largest?');
+  const subjectField = page.getByRole('button', { name: 'Subject: Choose' });
+  await expect(subjectField).not.toBeInViewport();
+
+  await clickButton(page, 'Save');
+
+  await expect(subjectField).toBeInViewport();
+});
+
 test('a draft survives a reload until it is discarded', async ({ page, college }) => {
   await openNewQuestion(page, college.teacher);
   await getField(page, 'Option B').fill('Half written');
-  await pressButton(page, 'Back');
+  await clickButton(page, 'Back');
   await expect(getVisibleText(page, 'Your draft is kept')).toBeVisible();
   await openScreen(page, 'QuestionEditor');
   await expect(getField(page, 'Option B')).toHaveValue('Half written');
-  await pressButton(page, 'Discard draft');
+  await clickButton(page, 'Discard draft');
   await expect(getField(page, 'Option B')).toHaveValue('');
 });
 
@@ -90,7 +105,7 @@ test('a teacher turns a question into a numeric one', async ({ page, server, col
   await openScreen(page, 'QuestionEditor', { questionId: id });
   await page.getByRole('radio', { name: 'Numerical' }).click();
   await getField(page, 'Correct answer').fill('1.25 to 1.15');
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
   await expect(getVisibleText(page, 'lower number first')).toBeVisible();
 
   await getField(page, 'Correct answer').fill('1.15 to 1.25');
@@ -108,7 +123,7 @@ test("a teacher copies another campus's question", async ({ page, server, colleg
   await openScreen(page, 'QuestionEditor', { questionId: id });
   await expect(page.getByRole('radio', { name: 'Option A: First. Correct' })).toBeVisible();
   await expectAccessible(page);
-  await pressButton(page, 'Copy to a new question');
+  await clickButton(page, 'Copy to a new question');
   expect(await saveAndReadQuestion(page, college.teacher)).toMatchObject({
     stem,
     openForPractice: false,
@@ -123,9 +138,9 @@ test('the next question keeps the topic and starts with empty text', async ({
   const { id } = await createTestQuestion(server, college.teacher);
   await signIn(page, college.teacher);
   await openScreen(page, 'QuestionEditor', { questionId: id, isCopy: true });
-  await pressButton(page, 'Add option');
+  await clickButton(page, 'Add option');
   await getField(page, 'Option E').fill('Fifth');
-  await pressButton(page, 'Save and add another');
+  await clickButton(page, 'Save and add another');
   await expect(getField(page, 'Question')).toHaveValue('');
   await expect(getField(page, 'Option E')).toBeHidden();
   await expect(page.getByRole('button', { name: 'Topic: Rolling motion' })).toBeAttached();
@@ -151,7 +166,7 @@ test('the bank combines a search with a filter', async ({ page, server, college 
   const cards = page.getByRole('button', { name: /Level \d/ });
   await page.getByRole('searchbox').fill(word);
   await expect(cards).toHaveCount(2);
-  await pressButton(page, 'Type');
+  await clickButton(page, 'Type');
   await page.getByRole('radio', { name: 'Numerical' }).click();
   await expect(cards).toHaveText([new RegExp(`Numeric ${word}`)]);
   await expectAccessible(page);
@@ -161,22 +176,22 @@ test('an admin adds a chapter, then adds and renames a topic', async ({ page, co
   const chapterName = `Acoustics ${generateSuffix()}`;
   await signIn(page, college.admin);
   await openTab(page, 'Questions');
-  await pressButton(page, 'Syllabus');
-  await pressButton(page, 'Add chapter');
+  await clickButton(page, 'Syllabus');
+  await clickButton(page, 'Add chapter');
   await getField(page, 'Name').fill(chapterName);
   await page.getByRole('button', { name: 'Streams: ' }).click();
   await page.getByRole('checkbox', { name: 'NEET' }).click();
-  await pressButton(page, 'Done');
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Done');
+  await clickButton(page, 'Save');
   await expectAccessible(page);
 
   await page.getByRole('button', { name: chapterName }).click();
-  await pressButton(page, 'Add topic');
+  await clickButton(page, 'Add topic');
   await getField(page, 'Name').fill('Baets');
-  await pressButton(page, 'Save');
-  await pressButton(page, 'Rename');
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Rename');
   await getField(page, 'Name').fill('Beats');
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
   await expect(page.getByRole('heading', { name: 'Beats' })).toBeVisible();
 });
 
@@ -185,10 +200,10 @@ test('a teacher edits a remedy note', async ({ page, server, college }) => {
   await signIn(page, college.teacher);
   await openScreen(page, 'SyllabusChapter', { chapterId: biology.chapters[0].id });
   const topicCard = page.getByRole('group', { name: 'Linkage' });
-  await pressButton(topicCard, 'Edit remedy');
+  await clickButton(topicCard, 'Edit remedy');
   await getField(page, 'Remedy note').fill('Count the recombinants, then use $p^2$.');
   await expectAccessible(page);
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
   await expect(topicCard.getByRole('img', { name: 'p squared' })).toBeVisible();
   await expectAccessible(page);
 });

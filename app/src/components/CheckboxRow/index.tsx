@@ -1,13 +1,6 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import type { ReactElement, ReactNode } from 'react';
-import { Icon } from '../Icon';
+import { ChoiceMark } from '../ChoiceMark';
 import { ListRow } from '../ListRow';
-
-const CHECKED_ICONS = { checkbox: SquareCheck, radio: CircleDot };
-const UNCHECKED_ICONS = { checkbox: Square, radio: Circle };
 
 interface CheckboxRowProps {
   label: string;
@@ -27,7 +20,6 @@ export function CheckboxRow({
   role = 'checkbox',
   ...rowProps
 }: CheckboxRowProps): ReactElement {
-  const icon = value ? CHECKED_ICONS[role] : UNCHECKED_ICONS[role];
   return (
     <ListRow
       {...rowProps}
@@ -35,7 +27,7 @@ export function CheckboxRow({
       aria-checked={value}
       title={label}
       subtitle={description}
-      leading={<Icon icon={icon} size={22} color={value ? 'text' : 'textMuted'} />}
+      leading={<ChoiceMark kind={role} checked={value} />}
       showChevron={false}
       onPress={() => onChange(!value)}
     />

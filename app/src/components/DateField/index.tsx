@@ -16,11 +16,12 @@ function PickerField({
   hint,
   error,
   grow,
+  focusRef,
   ...pickerProps
 }: FieldProps & DatePickerProps): ReactElement {
   const { DatePicker } = getAdapters();
   return (
-    <Field label={pickerProps.label} hint={hint} error={error} grow={grow}>
+    <Field label={pickerProps.label} hint={hint} error={error} grow={grow} focusRef={focusRef}>
       <FieldBox hasError={Boolean(error)}>
         <DatePicker {...pickerProps} />
       </FieldBox>

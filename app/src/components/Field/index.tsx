@@ -1,8 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
+import {
+  useContext,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { View } from 'react-native';
 import { CONTROL_HEIGHT, createStylesHook, radii } from '../../theme';
 import { ErrorText } from '../ErrorText';
 import { Column } from '../Layout';
+import { ScrollToViewContext } from '../ScrollArea/useScrollToView';
 import { Text } from '../Text';
 
 export interface FieldProps {
@@ -11,6 +19,8 @@ export interface FieldProps {
   error?: string;
   /** Shares the width of a row. */
   grow?: boolean;
+  /** Takes react-hook-form's `field.ref`, so that a failed submit scrolls to the field. */
+  focusRef?: Ref<{ focus(): void }>;
 }
 
 /** The label, hint and error around any input. */
@@ -19,10 +29,20 @@ export function Field({
   hint,
   error,
   grow,
+  focusRef,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  const viewRef = useRef<View>(null);
+  const scrollToView = useContext(ScrollToViewContext);
+  useImperativeHandle(focusRef, () => ({
+    focus() {
+      if (viewRef.current) {
+        scrollToView?.(viewRef.current);
+      }
+    },
+  }));
   return (
-    <Column gap="xs" grow={grow}>
+    <Column ref={viewRef} collapsable={false} gap="xs" grow={grow}>
       <Text variant="label">{label}</Text>
       {children}
       {hint !== undefined && !error && (

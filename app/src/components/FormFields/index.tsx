@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+import {
+  useController,
+  type Control,
+  type FieldValues,
+  type Path,
+  type RefCallBack,
+} from 'react-hook-form';
 import { ChoiceField, type ChoiceFieldProps } from '../ChoiceField';
 import { DateTimeField, type DateFieldProps } from '../DateField';
 import { ErrorText } from '../ErrorText';
@@ -25,6 +31,7 @@ interface BoundValue<Value> {
   value: Value;
   onChange: (value: unknown) => void;
   error: string | undefined;
+  focusRef: RefCallBack;
 }
 
 function useBoundValue<Values extends FieldValues, Value>(
@@ -36,6 +43,7 @@ function useBoundValue<Values extends FieldValues, Value>(
     value: field.value ?? emptyValue,
     onChange: field.onChange,
     error: fieldState.error?.message,
+    focusRef: field.ref,
   };
 }
 
@@ -85,10 +93,10 @@ export function FormDateTimeField<Values extends FieldValues>(
 export function FormSwitchRow<Values extends FieldValues>(
   props: BoundProps<Values, SwitchRowProps>,
 ): ReactElement {
-  const { error, ...boundValue } = useBoundValue(props, false);
+  const { value, onChange, error } = useBoundValue(props, false);
   return (
     <>
-      <SwitchRow {...props} {...boundValue} />
+      <SwitchRow {...props} value={value} onChange={onChange} />
       <ErrorText message={error} />
     </>
   );

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
 import { spacing, useTheme, type SpacingName } from '../../theme';
 
 interface ColumnProps extends ViewProps {
+  ref?: Ref<View>;
   gap?: SpacingName | 'none';
   align?: FlexStyle['alignItems'];
   justify?: FlexStyle['justifyContent'];

@@ -56,7 +56,7 @@ const useStyles = createStylesHook(colors => ({
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.gap,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.button,
   },
   selected: { backgroundColor: colors.primary },

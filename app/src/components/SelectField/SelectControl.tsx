@@ -23,6 +23,7 @@ export function SelectControl<Value>({
   hint,
   error,
   grow,
+  focusRef,
   placeholder,
   disabled,
   ...sheetProps
@@ -33,7 +34,7 @@ export function SelectControl<Value>({
     .filter(option => sheetProps.selectedValues.includes(option.value))
     .map(option => option.label);
   return (
-    <Field label={label} hint={hint} error={error} grow={grow}>
+    <Field label={label} hint={hint} error={error} grow={grow} focusRef={focusRef}>
       <FieldBox hasError={Boolean(error)} disabled={disabled}>
         <FieldButton
           label={label}

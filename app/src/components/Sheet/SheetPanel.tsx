@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, radii, spacing, useIsWideScreen } from '../../theme';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
+import { ScrollToViewContext, useScrollToView } from '../ScrollArea/useScrollToView';
 import { Text } from '../Text';
 
 export const SHEET_MAX_WIDTH = 560;
@@ -45,6 +46,7 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const isWide = useIsWideScreen();
   const isMotionReduced = useReducedMotion();
+  const { scrollRef, scrollToView, onScroll } = useScrollToView();
   const safeArea = {
     marginTop: insets.top + spacing.xl,
     paddingBottom: insets.bottom + spacing.md,
@@ -67,11 +69,13 @@ export function SheetPanel({
         </Row>
         {scroll ? (
           <ScrollView
+            ref={scrollRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
+            onScroll={onScroll}
           >
-            {children}
+            <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
           </ScrollView>
         ) : (
           <View style={[styles.content, styles.shrink]}>{children}</View>

@@ -2,17 +2,17 @@ import type { Subject } from '@ankpath/core/contract/syllabus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findSyllabusPath, toSyllabusOptions } from '../../utils/syllabus';
+import type { FieldProps } from '../Field';
 import { Column } from '../Layout';
 import { SelectField } from '../SelectField';
 
-interface SyllabusPickerProps {
+interface SyllabusPickerProps extends Pick<FieldProps, 'error' | 'focusRef'> {
   subjects: readonly Subject[];
   /** What is being picked. */
   level: 'chapter' | 'topic';
   /** The ID of the chapter or topic. Empty until one is picked. */
   value: string;
   onChange: (id: string) => void;
-  error?: string;
 }
 
 /** Picks a subject, then a chapter, then optionally a topic. */
@@ -22,6 +22,7 @@ export function SyllabusPicker({
   value,
   onChange,
   error,
+  focusRef,
 }: SyllabusPickerProps): ReactElement {
   const { t } = useTranslation();
   const [ancestorId, setAncestorId] = useState<string>();
@@ -42,6 +43,7 @@ export function SyllabusPicker({
         value={subject?.id}
         onChange={pickAncestor}
         error={subject ? undefined : error}
+        focusRef={focusRef}
       />
       <SelectField
         label={t('questions.fields.chapter')}

@@ -23,6 +23,7 @@ export function TextField({
   hint,
   error,
   grow,
+  focusRef,
   onChange,
   password,
   trailing,
@@ -32,7 +33,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   return (
-    <Field label={label} hint={hint} error={error} grow={grow}>
+    <Field label={label} hint={hint} error={error} grow={grow} focusRef={focusRef}>
       <FieldBox hasError={Boolean(error)} isFocused={isFocused} disabled={inputProps.readOnly}>
         <TextInput
           aria-label={label}

@@ -67,12 +67,14 @@ export function PeopleScreen(): ReactElement {
       {!selectedUsers && (
         <Row wrap>
           <Button
+            grow
             compact
             variant="outline"
             label={t('people.campuses.title')}
             onPress={openCampuses}
           />
           <Button
+            grow
             compact
             variant="outline"
             icon={Upload}

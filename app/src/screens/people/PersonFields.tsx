@@ -1,6 +1,6 @@
 import type { UserInput } from '@ankpath/core/contract/users';
 import type { ReactElement } from 'react';
-import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
+import { Controller, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
@@ -34,15 +34,17 @@ export function PersonFields({ form }: { form: UseFormReturn<UserInput> }): Reac
   const { t } = useTranslation();
   const viewer = useCurrentUser();
   const { control } = form;
-  const [role, headOffice] = useWatch({ control, name: ['role', 'headOffice'] });
-  const campus = useController({ control, name: 'campusId' });
+  const [role, headOffice, campusId] = useWatch({
+    control,
+    name: ['role', 'headOffice', 'campusId'],
+  });
   const campuses = useCampusesWithBatches();
-  const options = usePeopleOptions(campus.field.value);
+  const options = usePeopleOptions(campusId);
   const hasNoBatches = options.batches.length === 0;
 
-  function changeCampus(campusId: string): void {
-    if (campusId !== campus.field.value) {
-      campus.field.onChange(campusId);
+  function changeCampus(nextCampusId: string): void {
+    if (nextCampusId !== campusId) {
+      form.setValue('campusId', nextCampusId, { shouldDirty: true, shouldValidate: true });
       form.setValue('batchIds', []);
     }
   }
@@ -72,12 +74,19 @@ export function PersonFields({ form }: { form: UseFormReturn<UserInput> }): Reac
         />
       )}
       {viewer.headOffice && !(role === 'admin' && headOffice) && (
-        <SelectField
-          label={t('people.fields.campus')}
-          options={options.campuses}
-          value={campus.field.value}
-          error={campus.fieldState.error?.message}
-          onChange={changeCampus}
+        <Controller
+          control={control}
+          name="campusId"
+          render={({ field, fieldState }) => (
+            <SelectField
+              label={t('people.fields.campus')}
+              options={options.campuses}
+              value={field.value}
+              error={fieldState.error?.message}
+              focusRef={field.ref}
+              onChange={changeCampus}
+            />
+          )}
         />
       )}
       {role !== 'admin' && (
@@ -87,7 +96,7 @@ export function PersonFields({ form }: { form: UseFormReturn<UserInput> }): Reac
           label={t('people.fields.batches')}
           options={options.batches}
           disabled={hasNoBatches}
-          hint={hasNoBatches && campus.field.value ? t('people.fields.noBatchesHint') : undefined}
+          hint={hasNoBatches && campusId ? t('people.fields.noBatchesHint') : undefined}
         />
       )}
     </Card>

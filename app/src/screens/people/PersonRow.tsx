@@ -2,14 +2,12 @@ import type { User } from '@ankpath/core/contract/users';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { CheckboxRow } from '../../components/CheckboxRow';
 import { ListRow } from '../../components/ListRow';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { spacing } from '../../theme';
 import { joinDetails } from '../../utils/joinDetails';
 
 interface PersonRowProps {
@@ -31,7 +29,7 @@ export const PersonRow = memo(({ user, isSelected, onSelect }: PersonRowProps): 
   );
   const badge = !user.active && <Badge tone="caution" label={t('people.deactivated')} />;
   return (
-    <Card style={styles.card}>
+    <Card compact>
       {isSelected === undefined ? (
         <ListRow
           leading={
@@ -57,8 +55,4 @@ export const PersonRow = memo(({ user, isSelected, onSelect }: PersonRowProps): 
       )}
     </Card>
   );
-});
-
-const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.xs },
 });

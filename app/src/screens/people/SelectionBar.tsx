@@ -7,6 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useFetchAllUsers } from '../../hooks/queries/useUsers';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { showErrorNotice, showInfoNotice } from '../../services/notices';
 import { formatNumber } from '../../utils/formatNumber';
 import { AssignBatchesSheet } from './AssignBatchesSheet';
@@ -27,6 +28,7 @@ export function SelectionBar({
   const { t } = useTranslation();
   const [isAssigning, setIsAssigning] = useState(false);
   const fetchAllUsers = useFetchAllUsers();
+  useHardwareBack(() => onChange(null));
 
   function selectAllUsers(): void {
     fetchAllUsers.mutate(filters, {

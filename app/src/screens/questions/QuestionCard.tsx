@@ -1,10 +1,8 @@
 import type { QuestionSummary } from '@ankpath/core/contract/questions';
 import type { WithGlyphs } from '@ankpath/core/contract/richText';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
+import { ChoiceMark } from '../../components/ChoiceMark';
 import { Row } from '../../components/Layout';
 import { RichText } from '../../components/RichText';
 import { Text } from '../../components/Text';
@@ -30,13 +28,7 @@ export function QuestionCard({ question, selected, onPress }: QuestionCardProps)
           <Text variant="caption" color="textMuted" numberOfLines={2} grow>
             {`${question.subjectName} · ${question.chapterName} · ${question.topicName}`}
           </Text>
-          {selected !== undefined && (
-            <Icon
-              icon={selected ? SquareCheck : Square}
-              size={24}
-              color={selected ? 'right' : 'textMuted'}
-            />
-          )}
+          {selected !== undefined && <ChoiceMark kind="checkbox" checked={selected} />}
         </Row>
         <RichText document={question.excerpt} glyphs={question.glyphs} size="small" />
         <QuestionBadges question={question} />

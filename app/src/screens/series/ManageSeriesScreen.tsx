@@ -76,7 +76,6 @@ export function ManageSeriesScreen(): ReactElement {
         empty={{ icon: Trophy, message: t('series.manage.empty') }}
         footer={
           <Button
-            variant="gold"
             icon={Plus}
             label={t('series.manage.create')}
             onPress={() => setIsCreating(true)}

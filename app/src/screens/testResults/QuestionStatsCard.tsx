@@ -27,8 +27,7 @@ const HIGH_ACCURACY_PERCENT = 60;
 
 export interface LabelledQuestion extends QuestionResult {
   label: string;
-  /** From 1, within its section. */
-  number: number;
+  axisLabel: string;
   /** Of all finished attempts, blanks included. */
   correctPercent: number;
 }

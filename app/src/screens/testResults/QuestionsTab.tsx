@@ -1,3 +1,4 @@
+import type { Section } from '@ankpath/core/contract/attempts';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
@@ -18,13 +19,19 @@ import { SubjectChip } from '../results/SubjectChip';
 import { getAccuracyTone, QuestionStatsCard, type LabelledQuestion } from './QuestionStatsCard';
 import type { ResultsTabProps } from './resultsTabProps';
 
+/** `3`, or `C3` for Chemistry in a paper whose numbers restart with each subject. */
+function formatAxisLabel(sections: Section[], paperIndex: number): string {
+  const { subject, number } = locateQuestion(sections, paperIndex);
+  return sections.length > 1 ? `${subject.charAt(0)}${number}` : String(number);
+}
+
 function AccuracyChartCard({ questions }: { questions: LabelledQuestion[] }): ReactElement {
   const { t } = useTranslation();
   const title = t('testResults.questions.chart');
   const bars = questions
     .filter(question => !question.dropped)
-    .map(({ label, number, correctPercent }) => ({
-      label: String(number),
+    .map(({ label, axisLabel, correctPercent }) => ({
+      label: axisLabel,
       title: label,
       value: correctPercent,
       color: getAccuracyTone(correctPercent),
@@ -47,7 +54,7 @@ function QuestionList(props: ResultsTabProps): ReactElement {
     .map((question, index) => ({
       ...question,
       label: formatQuestionLabel(results.test.sections, index),
-      number: locateQuestion(results.test.sections, index).number,
+      axisLabel: formatAxisLabel(results.test.sections, index),
       correctPercent: (100 * question.correctCount) / Math.max(1, attemptCount),
     }))
     .filter(question => !subjectId || question.subjectId === subjectId)

@@ -5,6 +5,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { FilterChip } from '../../../components/FilterChip';
 import { Column, Row } from '../../../components/Layout';
@@ -57,17 +58,6 @@ export function StaffTestList({
 
   const listHeader = (
     <Controls>
-      <Row wrap>
-        <Button
-          grow
-          compact
-          variant={challengeCount.data ? 'gold' : 'outline'}
-          icon={Flag}
-          label={t('builder.list.challenges', { count: challengeCount.data ?? 0 })}
-          onPress={() => navigation.navigate('Challenges')}
-        />
-        {extraLink}
-      </Row>
       <SearchField
         grow={isWide}
         label={t('builder.list.search')}
@@ -82,6 +72,17 @@ export function StaffTestList({
           onChange={setScope}
         />
         {extraFilter}
+        <Row wrap style={styles.links}>
+          <Button
+            grow
+            compact
+            variant={challengeCount.data ? 'gold' : 'outline'}
+            icon={Flag}
+            label={t('builder.list.challenges', { count: challengeCount.data ?? 0 })}
+            onPress={() => navigation.navigate('Challenges')}
+          />
+          {extraLink}
+        </Row>
       </Row>
     </Controls>
   );
@@ -127,3 +128,5 @@ export function StaffTestList({
     </>
   );
 }
+
+const styles = StyleSheet.create({ links: { flexGrow: 1, flexShrink: 1 } });

@@ -13,6 +13,7 @@ import { Notice } from '../../../components/Notice';
 import { QueryState } from '../../../components/QueryState';
 import { Sheet } from '../../../components/Sheet';
 import { Spinner } from '../../../components/Spinner';
+import { Text } from '../../../components/Text';
 import { useCopyTest, useDeleteTest, useStaffTest } from '../../../hooks/queries/useStaffTests';
 import { useClockValue } from '../../../hooks/useClockValue';
 import { showInfoNotice, showSuccessNotice } from '../../../services/notices';
@@ -82,15 +83,18 @@ function TestActions({ test, onClose }: { test: Test; onClose: () => void }): Re
         onPress={() => copyTest.mutate(test.id, { onSuccess: openCopy })}
       />
       {copyTest.error && <ErrorText message={getErrorMessage(copyTest.error)} />}
-      {test.canManage && (
+      {test.canManage && !hasStarted && (
         <ListRow
           icon={Trash}
           title={t('common.delete')}
-          subtitle={hasStarted ? t('builder.list.cannotDelete') : undefined}
-          disabled={hasStarted}
           showChevron={false}
           onPress={() => setIsConfirmingDelete(true)}
         />
+      )}
+      {test.canManage && hasStarted && (
+        <Text variant="caption" color="textMuted">
+          {t('builder.list.cannotDelete')}
+        </Text>
       )}
     </Column>
   );

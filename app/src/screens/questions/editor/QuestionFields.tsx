@@ -1,7 +1,7 @@
 import type { QuestionType } from '@ankpath/core/contract/questions';
 import { parseAnswerKey } from '@ankpath/core/rules/answerKeyText';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { Controller, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AnswerKeyField } from '../../../components/AnswerKeyField';
 import { ChoiceField } from '../../../components/ChoiceField';
@@ -16,14 +16,12 @@ import { OptionFields } from './OptionFields';
 
 export function QuestionFields(props: EditorFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { control, setValue, watch } = props.form;
+  const { control, getValues, setValue, watch } = props.form;
   const syllabus = useSyllabus();
   const type = useController({ control, name: 'type' }).field;
-  const answer = useController({ control, name: 'answer' });
-  const topic = useController({ control, name: 'topicId' });
 
   function changeType(nextType: QuestionType): void {
-    if (parseAnswerKey(answer.field.value, nextType) === null) {
+    if (parseAnswerKey(getValues('answer'), nextType) === null) {
       setValue('answer', '');
     }
     type.onChange(nextType);
@@ -44,13 +42,20 @@ export function QuestionFields(props: EditorFieldProps): ReactElement {
         hint={t('questions.editor.formatHint')}
       />
       {type.value !== 'numeric' && <OptionFields {...props} />}
-      <AnswerKeyField
-        label={t('questions.fields.answer')}
-        type={type.value}
-        optionCount={watch('options').length}
-        value={answer.field.value}
-        onChange={answer.field.onChange}
-        error={answer.fieldState.error?.message}
+      <Controller
+        control={control}
+        name="answer"
+        render={({ field, fieldState }) => (
+          <AnswerKeyField
+            label={t('questions.fields.answer')}
+            type={type.value}
+            optionCount={watch('options').length}
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+            focusRef={field.ref}
+          />
+        )}
       />
       <MarkdownField
         {...props}
@@ -61,12 +66,19 @@ export function QuestionFields(props: EditorFieldProps): ReactElement {
       <Divider />
       <QueryState query={syllabus}>
         {({ subjects }) => (
-          <SyllabusPicker
-            subjects={subjects}
-            level="topic"
-            value={topic.field.value}
-            onChange={topic.field.onChange}
-            error={topic.fieldState.error?.message}
+          <Controller
+            control={control}
+            name="topicId"
+            render={({ field, fieldState }) => (
+              <SyllabusPicker
+                subjects={subjects}
+                level="topic"
+                value={field.value}
+                onChange={field.onChange}
+                error={fieldState.error?.message}
+                focusRef={field.ref}
+              />
+            )}
           />
         )}
       </QueryState>
