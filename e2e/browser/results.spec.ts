@@ -121,7 +121,11 @@ test('Review finds questions by filter and by palette', async ({ page, server, c
 test.describe('Review moves to the next question', () => {
   test.beforeEach(async ({ page, server, college }) => {
     const paper = await publishTestPaper(server, college);
-    await openResult(page, college.student, await sitTest(server, college.student, paper, [0]));
+    await openResult(
+      page,
+      college.student,
+      await completeTestAttempt(server, college.student, paper, [0]),
+    );
     await clickButton(page, 'Review answers');
     await expect(getHeading(page, 'Question 1')).toBeVisible();
   });
