@@ -29,7 +29,10 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
     async onSubmit({ currentPassword, newPassword }) {
       await changePassword.mutateAsync({ currentPassword, newPassword });
       showSuccessNotice(t('profile.password.changed'));
-      navigation.goBack();
+      // The user may have left this screen during a slow request.
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     },
   });
   return (

@@ -2,12 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconDisc } from '../../components/IconDisc';
 import { ListRow } from '../../components/ListRow';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { spacing } from '../../theme';
 
 /** Renders nothing once the user has replaced the password that the office issued. */
 export function PasswordReminder(): ReactElement | null {
@@ -18,7 +16,7 @@ export function PasswordReminder(): ReactElement | null {
     return null;
   }
   return (
-    <Card style={styles.card}>
+    <Card compact>
       <ListRow
         leading={<IconDisc icon={KeyRound} tone="caution" />}
         title={t('profile.reminder.title')}
@@ -28,7 +26,3 @@ export function PasswordReminder(): ReactElement | null {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.xs },
-});
