@@ -30,7 +30,7 @@ describe('password change', () => {
     const error = await college.student.callExpectingError(userRoutes.changePassword, {
       input: wrongInput,
     });
-    expect(error).toMatchObject({ status: 400, field: 'currentPassword' });
+    expect(error).toMatchObject({ status: 400, code: 'wrong_password', field: 'currentPassword' });
   });
 
   test('rejects the current password as the new one', async ({ college }) => {

@@ -1,15 +1,17 @@
 import type { PasswordChange, Preferences, User } from '@ankpath/core/contract/users';
 import type { Actor } from '@ankpath/core/rules/access';
 import type { ServerContext } from '../context';
-import { InvalidInputError } from '../http/errors';
+import { HttpError } from '../http/errors';
 import { clearAllLoginFailures, hashCollegeId, verifyThrottledPassword } from './loginThrottle';
 import { hashPassword } from './passwords';
 import { hashToken } from './tokens';
 import { getUser } from './userQueries';
 
-class WrongPasswordError extends InvalidInputError {
+class WrongPasswordError extends HttpError {
   constructor() {
-    super('This is not your current password.', 'currentPassword');
+    super(400, 'wrong_password', 'This is not your current password.', {
+      field: 'currentPassword',
+    });
   }
 }
 
