@@ -5,9 +5,8 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { fetchPage } from '../database/paging';
-import { toContainsPattern } from '../database/search';
 import { NotFoundError } from '../http/errors';
-import { getUser, selectUsers, toUser } from './userQueries';
+import { getUser, matchesUserSearch, selectUsers, toUser } from './userQueries';
 
 const TRIGRAM_LENGTH = 3;
 
@@ -22,9 +21,11 @@ export async function getManagedUser(db: Database, actor: Actor, userId: string)
 export async function listUsers(
   { db }: ServerContext,
   actor: Actor,
-  { search = '', batchId, cursor, limit, ...columnFilters }: UserFilters & PageQuery,
+  { search, batchId, cursor, limit, ...columnFilters }: UserFilters & PageQuery,
 ): Promise<List<User>> {
-  let query = selectUsers(db).where(eb => eb.and(columnFilters));
+  let query = selectUsers(db)
+    .where(eb => eb.and(columnFilters))
+    .where(matchesUserSearch(search));
   if (!actor.headOffice) {
     query = query.where('users.campusId', '=', actor.campusId);
   }
@@ -32,11 +33,7 @@ export async function listUsers(
     const memberIds = db.selectFrom('batchMembers').select('userId').where('batchId', '=', batchId);
     query = query.where('users.id', 'in', memberIds);
   }
-  const words = [...new Set(search.match(/\S+/g))];
-  for (const word of words) {
-    query = query.where('searchText', 'like', sql<string>`lower(${toContainsPattern(word)})`);
-  }
-  const indexableWord = words.find(word => word.length >= TRIGRAM_LENGTH);
+  const indexableWord = search?.split(/\s+/).find(word => word.length >= TRIGRAM_LENGTH);
   if (indexableWord) {
     // Earlier matches come first. This also makes the planner use the trigram index, where it
     // would otherwise walk the order index until it reached the first match.

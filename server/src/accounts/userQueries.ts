@@ -1,8 +1,9 @@
 import type { User } from '@ankpath/core/contract/users';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../database/connection';
 import type { Tables } from '../database/schema';
+import { toContainsPattern } from '../database/search';
 import { NotFoundError } from '../http/errors';
 
 interface UserRow extends Omit<User, 'batchIds' | 'batchNames' | 'createdAt'> {
@@ -41,6 +42,14 @@ export function selectUsers(db: Database): SelectQueryBuilder<Tables, 'users', U
           .orderBy('batches.name'),
       ).as('batches'),
     ]);
+}
+
+/** A condition on `users`: the name or college ID holds every word of `search`. */
+export function matchesUserSearch(search: string = ''): RawBuilder<boolean> {
+  const conditions = [...new Set(search.match(/\S+/g))].map(
+    word => sql`users.search_text like lower(${toContainsPattern(word)})`,
+  );
+  return sql`${sql.join([sql.lit(true), ...conditions], sql` and `)}`;
 }
 
 export function toUser({ batches, createdAt, ...fields }: UserRow): User {

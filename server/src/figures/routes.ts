@@ -6,7 +6,7 @@ import { FIGURE_MEDIA_TYPE, readFigure, storeFigure } from './figures';
 
 export function addFigureRoutes(router: Router, context: ServerContext): void {
   router.addRoute(figureRoutes.uploadFigure, async ({ request }) => {
-    const { content } = await readUploadedFile(request, MAX_FIGURE_BYTES);
+    const content = await readUploadedFile(request, MAX_FIGURE_BYTES);
     return storeFigure(context, content);
   });
   router.addRoute(figureRoutes.getFigure, async ({ params, reply }) => {

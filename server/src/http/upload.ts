@@ -3,12 +3,6 @@ import { HttpError, InvalidInputError } from './errors';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 
-export interface UploadedFile {
-  /** User input. */
-  fileName: string;
-  content: Buffer;
-}
-
 function createTooLargeError(maxBytes: number): HttpError {
   const message = `The file is larger than ${maxBytes / BYTES_PER_MEGABYTE} MB.`;
   return new HttpError(413, 'too_large', message, { field: 'file' });
@@ -19,14 +13,11 @@ function createIncompleteFileError(): HttpError {
 }
 
 /** Reads the file of a multipart request into memory, and refuses one over `maxBytes`. */
-export async function readUploadedFile(
-  request: FastifyRequest,
-  maxBytes: number,
-): Promise<UploadedFile> {
+export async function readUploadedFile(request: FastifyRequest, maxBytes: number): Promise<Buffer> {
   try {
     const part = await request.file({ limits: { fileSize: maxBytes } });
     if (part) {
-      return { fileName: part.filename, content: await part.toBuffer() };
+      return await part.toBuffer();
     }
   } catch (error) {
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {

@@ -20,11 +20,11 @@ export function addImportRoutes(router: Router, context: ServerContext): void {
     sendWorkbook(reply, 'questions-template.xlsx', await createQuestionTemplate(context, actor)),
   );
   router.addRoute(importRoutes.previewUsers, async ({ actor, request }) => {
-    const { content } = await readUploadedFile(request, MAX_IMPORT_BYTES);
+    const content = await readUploadedFile(request, MAX_IMPORT_BYTES);
     return previewImport(context, actor, userImporter, content);
   });
   router.addRoute(importRoutes.previewQuestions, async ({ actor, request }) => {
-    const { content } = await readUploadedFile(request, MAX_IMPORT_BYTES);
+    const content = await readUploadedFile(request, MAX_IMPORT_BYTES);
     return previewImport(context, actor, questionImporter, content);
   });
   router.addRoute(importRoutes.listImports, ({ actor, input }) =>

@@ -3,15 +3,15 @@ import type { StudentResult, StudentResultFilters } from '@ankpath/core/contract
 import type { Actor } from '@ankpath/core/rules/access';
 import type { Standing } from '@ankpath/core/rules/ranks';
 import { listScoreStandings } from '@ankpath/core/rules/series';
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { selectAccessibleBatchIds } from '../accounts/batches';
+import { matchesUserSearch } from '../accounts/userQueries';
 import type { AttemptRow } from '../attempts/tables';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { fetchPage } from '../database/paging';
 import type { Tables } from '../database/schema';
-import { toContainsPattern } from '../database/search';
-import { getScoreCounts } from '../scoring/scoreCounts';
+import { getGroupScoreCounts } from '../scoring/scoreCounts';
 import { isAttemptVisibleTo } from '../tests/staffAccess';
 import { isAbsentFrom } from './participation';
 import { getStaffScope, type StaffScope } from './staffScope';
@@ -40,7 +40,7 @@ export async function loadStandingIndex(
     if (groupId === undefined || rankStatus === 'pending') {
       return new Map();
     }
-    const scoreCounts = (await getScoreCounts(db, test.id, [groupId])).get(groupId) ?? [];
+    const scoreCounts = await getGroupScoreCounts(db, test.id, groupId);
     return new Map(
       listScoreStandings(scoreCounts).map(({ score, ...standing }) => [score, standing]),
     );
@@ -69,14 +69,6 @@ export function selectNamedAttempts(
     : query.where(sql<boolean>`${group.id} = any(batch_ids)`);
 }
 
-/** A condition on `users`: the name or college ID holds every word of `search`. */
-function matchesSearch(search: string = ''): RawBuilder<boolean> {
-  const conditions = [...new Set(search.match(/\S+/g))].map(
-    word => sql`users.search_text like lower(${toContainsPattern(word)})`,
-  );
-  return sql`${sql.join([sql.lit(true), ...conditions], sql` and `)}`;
-}
-
 async function listAbsentStudents(
   db: Database,
   { actor, test, group, nameScope }: StaffScope,
@@ -88,7 +80,7 @@ async function listAbsentStudents(
     .innerJoin('campuses', 'campuses.id', 'users.campusId')
     .select(STUDENT_COLUMNS)
     .where(isAbsentFrom(test))
-    .where(matchesSearch(filters.search))
+    .where(matchesUserSearch(filters.search))
     .orderBy('searchText', order => order.collate('C'));
   if (nameScope === 'campus') {
     query = query.where('users.campusId', '=', actor.campusId);
@@ -135,7 +127,7 @@ export async function listStudentResults(
   if (filters.status === 'absent') {
     return listAbsentStudents(db, scope, filters);
   }
-  const attempts = selectNamedAttempts(db, scope).where(matchesSearch(filters.search));
+  const attempts = selectNamedAttempts(db, scope).where(matchesUserSearch(filters.search));
   const query =
     filters.status === 'submitted'
       ? attempts.where('score', 'is not', null).orderBy('score', 'desc').orderBy('attempts.id')
