@@ -67,7 +67,7 @@ test('a teacher reads the rank list and exports it', async ({ page, server, coll
 
 test('without WebGL a chart lists its values', async ({ page, server, college }) => {
   const paper = await publishTestPaper(server, college);
-  await sitTest(server, college.student, paper, [0, 1]);
+  await completeTestAttempt(server, college.student, paper, [0, 1]);
   await releaseSolutions(server, paper);
   await page.addInitScript(() => {
     HTMLCanvasElement.prototype.getContext = () => null;
