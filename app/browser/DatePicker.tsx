@@ -1,7 +1,10 @@
 import { INDIA_UTC_OFFSET_MINUTES, MINUTE_MS } from '@ankpath/core/rules/time';
 import type { CSSProperties, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Text } from '../src/components/Text';
 import { MIN_TOUCH_SIZE, spacing, typography, useTheme } from '../src/theme';
 import type { DatePickerProps } from '../src/types/adapters';
+import { formatDay } from '../src/utils/formatTime';
 
 const INDIA_OFFSET_MS = INDIA_UTC_OFFSET_MINUTES * MINUTE_MS;
 
@@ -35,17 +38,28 @@ export function DatePicker({
     fontSize: typography.reading.fontSize,
   };
   return (
-    <input
-      type={type}
-      aria-label={label}
-      value={value ? toInputValue(value) : ''}
-      min={minimum && toInputValue(minimum)}
-      max={max}
-      style={style}
-      // valueAsNumber reads the entered time as UTC.
-      onChange={({ target }) =>
-        onChange(target.value ? new Date(target.valueAsNumber - INDIA_OFFSET_MS) : null)
-      }
-    />
+    <>
+      {' '}
+      <input
+        type={type}
+        aria-label={label}
+        value={value ? toInputValue(value) : ''}
+        min={minimum && toInputValue(minimum)}
+        max={max}
+        style={style}
+        // valueAsNumber reads the entered time as UTC.
+        onChange={({ target }) =>
+          onChange(target.value ? new Date(target.valueAsNumber - INDIA_OFFSET_MS) : null)
+        }
+      />
+      {/* The browser's locale decides whether 01/10 is January or October, so the day is named. */}
+      {value && (
+        <Text variant="caption" color="textMuted" style={styles.day}>
+          {formatDay(value)}
+        </Text>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({ day: { paddingRight: spacing.gap } });

@@ -210,7 +210,7 @@ test('a timeout in a speed drill is wrong, and is shown beside earlier drills', 
   await expect(getVisibleText(page, 'Time ran out')).toBeVisible();
 
   await clickButton(page, 'See summary');
-  await expect(getVisibleText(page, '0% right · 1m 0s each')).toBeVisible();
+  await expect(getVisibleText(page, '0% right · 1m each')).toBeVisible();
   await expect(getVisibleText(page, '100% right · 42s each')).toBeVisible();
 });
 

@@ -10,6 +10,8 @@ export const shadows = {
   floating: '0 3px 12px rgba(0, 0, 0, 0.2)',
 } as const;
 
+/** The limit on the phone's text size where a layout cannot grow, as in a table or a chart. */
+export const MAX_DENSE_FONT_SCALE = 1.3;
 export const MIN_TOUCH_SIZE = 44;
 export const CONTROL_HEIGHT = 48;
 export const COLUMN_MAX_WIDTH = 680;

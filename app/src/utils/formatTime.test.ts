@@ -21,7 +21,9 @@ test.each([
 
 test.each([
   [45, '45s'],
-  [59.6, '1m 0s'],
+  [59.6, '1m'],
+  [125, '2m 5s'],
+  [10800, '3h'],
   [4320, '1h 12m'],
 ])('formatDuration(%d) is %s', (seconds, expected) => {
   expect(formatDuration(seconds)).toBe(expected);

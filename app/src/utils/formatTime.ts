@@ -88,13 +88,19 @@ export function formatMinutes(minutes: number): string {
   return i18n.t('common.time.minutes', { minutes });
 }
 
-/** `45s`, `2m 5s`, `1h 12m`. */
+/** `45s`, `2m`, `2m 5s`, `1h 12m`, `3h`. */
 export function formatDuration(totalSeconds: number): string {
   const parts = splitSeconds(Math.round(totalSeconds));
   if (parts.hours > 0) {
-    return i18n.t('common.time.hoursMinutes', parts);
+    return i18n.t(parts.minutes > 0 ? 'common.time.hoursMinutes' : 'common.time.wholeHours', parts);
   }
-  return i18n.t(parts.minutes > 0 ? 'common.time.minutesSeconds' : 'common.time.seconds', parts);
+  if (parts.minutes > 0) {
+    return i18n.t(
+      parts.seconds > 0 ? 'common.time.minutesSeconds' : 'common.time.wholeMinutes',
+      parts,
+    );
+  }
+  return i18n.t('common.time.seconds', parts);
 }
 
 /** `0:09`, `1:42:07`, or `6d 22h 14m` from one day up. */

@@ -17,6 +17,11 @@ interface BarChartProps extends ChartOptions {
   highlight?: { index: number; label: string };
 }
 
+/** The label of the bar at `index` is wider than the bar, so it must clear both neighbours. */
+function findLocalMaximum(bars: ChartBar[], index: number): number {
+  return Math.max(...bars.slice(Math.max(0, index - 1), index + 2).map(bar => bar.value));
+}
+
 export function BarChart({
   bars,
   highlight,
@@ -41,7 +46,9 @@ export function BarChart({
       series={series}
       xLabels={bars.map(bar => bar.label)}
       points={bars.map(bar => ({ title: bar.title ?? bar.label, lines: [formatValue(bar.value)] }))}
-      annotation={highlightedBar && { ...highlight, value: highlightedBar.value }}
+      annotation={
+        highlightedBar && { ...highlight, value: findLocalMaximum(bars, highlight.index) }
+      }
       formatValue={formatValue}
     />
   );

@@ -1,22 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { createStylesHook, spacing, typography } from '../../theme';
+import { createStylesHook, MAX_DENSE_FONT_SCALE, spacing, typography } from '../../theme';
 import { Text } from '../Text';
 import { getValueOffset, PLOT_HEIGHT, selectLabelIndexes, type ValueAxis } from './plot';
 
-const MAX_FONT_SCALE = 1.3;
 const CHARACTER_WIDTH = 7.5;
 const MAX_LABEL_WIDTH = 84;
 const LABEL_HEIGHT = typography.caption.lineHeight;
 const LABEL_PROPS = {
   variant: 'caption',
   color: 'textMuted',
-  maxFontSizeMultiplier: MAX_FONT_SCALE,
+  maxFontSizeMultiplier: MAX_DENSE_FONT_SCALE,
   numberOfLines: 1,
 } as const;
 
 function useLabelWidth(labels: string[]): number {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_DENSE_FONT_SCALE);
   const maxLength = Math.max(...labels.map(label => label.length));
   return Math.min(MAX_LABEL_WIDTH, maxLength * CHARACTER_WIDTH + spacing.gap) * fontScale;
 }

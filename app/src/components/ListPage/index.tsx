@@ -14,7 +14,8 @@ interface ListPageProps<Item> extends PageFrameProps {
   query: ListQuery<Item>;
   renderItem: (item: Item, index: number) => ReactElement | null;
   getKey: (item: Item) => string;
-  empty: EmptyStateProps;
+  /** Null where `listHeader` is a whole page without any item. */
+  empty: EmptyStateProps | null;
   /** Scrolls with the items, above the first. */
   listHeader?: ReactNode;
   /** Defaults to refetching `query`. */
@@ -61,7 +62,7 @@ export function ListPage<Item>({
           }
           ListEmptyComponent={
             <View>
-              <QueryState query={query}>{() => <EmptyState {...empty} />}</QueryState>
+              <QueryState query={query}>{() => empty && <EmptyState {...empty} />}</QueryState>
             </View>
           }
           ListFooterComponent={query.hasNextPage ? nextPageState : null}

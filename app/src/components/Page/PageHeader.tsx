@@ -5,7 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { MAX_DENSE_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
@@ -51,11 +51,18 @@ export function PageHeader({
             variant={subtitle === undefined ? TITLE_VARIANTS[navigationButton] : 'subheading'}
             align={align}
             numberOfLines={2}
+            maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
           >
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="caption" color="textMuted" align={align} numberOfLines={2}>
+            <Text
+              variant="caption"
+              color="textMuted"
+              align={align}
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+            >
               {subtitle}
             </Text>
           )}

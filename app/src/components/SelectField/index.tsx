@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { toggleItem } from '../../utils/toggleItem';
 import { SelectControl, type SelectProps } from './SelectControl';
 
 export interface SelectFieldProps<Value> extends SelectProps<Value> {
@@ -25,8 +26,12 @@ export function MultiSelectField<Value>({
   onChange,
   ...props
 }: MultiSelectFieldProps<Value>): ReactElement {
-  function toggleValue(value: Value): void {
-    onChange(values.includes(value) ? values.filter(other => other !== value) : [...values, value]);
-  }
-  return <SelectControl {...props} multiple selectedValues={values} onSelect={toggleValue} />;
+  return (
+    <SelectControl
+      {...props}
+      multiple
+      selectedValues={values}
+      onSelect={value => onChange(toggleItem(values, value))}
+    />
+  );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStylesHook, spacing } from '../../theme';
+import { createStylesHook, MAX_DENSE_FONT_SCALE, spacing } from '../../theme';
 import { Row } from '../Layout';
 import { Text } from '../Text';
 
@@ -22,7 +22,13 @@ export function Table({
   return (
     <View role="table" aria-label={label}>
       <Row role="row" gap="xs" align="flex-end" style={styles.titleRow}>
-        <Text role="columnheader" variant="caption" color="textMuted" style={styles.header}>
+        <Text
+          role="columnheader"
+          variant="caption"
+          color="textMuted"
+          maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+          style={styles.header}
+        >
           {headerTitle}
         </Text>
         {cellTitles.map(title => (
@@ -32,6 +38,7 @@ export function Table({
             variant="caption"
             color="textMuted"
             align="right"
+            maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
             style={styles.cell}
           >
             {title}
@@ -40,7 +47,7 @@ export function Table({
       </Row>
       {rows.map(({ header, cells }, rowIndex) => (
         <Row key={rowIndex} role="row" gap="xs" style={styles.row}>
-          <Text role="rowheader" style={styles.header}>
+          <Text role="rowheader" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE} style={styles.header}>
             {header}
           </Text>
           {cells.map((cell, cellIndex) => (
@@ -50,6 +57,7 @@ export function Table({
               aria-label={`${cellTitles[cellIndex]}: ${cell}`}
               variant="label"
               align="right"
+              maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
               style={styles.cell}
             >
               {cell}

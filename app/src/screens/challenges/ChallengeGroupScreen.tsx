@@ -1,4 +1,4 @@
-import type { ChallengeGroup } from '@ankpath/core/contract/challenges';
+import type { ChallengeGroup, ChallengeReason } from '@ankpath/core/contract/challenges';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
@@ -20,7 +20,26 @@ import { describeSource } from './describeSource';
 import { GroupActions } from './GroupActions';
 import { BankQuestion, FrozenQuestion } from './KeyedQuestion';
 
-function GroupOverview({ group }: { group: ChallengeGroup }): ReactElement {
+/** How many reasons stand above the question. The others follow it. */
+const LEADING_REASON_COUNT = 2;
+
+function ReasonCard({ challenge }: { challenge: ChallengeReason }): ReactElement {
+  return (
+    <Card>
+      <Text selectable>{challenge.reason}</Text>
+      <Text variant="caption" color="textMuted">
+        {formatDateTime(challenge.createdAt)}
+      </Text>
+    </Card>
+  );
+}
+
+interface GroupOverviewProps {
+  group: ChallengeGroup;
+  leadingReasons: ChallengeReason[];
+}
+
+function GroupOverview({ group, leadingReasons }: GroupOverviewProps): ReactElement {
   const { t } = useTranslation();
   const { test, questionId, challengeCount } = group;
   return (
@@ -28,17 +47,23 @@ function GroupOverview({ group }: { group: ChallengeGroup }): ReactElement {
       {group.status !== 'open' && <ChallengeOutcome challenge={group} />}
       {/* An edit in the bank changes nothing in a test, so it is offered only after the correction. */}
       {(!test || group.status === 'accepted') && <BankCopyLink questionId={questionId} />}
-      {test ? (
-        <FrozenQuestion testId={test.id} questionId={questionId} />
-      ) : (
-        <BankQuestion questionId={questionId} />
-      )}
       <SectionHeading
         title={t('challenges.challengeCount', {
           count: challengeCount,
           total: formatNumber(challengeCount),
         })}
       />
+      {leadingReasons.map(challenge => (
+        <ReasonCard key={challenge.id} challenge={challenge} />
+      ))}
+      {test ? (
+        <FrozenQuestion testId={test.id} questionId={questionId} />
+      ) : (
+        <BankQuestion questionId={questionId} />
+      )}
+      {challengeCount > leadingReasons.length && (
+        <SectionHeading title={t('challenges.moreReasons')} />
+      )}
     </>
   );
 }
@@ -48,6 +73,7 @@ export function ChallengeGroupScreen({ route }: ScreenProps<'ChallengeGroup'>): 
   const groupQuery = useChallengeGroup(route.params.groupId);
   const reasons = useChallengeReasons(route.params.groupId);
   const group = groupQuery.data;
+  const leadingReasons = reasons.data?.slice(0, LEADING_REASON_COUNT);
   return (
     <ListPage
       title={t('challenges.title')}
@@ -55,21 +81,16 @@ export function ChallengeGroupScreen({ route }: ScreenProps<'ChallengeGroup'>): 
       background="plain"
       onRefresh={invalidateChallengeQueries}
       listHeader={
-        reasons.data && (
-          <QueryState query={groupQuery}>{data => <GroupOverview group={data} />}</QueryState>
+        leadingReasons && (
+          <QueryState query={groupQuery}>
+            {data => <GroupOverview group={data} leadingReasons={leadingReasons} />}
+          </QueryState>
         )
       }
-      query={reasons}
+      query={{ ...reasons, data: reasons.data?.slice(LEADING_REASON_COUNT) }}
       getKey={challenge => challenge.id}
-      empty={{ message: t('challenges.empty.open') }}
-      renderItem={challenge => (
-        <Card>
-          <Text selectable>{challenge.reason}</Text>
-          <Text variant="caption" color="textMuted">
-            {formatDateTime(challenge.createdAt)}
-          </Text>
-        </Card>
-      )}
+      empty={null}
+      renderItem={challenge => <ReasonCard challenge={challenge} />}
       footer={group?.status === 'open' && <GroupActions group={group} />}
     />
   );

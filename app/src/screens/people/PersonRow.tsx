@@ -41,7 +41,7 @@ export const PersonRow = memo(({ user, isSelected, onSelect }: PersonRowProps): 
           }
           title={user.name}
           subtitle={details}
-          trailing={badge}
+          badge={badge}
           onPress={() => navigation.navigate('Person', { userId: user.id })}
         />
       ) : (

@@ -6,7 +6,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
 import { spacing } from '../../theme';
 import type { TabScreenProps } from '../../types/navigation';
@@ -22,7 +21,7 @@ export function QuestionBankScreen({ navigation }: TabScreenProps<'QuestionsTab'
     },
     {
       icon: Flag,
-      label: t('questions.bank.challenges'),
+      label: t('challenges.title'),
       onPress: () => navigation.navigate('Challenges'),
     },
     {
@@ -35,10 +34,11 @@ export function QuestionBankScreen({ navigation }: TabScreenProps<'QuestionsTab'
     <QuestionList
       title={t('questions.bank.title')}
       actions={
-        <IconButton
+        <Button
+          compact
           icon={Plus}
-          variant="primary"
-          label={t('questions.editor.newTitle')}
+          label={t('common.new')}
+          accessibilityLabel={t('questions.editor.newTitle')}
           onPress={() => navigation.navigate('QuestionEditor')}
         />
       }

@@ -41,7 +41,7 @@ export function LateSubmitCard({ test, lateSubmit, canDecide }: LateSubmitCardPr
       <ListRow
         title={studentName}
         subtitle={lateSubmit.collegeId}
-        trailing={
+        badge={
           heldAnswers && (
             <Badge
               tone={HELD_TONES[heldAnswers.status]}

@@ -58,7 +58,7 @@ function TeachAgainCard({ results, onSelectQuestions }: ResultsTabProps): ReactE
             key={topicId}
             title={topicName}
             subtitle={chapterName}
-            trailing={
+            badge={
               <Badge
                 tone="wrong"
                 label={t('testResults.teachAgain.lost', { marks: formatNumber(marksLost, 1) })}
@@ -139,7 +139,7 @@ export function SummaryTab(props: ResultsTabProps): ReactElement {
             />
             <ListRow
               icon={Flag}
-              title={t('testResults.challenges')}
+              title={t('challenges.title')}
               onPress={() => navigation.navigate('Challenges', { testId })}
             />
           </Card>

@@ -95,7 +95,8 @@ export function StaffTestList({
           <Button
             compact
             icon={Plus}
-            label={t('builder.newTest')}
+            label={t('common.new')}
+            accessibilityLabel={t('builder.newTest')}
             onPress={() => navigation.navigate('TestBuilder', { scope: newTestScope, seriesId })}
           />
         }

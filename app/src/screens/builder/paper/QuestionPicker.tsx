@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { toggleItem } from '../../../utils/toggleItem';
 import { QuestionList } from '../../questions/QuestionList';
 import { updateQuestionIds, type TestFormValues } from '../testForm';
 
@@ -21,11 +22,7 @@ export function QuestionPicker({ form, onClose }: QuestionPickerProps): ReactEle
       title={t('builder.paper.pickTitle')}
       onBack={onClose}
       selectedIds={questionIds}
-      onPressQuestion={question =>
-        updateQuestionIds(form, ids =>
-          ids.includes(question.id) ? ids.filter(id => id !== question.id) : [...ids, question.id],
-        )
-      }
+      onPressQuestion={question => updateQuestionIds(form, ids => toggleItem(ids, question.id))}
       footer={
         <Button
           label={t('builder.paper.pickDone', { count: questionIds.length })}

@@ -82,6 +82,7 @@ export function QuestionEditor({
       <Row align="stretch" wrap style={styles.actions}>
         {questionId === undefined && (
           <Button
+            grow
             variant="outline"
             label={t('questions.editor.saveAndNext')}
             disabled={form.isSubmitting}

@@ -1,0 +1,4 @@
+/** Removes `item` from `items`, or appends it if it is absent. */
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter(other => other !== item) : [...items, item];
+}
