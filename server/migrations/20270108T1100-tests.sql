@@ -69,6 +69,8 @@ create table paper_questions (
   subject_id uuid not null references subjects,
   chapter_id uuid not null references chapters,
   topic_id uuid not null references topics,
+  -- question_contents.fingerprint, which finds other authors' copies of the question.
+  fingerprint text not null,
   answer jsonb not null,
   stem_document json not null,
   option_documents json not null,
@@ -78,6 +80,7 @@ create table paper_questions (
   primary key (test_id, question_index),
   unique (test_id, question_id)
 );
+create index paper_questions_fingerprint_index on paper_questions (fingerprint);
 
 -- The keyless paper that students receive, as gzipped JSON.
 create table compressed_papers (

@@ -24,16 +24,20 @@ export async function hasActiveAttempt(
   return attempt !== undefined;
 }
 
-/** The questions of the student's attempts in progress. No older test may show their keys. */
+/** The questions of the student's open attempts, and their copies. No test may show their keys. */
 export async function getActiveQuestionIds(
   db: Database,
   studentId: string,
   now: Date,
 ): Promise<Set<string>> {
+  const activeQuestions = db
+    .selectFrom('paperQuestions')
+    .where('testId', 'in', selectActiveTestIds(db, studentId, now));
   const rows = await db
-    .selectFrom('testQuestions')
+    .selectFrom('paperQuestions')
     .select('questionId')
-    .where('testId', 'in', selectActiveTestIds(db, studentId, now))
+    .where('fingerprint', 'in', activeQuestions.select('fingerprint'))
+    .union(activeQuestions.select('questionId'))
     .execute();
   return new Set(rows.map(row => row.questionId));
 }

@@ -11,9 +11,11 @@ import {
   publishTopicTest,
   startPractice,
 } from '@ankpath/dev/testing/practice';
+import { createTestQuestion } from '@ankpath/dev/testing/questions';
 import {
   closeTest,
   getStamp,
+  publishTestPaper,
   releaseSolutions,
   completeTestAttempt,
 } from '@ankpath/dev/testing/tests';
@@ -186,4 +188,15 @@ test("a session for one mistake serves nothing for another student's mistake", a
   const { student } = college.other;
   const session = await startPractice(student, { mode: 'mistakes', questionId });
   expect((await fetchNextQuestion(student, session)).question).toBeNull();
+});
+
+test("no path is open while another author's copy is in a published test", async ({
+  server,
+  college,
+}) => {
+  const { topic, listOpenPaths } = await prepareQuestion(server, college);
+  const { stem, options } = topic.questions[0];
+  const copy = await createTestQuestion(server, college.admin, { stem, options });
+  await publishTestPaper(server, college, { questionIds: [copy.id] });
+  expect(await listOpenPaths()).toEqual([]);
 });

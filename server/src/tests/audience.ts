@@ -23,8 +23,9 @@ export function isTestAssignedTo(studentId: string): RawBuilder<boolean> {
 }
 
 /**
- * A condition: the question in `questionIdColumn` (such as `questions.id`) is in a published test
- * for this student whose solutions they may not see yet. The subquery runs once per statement.
+ * A condition: the question in `questionIdColumn` (such as `questions.id`), or a copy of it, is in
+ * a published test for this student whose solutions they may not see yet. The subquery runs once
+ * per statement.
  */
 export function isQuestionWithheld(
   questionIdColumn: string,
@@ -32,8 +33,12 @@ export function isQuestionWithheld(
   now: Date,
 ): RawBuilder<boolean> {
   return sql`(${sql.ref(questionIdColumn)} in (
-    select test_questions.question_id
-    from tests join test_questions on test_questions.test_id = tests.id
+    select withheld.question_id
+    from tests join paper_questions on paper_questions.test_id = tests.id, lateral (
+      select paper_questions.question_id
+      union
+      select question_id from question_contents where fingerprint = paper_questions.fingerprint
+    ) withheld
     where tests.end_at > ${getReleaseCutoff(now)}
       and ${isTestAssignedTo(studentId)}
       and not exists (

@@ -13,6 +13,7 @@ import type { PaperContent } from './paperContent';
 
 /** A draft's question as the bank has it now. */
 export interface DraftQuestion extends PaperContent {
+  fingerprint: string;
   answer: AnswerKey;
   difficulty: number;
   topicId: string;
@@ -127,6 +128,7 @@ export async function getDraftQuestions(db: Database, testId: string): Promise<D
       'topics.chapterId',
       'chapters.subjectId',
       'subjects.name as subjectName',
+      'contents.fingerprint',
       'contents.answer',
       'contents.stemDocument as stem',
       'contents.optionDocuments as options',

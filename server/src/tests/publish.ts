@@ -30,6 +30,7 @@ async function freezeQuestions(
     subjectId: question.subjectId,
     chapterId: question.chapterId,
     topicId: question.topicId,
+    fingerprint: question.fingerprint,
     answer: JSON.stringify(question.answer),
     stemDocument: JSON.stringify(question.stem),
     optionDocuments: JSON.stringify(question.options),

@@ -45,6 +45,7 @@ export interface TestTables {
     subjectId: string;
     chapterId: string;
     topicId: string;
+    fingerprint: string;
     answer: JsonColumn<AnswerKey>;
     stemDocument: JsonColumn<RichDocument>;
     optionDocuments: JsonColumn<RichDocument[]>;
