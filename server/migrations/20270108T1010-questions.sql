@@ -24,6 +24,8 @@ create table questions (
   created_at timestamptz not null,
   -- Null until a member of staff edits the question.
   edited_at timestamptz,
+  -- The edited_at up to which earlier practice answers have been regraded.
+  regraded_edited_at timestamptz,
   sequence_number bigint generated always as identity unique,
   difficulty smallint not null check (difficulty between 1 and 5),
   open_for_practice boolean not null default false,
@@ -35,6 +37,8 @@ create table questions (
 );
 create index questions_topic_index on questions (topic_id);
 create index questions_author_index on questions (author_id);
+create index questions_regrade_index on questions (id)
+  where edited_at is distinct from regraded_edited_at;
 create index questions_practice_index on questions (topic_id, mode, difficulty) include (id)
   where open_for_practice and has_solution and not needs_edit;
 
@@ -42,7 +46,7 @@ create index questions_practice_index on questions (topic_id, mode, difficulty) 
 create table question_contents (
   question_id uuid primary key references questions on delete cascade,
   starter_key text unique,
-  -- A hash of the type, stem and options, by which imports recognise a repeat.
+  -- A hash of the type, stem and options, which copies of a question share.
   fingerprint text not null,
   answer jsonb not null,
   -- The stem and options in lower case.
@@ -54,5 +58,6 @@ create table question_contents (
   option_documents json not null,
   solution_document json not null
 );
-create index question_contents_fingerprint_index on question_contents (fingerprint);
+create index question_contents_fingerprint_index on question_contents (fingerprint)
+  include (question_id);
 create index question_contents_search_index on question_contents using gin (search_text gin_trgm_ops);

@@ -24,11 +24,16 @@ create index practice_sessions_student_index on practice_sessions (student_id, s
 create table practice_answers (
   session_id uuid not null references practice_sessions on delete cascade,
   question_id uuid not null references questions,
+  -- question_contents.fingerprint at the time of the answer.
+  fingerprint text not null,
+  history_id bigint not null,
+  value jsonb not null,
   time_sec integer not null,
   has_cleared_topic boolean not null,
   outcome text not null check (outcome in ('correct', 'wrong', 'timedOut', 'blank')),
   primary key (session_id, question_id)
 );
+create index practice_answers_question_index on practice_answers (question_id);
 
 -- The review schedule. Every row can be rebuilt from answer_history.
 create table mistakes (

@@ -145,6 +145,9 @@ async function addStudyRecords(server, studentId, questionId) {
     sessionId: session.id,
     questionId,
     timeSec: 9,
+    fingerprint: 'fingerprint',
+    historyId: 1,
+    value: '1',
     hasClearedTopic: false,
     outcome: 'wrong',
   });

@@ -9,6 +9,7 @@ export interface ServableQuestion {
   question: PracticeQuestion;
   answer: AnswerKey;
   solution: RichDocument;
+  fingerprint: string;
   editedAt: Date | null;
 }
 
@@ -22,7 +23,7 @@ export async function findServableQuestion(
   const row = await db
     .selectFrom('questions')
     .innerJoin('questionContents', 'questionContents.questionId', 'questions.id')
-    .select(['id', 'type', 'difficulty', 'topicId', 'editedAt', 'answer'])
+    .select(['id', 'type', 'difficulty', 'topicId', 'fingerprint', 'editedAt', 'answer'])
     .select(['stemDocument as stem', 'optionDocuments as options', 'solutionDocument as solution'])
     .where('id', '=', questionId)
     .where(isQuestionServable(studentId, now))
@@ -30,6 +31,6 @@ export async function findServableQuestion(
   if (!row) {
     return null;
   }
-  const { id, type, stem, options, difficulty, topicId, answer, solution, editedAt } = row;
-  return { question: { id, type, stem, options, difficulty, topicId }, answer, solution, editedAt };
+  const { id, type, stem, options, difficulty, topicId, ...hiddenFields } = row;
+  return { question: { id, type, stem, options, difficulty, topicId }, ...hiddenFields };
 }

@@ -36,7 +36,7 @@ class QuestionWithdrawnError extends ConflictError {
 async function recordAnswer(
   db: Database,
   session: PracticeSessionRow,
-  { question, answer, editedAt }: ServableQuestion,
+  { question, answer, fingerprint, editedAt }: ServableQuestion,
   input: PracticeAnswerInput,
   now: Date,
 ): Promise<AnswerEffects> {
@@ -53,7 +53,7 @@ async function recordAnswer(
   const timeSec = clampAnswerTimeSec(input.timeSec, timeLimitSec);
 
   const previousStat = await readTopicStat(db, studentId, topicId, now);
-  await db
+  const { id: historyId } = await db
     .insertInto('answerHistory')
     .values({
       studentId,
@@ -66,7 +66,8 @@ async function recordAnswer(
       visibleAt: now,
       solutionsAt: now,
     })
-    .execute();
+    .returning('id')
+    .executeTakeFirstOrThrow();
   const topicStat = await readTopicStat(db, studentId, topicId, now);
   const hasClearedTopic =
     previousStat !== null &&
@@ -76,7 +77,16 @@ async function recordAnswer(
 
   await db
     .insertInto('practiceAnswers')
-    .values({ sessionId, questionId, timeSec, outcome, hasClearedTopic })
+    .values({
+      sessionId,
+      questionId,
+      fingerprint,
+      historyId,
+      value: JSON.stringify(value),
+      timeSec,
+      outcome,
+      hasClearedTopic,
+    })
     .execute();
   const { level, correctStreak, wrongStreak } = advanceLevel(session, toAnswerOutcome(outcome));
   await db

@@ -1,6 +1,8 @@
 import type { CalendarDate } from '@ankpath/core/contract/common';
 import type { PracticeMode, PracticeOutcome } from '@ankpath/core/contract/practice';
+import type { AnswerValue } from '@ankpath/core/contract/questions';
 import type { Generated, Selectable } from 'kysely';
+import type { JsonColumn } from '../database/columns';
 
 export interface PracticeTables {
   practiceSessions: {
@@ -21,6 +23,9 @@ export interface PracticeTables {
   practiceAnswers: {
     sessionId: string;
     questionId: string;
+    fingerprint: string;
+    historyId: number;
+    value: JsonColumn<AnswerValue>;
     timeSec: number;
     hasClearedTopic: boolean;
     outcome: PracticeOutcome;

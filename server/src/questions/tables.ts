@@ -11,6 +11,7 @@ export interface QuestionTables {
     campusId: string | null;
     createdAt: Date;
     editedAt: Date | null;
+    regradedEditedAt: Date | null;
     sequenceNumber: GeneratedAlways<number>;
     difficulty: number;
     openForPractice: Generated<boolean>;
