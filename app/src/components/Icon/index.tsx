@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { resolveColor, useTheme, type ColorName } from '../../theme';
 
@@ -10,11 +10,15 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the meaning. */
-export function Icon({ icon: Glyph, size = 20, color = 'text' }: IconProps): ReactElement {
+export const Icon = memo(function IconContent({
+  icon: Glyph,
+  size = 20,
+  color = 'text',
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph size={size} color={resolveColor(colors, color)} />
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { Paper, PaperQuestion } from '@ankpath/core/contract/attempts';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatMarkingScheme } from '../../utils/formatNumber';
@@ -13,7 +13,10 @@ interface QuestionHeadingProps {
 }
 
 /** A question's number within its section, its type and its marking. */
-export function QuestionHeading({ paper, question }: QuestionHeadingProps): ReactElement {
+export const QuestionHeading = memo(function QuestionHeadingContent({
+  paper,
+  question,
+}: QuestionHeadingProps): ReactElement {
   const { t } = useTranslation();
   const sectionQuestions = paper.questions.filter(
     ({ subjectId }) => subjectId === question.subjectId,
@@ -35,6 +38,6 @@ export function QuestionHeading({ paper, question }: QuestionHeadingProps): Reac
       </Row>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({ heading: { flexGrow: 1 }, badges: { flexShrink: 1 } });

@@ -52,6 +52,22 @@ interface PaletteGridProps {
   onSelect: (index: number) => void;
 }
 
+const PaletteCells = memo(function PaletteCellsContent({
+  statuses,
+  currentIndex,
+  onSelect,
+}: Omit<PaletteGridProps, 'isVisible'>): ReactElement[] {
+  return statuses.map((status, index) => (
+    <PaletteCell
+      key={index}
+      index={index}
+      status={status}
+      isCurrent={index === currentIndex}
+      onSelect={onSelect}
+    />
+  ));
+});
+
 /** Opens with the current question in its middle row. */
 export function PaletteGrid({
   statuses,
@@ -77,15 +93,7 @@ export function PaletteGrid({
       style={styles.scroller}
       contentContainerStyle={styles.grid}
     >
-      {statuses.map((status, index) => (
-        <PaletteCell
-          key={index}
-          index={index}
-          status={status}
-          isCurrent={index === currentIndex}
-          onSelect={onSelect}
-        />
-      ))}
+      <PaletteCells statuses={statuses} currentIndex={currentIndex} onSelect={onSelect} />
     </ScrollView>
   );
 }

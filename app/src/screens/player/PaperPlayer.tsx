@@ -8,7 +8,7 @@ import type { LocalAttempt } from '../../services/attemptSync/localAttempt';
 import { PaletteSheet } from './PaletteSheet';
 import { QuestionPage } from './QuestionPage';
 import { SubmitSheet } from './SubmitSheet';
-import { usePaperPosition } from './usePaperPosition';
+import { PaperPositionContext, usePaperPosition } from './usePaperPosition';
 import { usePlayerSheet } from './usePlayerSheet';
 import { useQuestionVisit } from './useQuestionVisit';
 
@@ -44,7 +44,14 @@ export function PaperPlayer(props: PaperPlayerProps): ReactElement {
   return (
     <>
       <Column grow aria-hidden={sheet === 'palette'}>
-        <QuestionPage {...props} {...position} onOpenPalette={openPalette} onSubmit={openSubmit} />
+        <PaperPositionContext value={position}>
+          <QuestionPage
+            {...props}
+            onMove={selectAdjacentQuestion}
+            onOpenPalette={openPalette}
+            onSubmit={openSubmit}
+          />
+        </PaperPositionContext>
       </Column>
       <PaletteSheet
         visible={sheet === 'palette'}

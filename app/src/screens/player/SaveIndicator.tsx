@@ -2,7 +2,7 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Icon } from '../../components/Icon';
@@ -37,9 +37,11 @@ export function SaveIndicator({ attempt }: { attempt: LocalAttempt }): ReactElem
   const status = useStore(attempt.store, getSaveStatus);
   const unsentCount = useStore(attempt.store, state => countUnsentChanges(state.queue));
   const { icon, color } = APPEARANCES[useStore(attempt.store, selectAppearance)];
+  // The words change with the tap. Mounting another icon can wait until the tap has been painted.
+  const deferredIcon = useDeferredValue(icon);
   return (
     <Row gap="xs" grow>
-      <Icon icon={icon} size={16} color={color} />
+      <Icon icon={deferredIcon} size={16} color={color} />
       <Text variant="caption" color={color} numberOfLines={2} maxFontSizeMultiplier={1.2} grow>
         {t(`player.saveStatus.${status}`, { unsentCount })}
       </Text>

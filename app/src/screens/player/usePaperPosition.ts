@@ -1,5 +1,13 @@
 import type { Paper, PaperQuestion } from '@ankpath/core/contract/attempts';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import type { LocalAttempt } from '../../services/attemptSync/localAttempt';
 import { getPaperSections, type PaperSection } from './paperSections';
 
@@ -13,6 +21,16 @@ export interface PaperPosition {
   /** Returns to the section's last open question. */
   selectSection(startIndex: number): void;
   selectAdjacentQuestion(step: 1 | -1): void;
+}
+
+export const PaperPositionContext = createContext<PaperPosition | null>(null);
+
+export function useCurrentPosition(): PaperPosition {
+  const position = useContext(PaperPositionContext);
+  if (!position) {
+    throw new Error('useCurrentPosition was called outside PaperPositionContext');
+  }
+  return position;
 }
 
 function findInitialIndex(attempt: LocalAttempt, paper: Paper): number {
@@ -42,13 +60,16 @@ export function usePaperPosition(attempt: LocalAttempt, paper: Paper): PaperPosi
       selectQuestion(index => (paper.questions[index + step] ? index + step : index)),
     [paper],
   );
-  return {
-    sections,
-    section,
-    question,
-    questionIndex,
-    selectQuestion,
-    selectSection,
-    selectAdjacentQuestion,
-  };
+  return useMemo(
+    () => ({
+      sections,
+      section,
+      question,
+      questionIndex,
+      selectQuestion,
+      selectSection,
+      selectAdjacentQuestion,
+    }),
+    [sections, section, question, questionIndex, selectSection, selectAdjacentQuestion],
+  );
 }
