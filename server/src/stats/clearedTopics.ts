@@ -28,7 +28,7 @@ async function readHistories(
       from (
         select answered_at, outcome, attempt_id from answer_history
         where student_id = ${studentId} and topic_id = topic.id and visible_at <= ${now}
-        order by ${getHistoryOrder(now)}
+        order by ${getHistoryOrder(now, 'asc')}
       ) answer
     ) history`.execute(db);
   return new Map(

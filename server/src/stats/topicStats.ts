@@ -15,32 +15,53 @@ import { refreshStudentAttempts } from '../scoring/scoreDueAttempts';
  * The sort key of `answer_history`. Until a test's solutions are out, its answers are sorted by
  * outcome: in paper order, the last 20 results would tell which answers were right.
  */
-export function getHistoryOrder(now: Date): RawBuilder<unknown> {
-  return sql`answered_at, case when solutions_at > ${now} then outcome end, id`;
+export function getHistoryOrder(now: Date, direction: 'asc' | 'desc'): RawBuilder<unknown> {
+  const keys = [sql`answered_at`, sql`case when solutions_at > ${now} then outcome end`, sql`id`];
+  return sql.join(keys.map(key => sql`${key} ${sql.raw(direction)}`));
 }
 
-/** In syllabus order. The caller refreshes the student's attempts first. */
-export async function readTopicStats(
+/** By topic ID, oldest first. */
+async function readLastResults(
   db: Database,
   studentId: string,
   now: Date,
   topicId?: string,
-): Promise<TopicStat[]> {
+): Promise<Map<string, boolean[]>> {
+  const latestResults = sql<boolean[]>`to_json(array(
+    select outcome = 'correct' from answer_history
+    where student_id = ${studentId} and topic_id = topics.id
+      and visible_at <= ${now} and outcome <> 'blank'
+    order by ${getHistoryOrder(now, 'desc')}
+    limit ${LAST_RESULT_COUNT}
+  ))`;
+  const rows = await db
+    .selectFrom('topics')
+    .select(['id', latestResults.as('latestResults')])
+    .where(eb => eb.and({ id: topicId }))
+    .execute();
+  return new Map(rows.map(row => [row.id, row.latestResults.toReversed()]));
+}
+
+function readTopicTotals(
+  db: Database,
+  studentId: string,
+  now: Date,
+  topicId?: string,
+): Promise<Omit<TopicStat, 'studentId' | 'mastery' | 'lastResults'>[]> {
   const isRecent = sql`answered_at >= ${getDangerWindowStart(now)}`;
   const figures = db
     .selectFrom('answerHistory')
     .select([
       'topicId',
-      sql<boolean[] | null>`to_json(
-        array_agg(outcome = 'correct' order by ${getHistoryOrder(now)})
-        filter (where outcome <> 'blank'))`.as('results'),
+      sql<number>`count(*) filter (where outcome <> 'blank')`.as('attempted'),
+      sql<number>`count(*) filter (where outcome = 'correct')`.as('correct'),
       sql<number>`coalesce(sum(marks_lost) filter (where ${isRecent}), 0)`.as('marksLost'),
       sql<number>`count(*) filter (where ${isRecent} and outcome = 'wrong')`.as('recentWrongCount'),
     ])
     .where(eb => eb.and({ studentId, topicId }))
     .where('visibleAt', '<=', now)
     .groupBy('topicId');
-  const rows = await db
+  return db
     .selectFrom(figures.as('figures'))
     .innerJoin('topics', 'topics.id', 'figures.topicId')
     .innerJoin('chapters', 'chapters.id', 'topics.chapterId')
@@ -58,11 +79,25 @@ export async function readTopicStats(
     .orderBy('chapters.position')
     .orderBy('topics.position')
     .execute();
-  return rows.map(({ results, ...row }) => {
-    const counts = countResults(results ?? []);
-    const lastResults = results?.slice(-LAST_RESULT_COUNT) ?? [];
-    return { studentId, ...row, ...counts, mastery: computeMastery(counts), lastResults };
-  });
+}
+
+/** In syllabus order. The caller refreshes the student's attempts first. */
+export async function readTopicStats(
+  db: Database,
+  studentId: string,
+  now: Date,
+  topicId?: string,
+): Promise<TopicStat[]> {
+  const [topicTotals, lastResults] = await Promise.all([
+    readTopicTotals(db, studentId, now, topicId),
+    readLastResults(db, studentId, now, topicId),
+  ]);
+  return topicTotals.map(totals => ({
+    ...totals,
+    studentId,
+    mastery: computeMastery(totals),
+    lastResults: lastResults.get(totals.topicId) ?? [],
+  }));
 }
 
 /** Returns null if the student has never met the topic. */
