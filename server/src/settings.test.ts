@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { readSettings } from './settings';
+import { getDefaultProcessCount, readSettings } from './settings';
 
 const DATABASE_URL = 'postgres://ankpath:secret@localhost/ankpath';
 
@@ -35,4 +35,13 @@ test('the error for a malformed DATABASE_URL omits its password', () => {
   expect(() => readSettings({ DATABASE_URL: 'mysql://root:secret@localhost' })).toThrow(
     /^Invalid settings: DATABASE_URL must start with postgres:\/\/$/,
   );
+});
+
+test.for([
+  ['localhost', 1, 1],
+  ['localhost', 4, 2],
+  ['db.example.org', 4, 4],
+  ['db.example.org', 32, 6],
+])('with PostgreSQL on %s, %i cores run %i processes', ([host, coreCount, expectedCount]) => {
+  expect(getDefaultProcessCount(`postgres://${host}/ankpath`, coreCount)).toBe(expectedCount);
 });

@@ -26,7 +26,7 @@ interface Environment {
   DATABASE_POOL_SIZE: number;
   HOST: string;
   PORT: number;
-  PROCESS_COUNT: number;
+  PROCESS_COUNT?: number;
   FILES_DIR: string;
   LOG_LEVEL: string;
   TLS_CERT_FILE?: string;
@@ -50,10 +50,7 @@ const environmentSchema = Joi.object<Environment>({
   DATABASE_POOL_SIZE: integerSchema.min(DEFAULT_POOL_SIZE).max(200).default(DEFAULT_POOL_SIZE),
   HOST: textSchema.hostname().default('127.0.0.1'),
   PORT: integerSchema.port().default(3000),
-  PROCESS_COUNT: integerSchema
-    .min(1)
-    .max(256)
-    .default(Math.min(availableParallelism(), MAX_DEFAULT_PROCESS_COUNT)),
+  PROCESS_COUNT: integerSchema.min(1).max(256),
   FILES_DIR: textSchema.default(DEFAULT_FILES_DIRECTORY),
   LOG_LEVEL: textSchema.valid('error', 'warn', 'info', 'debug').default('info'),
   TLS_CERT_FILE: textSchema,
@@ -80,6 +77,15 @@ function isLoopbackHost(host: string): boolean {
   return host === 'localhost' || loopback.check(host, isIP(host) === 6 ? 'ipv6' : 'ipv4');
 }
 
+/** A local PostgreSQL needs about half of the cores. More processes would only shrink batches. */
+export function getDefaultProcessCount(databaseUrl: string, coreCount: number): number {
+  const isDatabaseLocal = isLoopbackHost(URL.parse(databaseUrl)?.hostname || 'localhost');
+  return Math.min(
+    isDatabaseLocal ? Math.ceil(coreCount / 2) : coreCount,
+    MAX_DEFAULT_PROCESS_COUNT,
+  );
+}
+
 /** Throws an error that names every invalid variable of `environment`. */
 export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   const result = environmentSchema.validate({ ...environment });
@@ -99,7 +105,8 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     databasePoolSize: values.DATABASE_POOL_SIZE,
     host: HOST,
     port: values.PORT,
-    processCount: values.PROCESS_COUNT,
+    processCount:
+      values.PROCESS_COUNT ?? getDefaultProcessCount(values.DATABASE_URL, availableParallelism()),
     filesDirectory: values.FILES_DIR,
     logLevel: values.LOG_LEVEL,
     tlsFiles:
