@@ -11,23 +11,21 @@ const SAMPLE_ROW_COUNT = 5;
 
 export function RowSample({ rows }: Pick<ImportPreview, 'rows'>): ReactElement {
   const { t } = useTranslation();
-  const samples = rows
-    .slice(0, SAMPLE_ROW_COUNT)
-    .map(row =>
-      'stem' in row
-        ? {
-            title: row.stem,
-            details: t('imports.preview.answer', { answer: formatAnswerKey(row.answer) }),
-          }
-        : {
-            title: row.name,
-            details: joinDetails(
-              row.collegeId,
-              t(`common.roles.${row.role}`),
-              row.stream && t(`common.streams.${row.stream}`),
-            ),
-          },
-    );
+  const samples = rows.slice(0, SAMPLE_ROW_COUNT).map(row =>
+    'stem' in row
+      ? {
+          title: row.stem,
+          details: t('imports.preview.answer', { answer: formatAnswerKey(row.answer) }),
+        }
+      : {
+          title: row.name,
+          details: joinDetails(
+            row.collegeId,
+            t(`common.roles.${row.role}`),
+            row.stream && t(`common.streams.${row.stream}`),
+          ),
+        },
+  );
   return (
     <Card title={t('imports.preview.firstRows')}>
       {samples.map(({ title, details }, index) => (
