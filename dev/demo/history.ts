@@ -2,7 +2,6 @@ import type { CalendarDate } from '@ankpath/core/contract/common';
 import { PAPER_PATTERNS, type PaperPattern } from '@ankpath/core/rules/patterns';
 import { addDays } from '@ankpath/core/rules/time';
 import { createSeries } from '@ankpath/server/series/editSeries';
-import { runDueJobs } from '../testing/testServer';
 import { isDemoLogin } from './answerModel';
 import { getDaytimeWindow, getIndiaTime } from './calendar';
 import type { DemoContext } from './demoContext';
@@ -63,7 +62,6 @@ async function simulateEvening(
   date: CalendarDate,
 ): Promise<void> {
   context.clock.setTime(getIndiaTime(date, 19));
-  await runDueJobs(context);
   const students = people.batches.flatMap(batch => batch.students).filter(isDemoLogin);
   await Promise.all(students.map(student => simulatePractice(context, student)));
 }

@@ -1,13 +1,12 @@
 import { addDays, toIndiaDate } from '@ankpath/core/rules/time';
 import { loadStarter } from '@ankpath/server/starter/loadStarter';
-import { runDueJobs } from '../testing/testServer';
 import { getIndiaTime } from './calendar';
 import type { DemoContext } from './demoContext';
 import { HISTORY_DAY_COUNT, simulateHistory } from './history';
 import { createDemoPeople } from './people';
 import { addStudyTools } from './studyTools';
 
-/** Fills an empty database. No worker may run meanwhile, because the clock moves about. */
+/** Fills an empty database. It moves the clock, so the worker must start only afterwards. */
 export async function loadDemoCollege(context: DemoContext): Promise<void> {
   const today = toIndiaDate(new Date());
   context.clock.setTime(getIndiaTime(addDays(today, -HISTORY_DAY_COUNT), 9));
@@ -16,6 +15,5 @@ export async function loadDemoCollege(context: DemoContext): Promise<void> {
   await context.pool.query('analyze');
   await simulateHistory(context, people, today);
   context.clock.setTime(new Date());
-  await runDueJobs(context);
   await addStudyTools(context, people);
 }
