@@ -1,7 +1,6 @@
 import type { TopicStat, TopicStats } from '@ankpath/core/contract/stats';
 import {
   computeMastery,
-  countResults,
   getDangerWindowStart,
   LAST_RESULT_COUNT,
   listDangerTopics,
