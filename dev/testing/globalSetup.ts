@@ -1,11 +1,13 @@
+import { execSync } from 'node:child_process';
 import { tmpdir } from 'node:os';
 import { systemClock } from '@ankpath/server/context';
 import { migrateAllSchemas } from '@ankpath/server/prepareDatabase';
 import { createDevContext } from '../context';
 import { createDatabase, dropDatabase, generateDatabaseName } from '../postgres';
 
-/** Migrates one empty database, which every test server then copies. Returns the teardown. */
-export default async function createTemplateDatabase(): Promise<() => Promise<void>> {
+/** Builds the server, and migrates the database that test servers copy. Returns the teardown. */
+export default async function setUpTestRun(): Promise<() => Promise<void>> {
+  execSync('npm run --silent build', { cwd: new URL('../../server', import.meta.url) });
   const databaseName = generateDatabaseName('template');
   await createDatabase(databaseName);
   const context = await createDevContext({

@@ -4,12 +4,8 @@ import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 
-const resolveServerFile = (path: string): string =>
-  fileURLToPath(new URL(`../../server/${path}`, import.meta.url));
-
-/** Node's arguments for the production build, and for the same entry point run from source. */
-export const BUILT_SERVER = [resolveServerFile('dist/main.js')];
-export const SOURCE_SERVER = ['--import', 'tsx', resolveServerFile('src/main.ts')];
+const resolveBuiltFile = (name: string): string =>
+  fileURLToPath(new URL(`../../server/dist/${name}`, import.meta.url));
 
 const PINO_ERROR_LEVEL = 50;
 
@@ -22,9 +18,8 @@ export interface ServerProcess {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
-/** Starts the production entry point on a free port, and waits until every process listens. */
+/** Starts the production build on a free port, and waits until every process listens. */
 export async function startServerProcess(
-  nodeArguments: string[],
   settings: Record<string, string> & { DATABASE_URL: string; FILES_DIR: string },
 ): Promise<ServerProcess> {
   const { PATH, NODE_OPTIONS, PGPASSWORD, HOME, USER } = process.env;
@@ -38,7 +33,7 @@ export async function startServerProcess(
     PROCESS_COUNT: '1',
     ...settings,
   };
-  const child = spawn(process.execPath, nodeArguments, {
+  const child = spawn(process.execPath, [resolveBuiltFile('main.js')], {
     env,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
@@ -79,7 +74,7 @@ export async function runCreateAdmin(
 ): Promise<string> {
   const { stdout } = await promisify(execFile)(
     process.execPath,
-    ['--import', 'tsx', resolveServerFile('src/commands/createAdmin.ts'), collegeId, name],
+    [resolveBuiltFile('createAdmin.js'), collegeId, name],
     { env: { ...process.env, ...settings } },
   );
   return stdout.trimEnd().split('\n').at(-1) ?? '';

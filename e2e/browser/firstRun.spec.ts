@@ -5,11 +5,7 @@ import {
   getDatabaseUrl,
 } from '@ankpath/dev/postgres';
 import { QUESTION_HEADER, USER_HEADER } from '@ankpath/dev/testing/imports';
-import {
-  runCreateAdmin,
-  SOURCE_SERVER,
-  startServerProcess,
-} from '@ankpath/dev/testing/serverProcess';
+import { runCreateAdmin, startServerProcess } from '@ankpath/dev/testing/serverProcess';
 import { toIndiaDate } from '@ankpath/core/rules/time';
 import {
   checkOption,
@@ -43,7 +39,7 @@ const test = baseTest.extend({
       DATABASE_URL: getDatabaseUrl(databaseName),
       FILES_DIR: testInfo.outputPath('files'),
     };
-    const { url, stop } = await startServerProcess(SOURCE_SERVER, settings);
+    const { url, stop } = await startServerProcess(settings);
     try {
       await use({ url, adminPassword: await runCreateAdmin(ADMIN, settings) });
     } finally {
