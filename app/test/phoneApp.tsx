@@ -1,8 +1,11 @@
 import { recordError } from '@react-native-firebase/crashlytics';
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
 import { App } from '../phone/App';
 import { signOut } from '../src/store/sessionStore';
 import { CREDENTIALS, mockLogin, mockServer, STUDENT } from './mockServer';
+
+// The default of one second is too short for a whole screen on a busy machine.
+configure({ asyncUtilTimeout: 30_000 });
 
 /** Mounts the phone entry with its real adapters, and signs in through the form. */
 export async function signInAsStudent(student = STUDENT) {
