@@ -69,20 +69,27 @@ function getPriority({ exposure }: QuestionCandidate): number {
   return exposure.isLastAnswerWrong ? 1 : 2;
 }
 
+/** The candidates of `level`, or else of the nearest level that has any, the lower on a tie. */
+export function filterNearestLevel(
+  candidates: readonly QuestionCandidate[],
+  level: number,
+): QuestionCandidate[] {
+  const [nearestLevel] = [...new Set(candidates.map(candidate => candidate.difficulty))].sort(
+    (first, second) => Math.abs(first - level) - Math.abs(second - level) || first - second,
+  );
+  return candidates.filter(candidate => candidate.difficulty === nearestLevel);
+}
+
 /** `candidates` must not hold a question that the session has already served. */
 export function selectQuestion(
   candidates: readonly QuestionCandidate[],
   level: number,
 ): QuestionCandidate | undefined {
-  const getDistance = ({ difficulty }: QuestionCandidate): number => Math.abs(difficulty - level);
   const getLastSeenMs = ({ exposure }: QuestionCandidate): number =>
     exposure?.lastSeenAt.getTime() ?? 0;
-  return [...candidates].sort(
+  return filterNearestLevel(candidates, level).sort(
     (first, second) =>
-      getDistance(first) - getDistance(second) ||
-      first.difficulty - second.difficulty ||
-      getPriority(first) - getPriority(second) ||
-      getLastSeenMs(first) - getLastSeenMs(second),
+      getPriority(first) - getPriority(second) || getLastSeenMs(first) - getLastSeenMs(second),
   )[0];
 }
 

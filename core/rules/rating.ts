@@ -6,6 +6,9 @@ import { computeMastery } from './topics';
 export const RATING_TEST_COUNT = 5;
 const RATING_PLAN_DAYS = 14;
 
+/** The current rating is compared with that at the end of the day this many days ago. */
+export const RATING_COMPARISON_DAYS = 7;
+
 /** How far back the charts of rating and accuracy reach. */
 export const HISTORY_DAYS = 90;
 

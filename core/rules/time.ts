@@ -16,6 +16,13 @@ export function getIndiaDayStart(date: CalendarDate): Date {
   return new Date(Date.parse(date) - INDIA_UTC_OFFSET_MINUTES * MINUTE_MS);
 }
 
+/** The start of the day in India that is `dayOffset` days after the day of `time`. */
+export function getRelativeDayStart(time: Date, dayOffset: number): Date {
+  const utcOffsetMs = INDIA_UTC_OFFSET_MINUTES * MINUTE_MS;
+  const dayIndex = Math.floor((time.getTime() + utcOffsetMs) / DAY_MS);
+  return new Date((dayIndex + dayOffset) * DAY_MS - utcOffsetMs);
+}
+
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }

@@ -1,9 +1,9 @@
 import type { AnswerCounts, Clearance, TopicFigures } from '../contract/stats';
 import type { AnswerOutcome } from './marking';
-import { addDays, getIndiaDayStart, toIndiaDate } from './time';
+import { getRelativeDayStart } from './time';
 
 const DANGER_MIN_ATTEMPTS = 5;
-const DANGER_WINDOW_DAYS = 60;
+export const DANGER_WINDOW_DAYS = 60;
 export const LAST_RESULT_COUNT = 20;
 export const CLEARING_PERCENT = 75;
 const WEAK_BELOW_PERCENT = 50;
@@ -44,7 +44,7 @@ export function getMasteryBand(counts: AnswerCounts): MasteryBand {
 
 /** An answer stays in the window until the end of the 60th day after its own. */
 export function getDangerWindowStart(now: Date): Date {
-  return getIndiaDayStart(addDays(toIndiaDate(now), -DANGER_WINDOW_DAYS));
+  return getRelativeDayStart(now, -DANGER_WINDOW_DAYS);
 }
 
 function meetsClearingPercent(results: readonly boolean[]): boolean {

@@ -37,7 +37,7 @@ export interface TestServer {
   stop(): Promise<void>;
 }
 
-export async function runDueJobs(context: ServerContext): Promise<void> {
+async function runDueJobs(context: ServerContext): Promise<void> {
   for (let round = 0; round < MAX_JOB_ROUNDS; round++) {
     let runCount = 0;
     for (const job of ALL_JOBS) {

@@ -4,6 +4,7 @@ import type { ServerContext } from '../context';
 import { addBatchMembers } from './assignBatches';
 import { assertAnotherHeadOfficeAdmin } from './headOffice';
 import { getManagedUser } from './listUsers';
+import { lockUser } from './lockUser';
 import { clearAllLoginFailures } from './loginThrottle';
 import { generatePassword, hashPassword } from './passwords';
 import { getUser } from './userQueries';
@@ -29,7 +30,7 @@ export async function updateUser(
     : {};
 
   return context.db.transaction().execute(async db => {
-    await db.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
+    await lockUser(db, userId);
     const current = await getManagedUser(db, actor, userId);
     const updated = mergeChanges(current, changes);
     await assertValidAssignment(db, actor, updated);

@@ -11,7 +11,7 @@ import {
   startTestAttempt,
 } from '@ankpath/dev/testing/tests';
 import { expect, vi } from 'vitest';
-import { lockStudent } from '../accounts/lockStudent';
+import { lockStudent } from '../accounts/lockUser';
 import { hasActiveAttempt } from './activeAttempt';
 import { startAttempt } from './startAttempt';
 

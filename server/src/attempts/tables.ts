@@ -29,6 +29,7 @@ export interface AttemptTables {
     isLate: GeneratedAlways<boolean>;
     isHistoryStale: Generated<boolean>;
     areMistakesStale: Generated<boolean>;
+    areTopicsStale: Generated<boolean>;
   };
   attemptAnswers: {
     attemptId: string;

@@ -5,7 +5,7 @@ import {
 } from '@ankpath/core/contract/challenges';
 import type { Actor } from '@ankpath/core/rules/access';
 import { getIndiaDayStart, toIndiaDate } from '@ankpath/core/rules/time';
-import { lockStudent } from '../accounts/lockStudent';
+import { lockStudent } from '../accounts/lockUser';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { ConflictError, NotFoundError } from '../http/errors';

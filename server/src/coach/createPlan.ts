@@ -8,7 +8,7 @@ import {
   type ChapterOutline,
 } from '@ankpath/core/rules/plans';
 import { addDays, toIndiaDate } from '@ankpath/core/rules/time';
-import { lockStudent } from '../accounts/lockStudent';
+import { lockStudent } from '../accounts/lockUser';
 import type { ServerContext } from '../context';
 import { InvalidInputError } from '../http/errors';
 import { getTopicStats } from '../stats/topicStats';

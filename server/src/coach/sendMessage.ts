@@ -6,7 +6,7 @@ import {
 import type { WithGlyphs } from '@ankpath/core/contract/richText';
 import type { Actor } from '@ankpath/core/rules/access';
 import { SECOND_MS } from '@ankpath/core/rules/time';
-import { lockStudent } from '../accounts/lockStudent';
+import { lockStudent } from '../accounts/lockUser';
 import type { ServerContext } from '../context';
 import { ConflictError, HttpError } from '../http/errors';
 import { attachGlyphs } from '../typesetting/glyphs';

@@ -5,7 +5,7 @@ import { groupBy } from '@ankpath/core/rules/collections';
 import { RATING_TEST_COUNT } from '@ankpath/core/rules/rating';
 import { computeMastery, sumAnswerCounts } from '@ankpath/core/rules/topics';
 import type { ServerContext } from '../context';
-import { readCurrentRating } from '../stats/rating';
+import { getRating } from '../stats/rating';
 import { readTestPercents } from '../stats/ratingRecords';
 import { getTopicStats } from '../stats/topicStats';
 
@@ -47,7 +47,7 @@ export async function getStudyFigures(
   // First, because it refreshes the attempts that the other two read.
   const { items, danger } = await getTopicStats(context, student.id);
   const [rating, tests] = await Promise.all([
-    readCurrentRating(context.db, student.id, context.clock.now()),
+    getRating(context, student.id),
     readTestPercents(context.db, student.id),
   ]);
   return {

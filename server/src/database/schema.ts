@@ -10,6 +10,7 @@ import type { PracticeTables } from '../practice/tables';
 import type { QuestionTables } from '../questions/tables';
 import type { ScoringTables } from '../scoring/tables';
 import type { SeriesTables } from '../series/tables';
+import type { StatTables } from '../stats/tables';
 import type { SyllabusTables } from '../syllabus/tables';
 import type { TestTables } from '../tests/tables';
 import type { TypesettingTables } from '../typesetting/tables';
@@ -29,6 +30,7 @@ export interface Tables
     QuestionTables,
     ScoringTables,
     SeriesTables,
+    StatTables,
     SyllabusTables,
     TestTables,
     TypesettingTables {}

@@ -4,6 +4,7 @@ import { authRoutes } from '@ankpath/core/contract/auth';
 import { challengeRoutes } from '@ankpath/core/contract/challenges';
 import { deletionRoutes } from '@ankpath/core/contract/deletion';
 import { importRoutes } from '@ankpath/core/contract/imports';
+import { statRoutes } from '@ankpath/core/contract/stats';
 import { MINUTE_MS } from '@ankpath/core/rules/time';
 import { generateSuffix } from '@ankpath/dev/testing/accounts';
 import { createApiClient } from '@ankpath/dev/testing/apiClient';
@@ -186,6 +187,8 @@ async function createStudentWithRecords(server, college) {
   const student = await importAndLoginStudent(server, college);
   const questionId = await addTestRecords(server, college, student);
   await addStudyRecords(server, student.id, questionId);
+  // Reading the figures stores the topic summaries.
+  await student.call(statRoutes.getTopicStats);
   const deniedRequest = await student.call(deletionRoutes.createRequest);
   await college.admin.call(deletionRoutes.denyRequest, {
     params: { id: deniedRequest.id },

@@ -7,6 +7,7 @@ import { eraseStudentAttempts } from '../scoring/erasure';
 const STUDENT_TABLES = [
   'practiceSessions',
   'mistakes',
+  'topicSummaries',
   'plans',
   'mentorExchanges',
   'challenges',

@@ -16,22 +16,25 @@ export function isQuestionServable(studentId: string, now: Date): RawBuilder<boo
   )`;
 }
 
-/** A condition on `questions`. */
-export function isQuestionInChapter(chapterId: string): RawBuilder<boolean> {
-  return sql`questions.topic_id = any(array(select id from topics where chapter_id = ${chapterId}))`;
-}
-
 export async function getAvailability(
   { db, clock }: ServerContext,
   student: Actor,
   chapterId?: string,
 ): Promise<List<QuestionAvailability>> {
+  // Counted topic by topic, which reads the practice index in order instead of hashing the bank.
   const items = await db
-    .selectFrom('questions')
-    .select(['topicId', 'mode', eb => eb.fn.countAll<number>().as('questionCount')])
-    .where(isQuestionServable(student.id, clock.now()))
-    .where(chapterId ? isQuestionInChapter(chapterId) : sql.lit(true))
-    .groupBy(['topicId', 'mode'])
+    .selectFrom('topics')
+    .crossJoinLateral(eb =>
+      eb
+        .selectFrom('questions')
+        .select(['mode', eb.fn.countAll<number>().as('questionCount')])
+        .whereRef('questions.topicId', '=', 'topics.id')
+        .where(isQuestionServable(student.id, clock.now()))
+        .groupBy('mode')
+        .as('counts'),
+    )
+    .select(['topics.id as topicId', 'mode', 'questionCount'])
+    .where(eb => eb.and({ chapterId }))
     .execute();
   return { items, next: null };
 }

@@ -1,41 +1,46 @@
 import {
+  filterNearestLevel,
   getQuestionModes,
   selectQuestion,
   type QuestionCandidate,
 } from '@ankpath/core/rules/practice';
 import { toIndiaDate } from '@ankpath/core/rules/time';
 import { sql, type RawBuilder } from 'kysely';
-import { anyUuid } from '../database/arrays';
 import type { Database } from '../database/connection';
-import { isQuestionInChapter, isQuestionServable } from './availability';
+import { isQuestionServable } from './availability';
 import { selectServableMistakes } from './mistakes';
 import type { PracticeSessionRow } from './tables';
 
+type Exposure = NonNullable<QuestionCandidate['exposure']>;
+
 function selectAnsweredIds(sessionId: string): RawBuilder<string> {
   return sql`(select question_id from practice_answers where session_id = ${sessionId})`;
+}
+
+/** A condition on `questions`. */
+function isQuestionInChapter(chapterId: string): RawBuilder<boolean> {
+  return sql`questions.topic_id = any(array(select id from topics where chapter_id = ${chapterId}))`;
 }
 
 async function readExposures(
   db: Database,
   studentId: string,
   questionIds: string[],
-): Promise<Map<string, QuestionCandidate['exposure']>> {
-  const rows = await db
-    .selectFrom('answerHistory')
-    .select([
-      'questionId',
-      eb => eb.fn.max('answeredAt').as('lastSeenAt'),
-      sql<boolean>`(
+): Promise<Map<string, Exposure>> {
+  // A lookup per question. Given `= any()`, PostgreSQL may scan the student's whole history.
+  const { rows } = await sql<Exposure & { questionId: string }>`
+    select question.id as question_id, exposure.*
+    from unnest(${questionIds}::uuid[]) as question (id), lateral (
+      select max(answered_at) as last_seen_at, (
         array_agg(outcome = 'wrong' order by answered_at desc, id desc)
         filter (where outcome <> 'blank')
-      )[1] is true`.as('isLastAnswerWrong'),
-    ])
-    .where('studentId', '=', studentId)
-    .where('questionId', '=', anyUuid(questionIds))
-    // A test question that was never opened is still unseen.
-    .where(sql<boolean>`not (attempt_id is not null and outcome = 'blank' and time_sec = 0)`)
-    .groupBy('questionId')
-    .execute();
+      )[1] is true as is_last_answer_wrong
+      from answer_history
+      where student_id = ${studentId} and question_id = question.id
+        -- A test question that was never opened is still unseen.
+        and not (attempt_id is not null and outcome = 'blank' and time_sec = 0)
+      having count(*) > 0
+    ) exposure`.execute(db);
   return new Map(rows.map(({ questionId, ...exposure }) => [questionId, exposure]));
 }
 
@@ -46,7 +51,7 @@ async function findAdaptiveQuestionId(
   now: Date,
 ): Promise<string | undefined> {
   const { topicId } = session;
-  const questions = await db
+  const servableQuestions = await db
     .selectFrom('questions')
     .select(['id', 'difficulty'])
     .where(eb => (topicId ? eb('topicId', '=', topicId) : isQuestionInChapter(chapterId)))
@@ -56,6 +61,7 @@ async function findAdaptiveQuestionId(
     // IDs are random, so this order mixes a chapter's topics.
     .orderBy('id')
     .execute();
+  const questions = filterNearestLevel(servableQuestions, session.level);
   const questionIds = questions.map(question => question.id);
   const exposures = await readExposures(db, session.studentId, questionIds);
   const candidates = questions.map(question => ({

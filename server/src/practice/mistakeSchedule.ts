@@ -1,7 +1,7 @@
 import { groupBy } from '@ankpath/core/rules/collections';
 import { scheduleMistake } from '@ankpath/core/rules/mistakes';
 import { sql } from 'kysely';
-import { lockStudent } from '../accounts/lockStudent';
+import { lockStudent } from '../accounts/lockUser';
 import type { Clock, ServerContext } from '../context';
 import { anyUuid } from '../database/arrays';
 import type { Database } from '../database/connection';

@@ -1,7 +1,7 @@
 import type { NextQuestion } from '@ankpath/core/contract/practice';
 import type { WithGlyphs } from '@ankpath/core/contract/richText';
 import type { Actor } from '@ankpath/core/rules/access';
-import { lockStudent } from '../accounts/lockStudent';
+import { lockStudent } from '../accounts/lockUser';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { readTopicStat } from '../stats/topicStats';

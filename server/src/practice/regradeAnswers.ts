@@ -1,7 +1,9 @@
 import { markAnswer, type AnswerOutcome } from '@ankpath/core/rules/marking';
+import { lockUser } from '../accounts/lockUser';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import type { Job } from '../jobs/job';
+import { rebuildTopicSummaries } from '../stats/topicSummaries';
 import { rescheduleMistakes } from './mistakeSchedule';
 
 interface RegradedAnswer {
@@ -15,13 +17,20 @@ interface RegradedAnswer {
 async function storeOutcome(db: Database, answer: RegradedAnswer, now: Date): Promise<void> {
   const { sessionId, questionId, studentId, historyId, outcome } = answer;
   // Not lockStudent, which refuses deactivated students: they may be reactivated.
-  await db.selectFrom('users').select('id').where('id', '=', studentId).forNoKeyUpdate().execute();
+  await lockUser(db, studentId);
   await db
     .updateTable('practiceAnswers')
     .set({ outcome })
     .where(eb => eb.and({ sessionId, questionId }))
     .execute();
-  await db.updateTable('answerHistory').set({ outcome }).where('id', '=', historyId).execute();
+  const historyRows = await db
+    .updateTable('answerHistory')
+    .set({ outcome })
+    .where('id', '=', historyId)
+    .returning('topicId')
+    .execute();
+  const topicIds = historyRows.map(row => row.topicId);
+  await rebuildTopicSummaries(db, studentId, topicIds, now);
   await rescheduleMistakes(db, studentId, [questionId], now);
 }
 

@@ -1,7 +1,7 @@
 import type { PracticeSession, PracticeSessionInput } from '@ankpath/core/contract/practice';
 import type { Actor } from '@ankpath/core/rules/access';
 import { getExamPaceSec, INITIAL_LEVEL_STATE } from '@ankpath/core/rules/practice';
-import { lockStudent } from '../accounts/lockStudent';
+import { lockStudent } from '../accounts/lockUser';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { InvalidInputError, NotFoundError } from '../http/errors';

@@ -12,13 +12,13 @@ import {
   markPracticeAnswer,
   toAnswerOutcome,
 } from '@ankpath/core/rules/practice';
-import { isInDanger } from '@ankpath/core/rules/topics';
-import { lockStudent } from '../accounts/lockStudent';
+import { lockStudent } from '../accounts/lockUser';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { ConflictError, InvalidInputError } from '../http/errors';
 import { readTopicStat } from '../stats/topicStats';
 import { attachGlyphs } from '../typesetting/glyphs';
+import { appendHistory } from './appendHistory';
 import { rescheduleMistakes } from './mistakeSchedule';
 import { findServableQuestion, type ServableQuestion } from './servableQuestion';
 import { getOwnSession } from './sessions';
@@ -52,29 +52,11 @@ async function recordAnswer(
   const outcome = markPracticeAnswer({ value, timeSec: input.timeSec }, answer, timeLimitSec);
   const timeSec = clampAnswerTimeSec(input.timeSec, timeLimitSec);
 
-  const previousStat = await readTopicStat(db, studentId, topicId, now);
-  const { id: historyId } = await db
-    .insertInto('answerHistory')
-    .values({
-      studentId,
-      topicId,
-      questionId,
-      difficulty,
-      timeSec,
-      outcome: toAnswerOutcome(outcome),
-      answeredAt: now,
-      visibleAt: now,
-      solutionsAt: now,
-    })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  const topicStat = await readTopicStat(db, studentId, topicId, now);
-  const hasClearedTopic =
-    previousStat !== null &&
-    topicStat !== null &&
-    isInDanger(previousStat) &&
-    !isInDanger(topicStat);
-
+  const { historyId, topicStat, hasClearedTopic } = await appendHistory(
+    db,
+    { studentId, topicId, questionId, difficulty, timeSec, outcome: toAnswerOutcome(outcome) },
+    now,
+  );
   await db
     .insertInto('practiceAnswers')
     .values({

@@ -98,7 +98,7 @@ export async function writeAnswerHistory(
     await upsertHistory(db, key, answers);
     await db
       .updateTable('attempts')
-      .set({ isHistoryStale: false, areMistakesStale: true })
+      .set({ isHistoryStale: false, areMistakesStale: true, areTopicsStale: true })
       .where('id', '=', anyUuid(staleIds))
       .execute();
   });

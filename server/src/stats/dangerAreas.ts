@@ -1,6 +1,12 @@
 import type { PageQuery } from '@ankpath/core/contract/common';
 import type { RichDocument, WithGlyphs } from '@ankpath/core/contract/richText';
-import type { DangerArea, DangerAreas, TestLoss, TopicStat } from '@ankpath/core/contract/stats';
+import type {
+  ClearedTopic,
+  DangerArea,
+  DangerAreas,
+  TestLoss,
+  TopicStat,
+} from '@ankpath/core/contract/stats';
 import type { Actor } from '@ankpath/core/rules/access';
 import {
   findAnswerPatterns,
@@ -22,8 +28,12 @@ import { anyUuid } from '../database/arrays';
 import type { Database } from '../database/connection';
 import { refreshStudentAttempts } from '../scoring/scoreDueAttempts';
 import { attachGlyphs } from '../typesetting/glyphs';
-import { readClearedTopics } from './clearedTopics';
-import { readPendingUntil, readTopicStats } from './topicStats';
+import {
+  loadSummarizedTopics,
+  readPendingUntil,
+  toTopicStat,
+  type SummarizedTopic,
+} from './topicStats';
 
 const DANGER_PAGE_SIZE = 8;
 
@@ -113,6 +123,16 @@ async function addDangerDetails(
   }));
 }
 
+/** Latest first. */
+function listClearedTopics(studentId: string, topics: SummarizedTopic[]): ClearedTopic[] {
+  return topics
+    .flatMap(topic => {
+      const { clearance } = topic.summary;
+      return clearance ? [{ ...toTopicStat(studentId, topic), ...clearance }] : [];
+    })
+    .sort((first, second) => second.clearedAt.localeCompare(first.clearedAt));
+}
+
 export async function getDangerAreas(
   context: ServerContext,
   student: Actor,
@@ -121,23 +141,21 @@ export async function getDangerAreas(
   const { db } = context;
   await refreshStudentAttempts(context, student.id);
   const now = context.clock.now();
-  const [topicStats, pendingUntil] = await Promise.all([
-    readTopicStats(db, student.id, now),
+  const [topics, pendingUntil] = await Promise.all([
+    loadSummarizedTopics(context, student.id),
     readPendingUntil(db, student.id, now),
   ]);
+  const topicStats = topics.map(topic => toTopicStat(student.id, topic));
   const danger = listDangerTopics(topicStats);
   const endIndex = Number(cursor) + limit;
-  const [items, cleared] = await Promise.all([
-    addDangerDetails(db, student, danger.slice(Number(cursor), endIndex), now),
-    readClearedTopics(db, student.id, topicStats, now),
-  ]);
+  const items = await addDangerDetails(db, student, danger.slice(Number(cursor), endIndex), now);
   return {
     ...(await attachGlyphs(db, { items })),
     next: endIndex < danger.length ? String(endIndex) : null,
     dangerCount: danger.length,
     marksLost: sumMarks(danger.map(topic => topic.marksLost)),
     earlySigns: sortByLoss(topicStats.filter(isEarlySign)),
-    cleared,
+    cleared: listClearedTopics(student.id, topics),
     topicCount: topicStats.length,
     pendingUntil,
   };

@@ -4,7 +4,7 @@ import type { ServerContext } from '../context';
 import { countDueMistakes } from '../practice/mistakes';
 import { refreshMistakes } from '../practice/mistakeSchedule';
 import { readCurrentRating } from './rating';
-import { readPendingUntil, readTopicStats } from './topicStats';
+import { loadSummarizedTopics, readPendingUntil, toTopicStat } from './topicStats';
 
 const TOP_DANGER_COUNT = 3;
 
@@ -15,15 +15,15 @@ export async function getStudyOverview(
   const { db } = context;
   await refreshMistakes(context, studentId);
   const now = context.clock.now();
-  const [topicStats, rating, dueMistakeCount, pendingUntil] = await Promise.all([
-    readTopicStats(db, studentId, now),
-    readCurrentRating(db, studentId, now),
+  const [topics, dueMistakeCount, pendingUntil] = await Promise.all([
+    loadSummarizedTopics(context, studentId),
     countDueMistakes(db, studentId, now),
     readPendingUntil(db, studentId, now),
   ]);
+  const topicStats = topics.map(topic => toTopicStat(studentId, topic));
   const danger = listDangerTopics(topicStats);
   return {
-    rating,
+    rating: await readCurrentRating(db, studentId, topics, now),
     topDanger: danger.slice(0, TOP_DANGER_COUNT),
     dangerCount: danger.length,
     earlySignCount: topicStats.filter(isEarlySign).length,

@@ -1,5 +1,10 @@
 import type { CalendarDate, List } from '@ankpath/core/contract/common';
-import type { AnswerCounts, CurrentRating, DailyRating } from '@ankpath/core/contract/stats';
+import type {
+  AnswerCounts,
+  CurrentRating,
+  DailyRating,
+  Rating,
+} from '@ankpath/core/contract/stats';
 import { groupBy } from '@ankpath/core/rules/collections';
 import {
   computeAverageMastery,
@@ -7,14 +12,30 @@ import {
   computeRating,
   computeTestPercent,
   HISTORY_DAYS,
+  RATING_COMPARISON_DAYS,
+  type DatedTask,
+  type DatedTestPercent,
 } from '@ankpath/core/rules/rating';
 import { addDays, listLastDates, toIndiaDate } from '@ankpath/core/rules/time';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { refreshStudentAttempts } from '../scoring/scoreDueAttempts';
 import { readRatedTasks, readTestPercents, readTopicPeriodCounts } from './ratingRecords';
+import { loadSummarizedTopics, type SummarizedTopic } from './topicStats';
 
-const EMPTY_RATING = computeRating({ testPercent: 0, averageMastery: 0, planPercent: 0 });
+/** `topicCounts` are those at the end of `date`. */
+function computeRatingAt(
+  date: CalendarDate,
+  topicCounts: AnswerCounts[],
+  tests: DatedTestPercent[],
+  tasks: DatedTask[],
+): Rating {
+  return computeRating({
+    testPercent: computeTestPercent(tests, date),
+    averageMastery: computeAverageMastery(topicCounts),
+    planPercent: computePlanPercent(tasks, date),
+  });
+}
 
 /**
  * The rating at the end of each of the ascending `dates`, without those before the student's first
@@ -46,33 +67,35 @@ async function readDailyRatings(
       tests.some(test => test.date <= date) ||
       tasks.some(task => task.dueDate <= date || (task.doneDate !== null && task.doneDate <= date));
     if (hasActivity) {
-      const rating = computeRating({
-        testPercent: computeTestPercent(tests, date),
-        averageMastery: computeAverageMastery([...totalsByTopic.values()]),
-        planPercent: computePlanPercent(tasks, date),
-      });
-      ratings.push({ date, ...rating });
+      ratings.push({ date, ...computeRatingAt(date, [...totalsByTopic.values()], tests, tasks) });
     }
   }
   return ratings;
 }
 
-/** The caller refreshes the student's attempts first. */
 export async function readCurrentRating(
   db: Database,
   studentId: string,
+  topics: SummarizedTopic[],
   now: Date,
 ): Promise<CurrentRating> {
   const today = toIndiaDate(now);
-  const ratings = await readDailyRatings(db, studentId, [addDays(today, -7), today], now);
-  const [current = EMPTY_RATING, weekAgo = EMPTY_RATING] = ratings.toReversed();
-  const { rating, testPercent, averageMastery, planPercent } = current;
-  return { rating, testPercent, averageMastery, planPercent, weekChange: rating - weekAgo.rating };
+  const weekAgoDate = addDays(today, -RATING_COMPARISON_DAYS);
+  const [tests, tasks] = await Promise.all([
+    readTestPercents(db, studentId),
+    readRatedTasks(db, studentId, weekAgoDate),
+  ]);
+  const currentCounts = topics.map(topic => topic.summary.figures);
+  const weekAgoCounts = topics.map(topic => topic.summary.weekAgoCounts);
+  const current = computeRatingAt(today, currentCounts, tests, tasks);
+  const weekAgo = computeRatingAt(weekAgoDate, weekAgoCounts, tests, tasks);
+  return { ...current, weekChange: current.rating - weekAgo.rating };
 }
 
 export async function getRating(context: ServerContext, studentId: string): Promise<CurrentRating> {
   await refreshStudentAttempts(context, studentId);
-  return readCurrentRating(context.db, studentId, context.clock.now());
+  const topics = await loadSummarizedTopics(context, studentId);
+  return readCurrentRating(context.db, studentId, topics, context.clock.now());
 }
 
 export async function getRatingHistory(

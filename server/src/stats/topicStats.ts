@@ -1,78 +1,51 @@
-import type { TopicStat, TopicStats } from '@ankpath/core/contract/stats';
-import {
-  computeMastery,
-  getDangerWindowStart,
-  LAST_RESULT_COUNT,
-  listDangerTopics,
-} from '@ankpath/core/rules/topics';
-import { sql, type RawBuilder } from 'kysely';
+import type { TopicPath, TopicStat, TopicStats } from '@ankpath/core/contract/stats';
+import { computeMastery, listDangerTopics } from '@ankpath/core/rules/topics';
+import { summarizeTopic, type TopicSummary } from '@ankpath/core/rules/topicSummary';
+import type { NotNull, SelectQueryBuilder } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
+import type { Tables } from '../database/schema';
 import { refreshStudentAttempts } from '../scoring/scoreDueAttempts';
+import { readTopicHistory } from './topicHistories';
+import { refreshTopicSummaries } from './topicSummaries';
 
-/**
- * The sort key of `answer_history`. Until a test's solutions are out, its answers are sorted by
- * outcome: in paper order, the last 20 results would tell which answers were right.
- */
-export function getHistoryOrder(now: Date, direction: 'asc' | 'desc'): RawBuilder<unknown> {
-  const keys = [sql`answered_at`, sql`case when solutions_at > ${now} then outcome end`, sql`id`];
-  return sql.join(keys.map(key => sql`${key} ${sql.raw(direction)}`));
+export interface SummarizedTopic extends TopicPath {
+  summary: TopicSummary;
 }
 
-/** By topic ID, oldest first. */
-async function readLastResults(
+function selectTopicPaths(
   db: Database,
-  studentId: string,
-  now: Date,
-  topicId?: string,
-): Promise<Map<string, boolean[]>> {
-  const latestResults = sql<boolean[]>`to_json(array(
-    select outcome = 'correct' from answer_history
-    where student_id = ${studentId} and topic_id = topics.id
-      and visible_at <= ${now} and outcome <> 'blank'
-    order by ${getHistoryOrder(now, 'desc')}
-    limit ${LAST_RESULT_COUNT}
-  ))`;
-  const rows = await db
-    .selectFrom('topics')
-    .select(['id', latestResults.as('latestResults')])
-    .where(eb => eb.and({ id: topicId }))
-    .execute();
-  return new Map(rows.map(row => [row.id, row.latestResults.toReversed()]));
-}
-
-function readTopicTotals(
-  db: Database,
-  studentId: string,
-  now: Date,
-  topicId?: string,
-): Promise<Omit<TopicStat, 'studentId' | 'mastery' | 'lastResults'>[]> {
-  const isRecent = sql`answered_at >= ${getDangerWindowStart(now)}`;
-  const figures = db
-    .selectFrom('answerHistory')
-    .select([
-      'topicId',
-      sql<number>`count(*) filter (where outcome <> 'blank')`.as('attempted'),
-      sql<number>`count(*) filter (where outcome = 'correct')`.as('correct'),
-      sql<number>`coalesce(sum(marks_lost) filter (where ${isRecent}), 0)`.as('marksLost'),
-      sql<number>`count(*) filter (where ${isRecent} and outcome = 'wrong')`.as('recentWrongCount'),
-    ])
-    .where(eb => eb.and({ studentId, topicId }))
-    .where('visibleAt', '<=', now)
-    .groupBy('topicId');
+): SelectQueryBuilder<Tables, 'topics' | 'chapters' | 'subjects', TopicPath> {
   return db
-    .selectFrom(figures.as('figures'))
-    .innerJoin('topics', 'topics.id', 'figures.topicId')
+    .selectFrom('topics')
     .innerJoin('chapters', 'chapters.id', 'topics.chapterId')
     .innerJoin('subjects', 'subjects.id', 'chapters.subjectId')
-    .selectAll('figures')
     .select([
+      'topics.id as topicId',
       'topics.name as topicName',
       'chapterId',
       'chapters.name as chapterName',
       'subjectId',
       'subjects.name as subjectName',
-    ])
+    ]);
+}
+
+export function toTopicStat(studentId: string, { summary, ...path }: SummarizedTopic): TopicStat {
+  return { studentId, mastery: computeMastery(summary.figures), ...path, ...summary.figures };
+}
+
+/** The topics that the student has met, in syllabus order. The caller refreshes their attempts first. */
+export async function loadSummarizedTopics(
+  context: ServerContext,
+  studentId: string,
+): Promise<SummarizedTopic[]> {
+  await refreshTopicSummaries(context, studentId);
+  return selectTopicPaths(context.db)
+    .innerJoin('topicSummaries', 'topicSummaries.topicId', 'topics.id')
+    .select('summary')
+    .where('studentId', '=', studentId)
+    .where('summary', 'is not', null)
+    .$narrowType<{ summary: NotNull }>()
     .orderBy('subjects.position')
     .orderBy('chapters.classLevel')
     .orderBy('chapters.position')
@@ -80,34 +53,28 @@ function readTopicTotals(
     .execute();
 }
 
-/** In syllabus order. The caller refreshes the student's attempts first. */
-export async function readTopicStats(
+/** Adds the topic's names to `summary`. */
+export async function buildTopicStat(
   db: Database,
   studentId: string,
-  now: Date,
-  topicId?: string,
-): Promise<TopicStat[]> {
-  const [topicTotals, lastResults] = await Promise.all([
-    readTopicTotals(db, studentId, now, topicId),
-    readLastResults(db, studentId, now, topicId),
-  ]);
-  return topicTotals.map(totals => ({
-    ...totals,
-    studentId,
-    mastery: computeMastery(totals),
-    lastResults: lastResults.get(totals.topicId) ?? [],
-  }));
+  topicId: string,
+  summary: TopicSummary,
+): Promise<TopicStat> {
+  const path = await selectTopicPaths(db)
+    .where('topics.id', '=', topicId)
+    .executeTakeFirstOrThrow();
+  return toTopicStat(studentId, { ...path, summary });
 }
 
-/** Returns null if the student has never met the topic. */
+/** Computed from the history, so it needs no refresh. Null if the student has never met the topic. */
 export async function readTopicStat(
   db: Database,
   studentId: string,
   topicId: string,
   now: Date,
 ): Promise<TopicStat | null> {
-  const [topicStat] = await readTopicStats(db, studentId, now, topicId);
-  return topicStat ?? null;
+  const summary = summarizeTopic(await readTopicHistory(db, studentId, topicId), now);
+  return summary && buildTopicStat(db, studentId, topicId, summary);
 }
 
 /** When the last answers that wait for a test's solutions enter the figures, or null. */
@@ -131,6 +98,7 @@ export async function getTopicStats(
   studentId: string,
 ): Promise<TopicStats> {
   await refreshStudentAttempts(context, studentId);
-  const items = await readTopicStats(context.db, studentId, context.clock.now());
+  const topics = await loadSummarizedTopics(context, studentId);
+  const items = topics.map(topic => toTopicStat(studentId, topic));
   return { items, next: null, danger: listDangerTopics(items) };
 }
