@@ -1,11 +1,11 @@
 import type { FillInput, FillReply } from '@ankpath/core/contract/papers';
 import { MAX_QUESTION_COUNT } from '@ankpath/core/contract/tests';
 import type { Actor } from '@ankpath/core/rules/access';
-import { selectPaperQuestions } from '@ankpath/core/rules/paperFill';
+import { selectPaperQuestions, type Candidate } from '@ankpath/core/rules/paperFill';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import { InvalidInputError } from '../http/errors';
-import { getSelectedCandidates, selectCandidates, type CandidateRow } from './candidates';
+import { getSelectedCandidates, selectCandidates } from './candidates';
 
 /**
  * Per quota and difficulty, as many questions as the quota could use: the least used, taken from
@@ -15,27 +15,36 @@ async function getBestCandidates(
   { db, clock }: ServerContext,
   actor: Actor,
   input: FillInput,
-): Promise<CandidateRow[]> {
-  const { rows } = await sql<CandidateRow>`
-    with eligible as (
-      select candidates.*, quota.count as quota_count, row_number() over (
-        partition by chapter_id, difficulty, use_count, candidates.type
-        order by open_for_practice, random()
-      ) as position_in_chapter
+): Promise<Candidate[]> {
+  // Drawing from each pool of equivalent questions is faster than ranking the whole bank.
+  const { rows } = await sql<Candidate>`
+    with pools as (
+      select subject_id, chapter_id, candidates.type, difficulty, use_count,
+        max(quota.count) as quota_count,
+        array_agg(id) as ids, array_agg(open_for_practice) as open_flags
       from ${selectCandidates(actor, input.testId, clock.now())} candidates
         join json_to_recordset(${JSON.stringify(input.quotas)})
           as quota ("subjectId" uuid, type text, count integer)
           on quota."subjectId" = candidates.subject_id and quota.type = candidates.type
-      where not needs_edit
+      where not needs_edit and quota.count > 0
         and chapter_id = any(${input.chapterIds}::uuid[])
         and mode = any(${input.modes}::text[])
         and id <> all(${input.questionIds}::uuid[])
+      group by chapter_id, difficulty, use_count, candidates.type, subject_id
+    ), drawn as (
+      select subject_id, chapter_id, type, difficulty, use_count, quota_count, question.*
+      from pools, lateral (
+        select *, row_number() over () as position_in_chapter from (
+          select * from unnest(ids, open_flags) as member (id, open_for_practice)
+          order by open_for_practice, random() limit quota_count
+        ) best
+      ) question
     ), numbered as (
       select *, row_number() over (
         partition by subject_id, difficulty, type
         order by use_count, position_in_chapter, open_for_practice, random()
       ) as position
-      from eligible where position_in_chapter <= quota_count
+      from drawn
     )
     select * from numbered where position <= quota_count order by random()`.execute(db);
   return rows;
