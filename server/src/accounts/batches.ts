@@ -63,12 +63,17 @@ export async function listBatches(
   actor: Actor,
 ): Promise<List<BatchSummary>> {
   const batchIds = selectAccessibleBatchIds(db, actor);
+  // Excluding these few is faster than joining every student.
+  const uncountedUsers = db
+    .selectFrom('users')
+    .select('id')
+    .where(eb => eb('role', '!=', 'student').or('active', '=', false));
   const studentCounts = db
     .selectFrom('batchMembers')
-    .innerJoin('users', 'users.id', 'batchMembers.userId')
+    .leftJoin(uncountedUsers.as('uncounted'), 'uncounted.id', 'batchMembers.userId')
     .select(eb => ['batchId', eb.fn.countAll<number>().as('studentCount')])
     .where('batchId', 'in', batchIds)
-    .where(eb => eb.and({ role: 'student', active: true }))
+    .where('uncounted.id', 'is', null)
     .groupBy('batchId')
     .as('counts');
   const items = await db

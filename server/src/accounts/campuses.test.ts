@@ -1,4 +1,5 @@
 import { campusRoutes } from '@ankpath/core/contract/campuses';
+import { userRoutes } from '@ankpath/core/contract/users';
 import { test } from '@ankpath/dev/testing/fixtures';
 import { expect } from 'vitest';
 
@@ -26,4 +27,12 @@ test('a batch update ignores campusId', async ({ college }) => {
     input: { year: 2028, campusId: college.other.campus.id },
   });
   expect(updatedBatch).toEqual({ ...college.batch, year: 2028 });
+});
+
+test('a batch counts only its active students', async ({ college }) => {
+  const { id } = await college.addStudent();
+  await college.addStudent();
+  await college.admin.call(userRoutes.updateUser, { params: { id }, input: { active: false } });
+  const { items } = await college.admin.call(campusRoutes.listBatches);
+  expect(items).toMatchObject([{ id: college.batch.id, studentCount: 2 }]);
 });

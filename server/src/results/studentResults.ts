@@ -80,6 +80,8 @@ async function listAbsentStudents(
     .innerJoin('campuses', 'campuses.id', 'users.campusId')
     .select(STUDENT_COLUMNS)
     .where(isAbsentFrom(test))
+    // True of every active user. It lets PostgreSQL read the partial index in name order.
+    .where('erasedAt', 'is', null)
     .where(matchesUserSearch(filters.search))
     .orderBy('searchText', order => order.collate('C'));
   if (nameScope === 'campus') {

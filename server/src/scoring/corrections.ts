@@ -6,10 +6,9 @@ import type {
   EffectiveKey,
   KeyChange,
 } from '@ankpath/core/contract/corrections';
-import { findAnswerKeyProblem, type AnswerValue } from '@ankpath/core/contract/questions';
+import { findAnswerKeyProblem } from '@ankpath/core/contract/questions';
 import type { Actor } from '@ankpath/core/rules/access';
 import { getMarks, markQuestion } from '@ankpath/core/rules/scoring';
-import { sql } from 'kysely';
 import { acceptChallengesOnCorrection } from '../challenges/decisions';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
@@ -17,6 +16,7 @@ import { ConflictError, InvalidInputError } from '../http/errors';
 import { getPaperKey, type KeyedQuestion } from '../tests/paperKey';
 import { getManagedTest, getReadableTest, lockManagedTest } from '../tests/staffAccess';
 import type { TestRow } from '../tests/tables';
+import { getAnswerCounts } from './answerCounts';
 import { scoreDueAttemptsInline } from './scoreDueAttempts';
 
 /** Returns the question as it is marked now, and how `change` would mark it. */
@@ -76,19 +76,10 @@ export async function previewCorrection(
   const test = await getManagedTest(db, actor, testId);
   const { question, newKey } = await validateKeyChange(db, test, change);
   await scoreDueAttemptsInline(context, testId);
-  const { rows } = await sql<{ value: AnswerValue; attemptCount: number }>`
-    select value_text::json as value, count(*) as attempt_count
-    from (
-      select (
-        select value::text from attempt_answers
-        where attempt_id = attempts.id and question_index = ${question.index}
-      ) as value_text
-      from attempts where test_id = ${testId} and score is not null
-    ) answers
-    group by value_text`.execute(db);
+  const answerCounts = await getAnswerCounts(db, testId, question.index);
 
   const preview: CorrectionPreview = { attemptCount: 0, raisedCount: 0, loweredCount: 0 };
-  for (const { value, attemptCount } of rows) {
+  for (const { value, count: attemptCount } of answerCounts) {
     const oldMarks = getMarks(markQuestion(value, question), test);
     const newMarks = getMarks(markQuestion(value, newKey), test);
     preview.attemptCount += attemptCount;

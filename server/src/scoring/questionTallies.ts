@@ -3,6 +3,7 @@ import type { AnswerCount } from '@ankpath/core/rules/analysis/suspectKeys';
 import { isAnswered, markAnswer, parseNumericEntry } from '@ankpath/core/rules/marking';
 import type { Responses } from '@ankpath/core/rules/scoring';
 import type { KeyedQuestion } from '../tests/paperKey';
+import { incrementAnswerCount, type AnswerCounter } from './answerCounts';
 import type { QuestionTally } from './tables';
 
 const COMMON_ANSWER_COUNT = 3;
@@ -82,21 +83,20 @@ export function addGroupTally(target: GroupTally, source: GroupTally): void {
 }
 
 /** Adds `value` to `counts` unless it is blank. `2.50` and `2.5` are one answer. */
-export function countAnswer(counts: Map<string, AnswerCount>, value: AnswerValue): void {
+export function countAnswer(counts: AnswerCounter, value: AnswerValue): void {
   if (!isAnswered(value)) {
     return;
   }
   const canonicalValue =
     typeof value === 'string' ? (parseNumericEntry(value)?.toFixed() ?? value) : value;
-  const valueKey = String(canonicalValue);
-  counts.set(valueKey, { value: canonicalValue, count: (counts.get(valueKey)?.count ?? 0) + 1 });
+  incrementAnswerCount(counts, canonicalValue);
 }
 
-export function selectCommonAnswers(counts: Map<string, AnswerCount>): AnswerCount[] {
-  return [...counts]
-    .sort(([leftKey, left], [rightKey, right]) => {
-      return right.count - left.count || leftKey.localeCompare(rightKey);
-    })
-    .slice(0, COMMON_ANSWER_COUNT)
-    .map(([, answerCount]) => answerCount);
+export function selectCommonAnswers(counts: AnswerCounter): AnswerCount[] {
+  return [...counts.values()]
+    .sort(
+      (left, right) =>
+        right.count - left.count || String(left.value).localeCompare(String(right.value)),
+    )
+    .slice(0, COMMON_ANSWER_COUNT);
 }

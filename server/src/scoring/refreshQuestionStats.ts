@@ -1,4 +1,3 @@
-import type { AnswerCount } from '@ankpath/core/rules/analysis/suspectKeys';
 import { splitIntoChunks } from '@ankpath/core/rules/collections';
 import { selectTopScoreCounts } from '@ankpath/core/rules/ranks';
 import { getEarlierTime } from '@ankpath/core/rules/submit';
@@ -9,6 +8,7 @@ import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { acquireTransactionLock } from '../database/locks';
 import { getPaperKey, type PaperKey } from '../tests/paperKey';
+import { incrementAnswerCount, replaceAnswerCounts, type AnswerCounter } from './answerCounts';
 import {
   addAttemptToTally,
   addGroupTally,
@@ -28,6 +28,8 @@ const COOLDOWN_MS_PER_THOUSAND_ATTEMPTS = SECOND_MS;
 interface TestStats {
   talliesByGroup: Map<string, GroupTally>;
   topScorers: TopScorers;
+  /** Over all attempts, in paper order. */
+  answerCounters: AnswerCounter[];
 }
 
 /** Finished attempts that share a campus and the same batches. */
@@ -62,7 +64,8 @@ async function getLowestTopScore(db: Database, testId: string): Promise<number> 
 async function computeStats(db: Database, key: PaperKey): Promise<TestStats> {
   const lowestTopScore = await getLowestTopScore(db, key.id);
   const talliesByGroup = new Map<string, GroupTally>();
-  const topAnswerCounts = key.questions.map(() => new Map<string, AnswerCount>());
+  const answerCounters = key.questions.map((): AnswerCounter => new Map());
+  const topAnswerCounts = key.questions.map((): AnswerCounter => new Map());
   let topScorerCount = 0;
 
   for (const cohort of await readCohorts(db, key.id)) {
@@ -72,6 +75,9 @@ async function computeStats(db: Database, key: PaperKey): Promise<TestStats> {
       for (const attempt of attempts) {
         const responses = responsesByAttempt.get(attempt.id) ?? [];
         addAttemptToTally(cohortTally, key.questions, responses);
+        answerCounters.forEach((counter, index) => {
+          incrementAnswerCount(counter, responses[index]?.value ?? null);
+        });
         if (attempt.score >= lowestTopScore) {
           topScorerCount += 1;
           topAnswerCounts.forEach((counts, index) => {
@@ -87,7 +93,11 @@ async function computeStats(db: Database, key: PaperKey): Promise<TestStats> {
     }
   }
   const commonAnswers = topAnswerCounts.map(selectCommonAnswers);
-  return { talliesByGroup, topScorers: { attemptCount: topScorerCount, commonAnswers } };
+  return {
+    talliesByGroup,
+    answerCounters,
+    topScorers: { attemptCount: topScorerCount, commonAnswers },
+  };
 }
 
 async function replaceStats(db: Database, testId: string, stats: TestStats): Promise<void> {
@@ -141,6 +151,7 @@ export async function refreshQuestionStats(context: ServerContext, testId: strin
       return;
     }
     await replaceStats(db, testId, stats);
+    await replaceAnswerCounts(db, testId, stats.answerCounters);
     await db
       .updateTable('scoreRevisions')
       .set({ statsRevision: revision, statsNotBefore: getCooldownEnd(key, stats, startedAt) })

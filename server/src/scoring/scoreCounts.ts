@@ -21,6 +21,14 @@ export interface ScoreCountRow extends ScoreCount {
   timeSec: number;
 }
 
+type ScoreCountTuple = [
+  score: number,
+  attemptCount: number,
+  correctCount: number,
+  wrongCount: number,
+  timeSec: number,
+];
+
 export interface StandingQuery {
   testId: string;
   groupId: string;
@@ -38,22 +46,26 @@ export interface CohortFigures {
   timeSec: number;
 }
 
+function toScoreCountRow(tuple: ScoreCountTuple): ScoreCountRow {
+  const [score, attemptCount, correctCount, wrongCount, timeSec] = tuple;
+  return { score, attemptCount, correctCount, wrongCount, timeSec };
+}
+
 /** Has an entry for each of `groupIds`, highest score first. */
 export async function getScoreCounts(
   db: Database,
   testId: string,
   groupIds: readonly string[],
 ): Promise<Map<string, ScoreCountRow[]>> {
-  const rows = await db
-    .selectFrom('scoreCounts')
-    .select(['groupId', 'score', 'attemptCount', 'correctCount', 'wrongCount', 'timeSec'])
-    .where('testId', '=', testId)
-    .where('groupId', '=', anyUuid(groupIds))
-    .orderBy('score', 'desc')
-    .execute();
-  const rowsByGroup = new Map<string, ScoreCountRow[]>(groupIds.map(id => [id, []]));
-  rows.forEach(({ groupId, ...row }) => rowsByGroup.get(groupId)?.push(row));
-  return rowsByGroup;
+  // One row per group: 50 campuses have some 15,000 counts, and decoding a row for each is slow.
+  const { rows } = await sql<{ groupId: string; tuples: ScoreCountTuple[] }>`
+    select requested.id as group_id, to_json(array(
+      select array[score, attempt_count, correct_count, wrong_count, time_sec]
+      from score_counts where test_id = ${testId} and group_id = requested.id
+      order by score desc
+    )) as tuples
+    from unnest(${groupIds}::uuid[]) as requested (id)`.execute(db);
+  return new Map(rows.map(({ groupId, tuples }) => [groupId, tuples.map(toScoreCountRow)]));
 }
 
 /** The counts of one group, by default the whole test, highest score first. */

@@ -118,6 +118,35 @@ describe('a correction', () => {
     expect(await listField(attemptClients, 'score')).toEqual(expectedScores);
   });
 
+  describe('previewed after a recount', () => {
+    const previewNewKey = (college, paper) =>
+      college.teacher.call(
+        correctionRoutes.previewCorrection,
+        toCorrectionArguments(paper, { accepted: [1] }),
+      );
+
+    test('counts every attempt, blanks included', async ({ server, college, paper }) => {
+      await submitCohort(server, college, paper, ANSWER_LISTS);
+      await server.runDueJobs();
+      expect(await previewNewKey(college, paper)).toEqual({
+        attemptCount: 5,
+        raisedCount: 2,
+        loweredCount: 1,
+      });
+    });
+
+    test('counts a later submit', async ({ server, college, paper }) => {
+      await submitCohort(server, college, paper, [[0]]);
+      await server.runDueJobs();
+      await submitCohort(server, college, paper, [[1]]);
+      expect(await previewNewKey(college, paper)).toEqual({
+        attemptCount: 2,
+        raisedCount: 1,
+        loweredCount: 1,
+      });
+    });
+  });
+
   test('changes the ranks of a class without a job', async ({ server, college, paper }) => {
     const attemptClients = await submitCohort(server, college, paper, ANSWER_LISTS);
     await closeTest(server, paper);

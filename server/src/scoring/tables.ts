@@ -45,6 +45,11 @@ export interface ScoringTables {
     tallies: JsonColumn<QuestionTally[]>;
     topScorers: ColumnType<TopScorers | null, string | null, never>;
   };
+  answerCounts: {
+    testId: string;
+    questionIndex: number;
+    counts: JsonColumn<AnswerCount[]>;
+  };
   answerHistory: {
     id: GeneratedAlways<number>;
     studentId: string;

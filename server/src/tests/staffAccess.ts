@@ -37,7 +37,9 @@ export function isAttemptVisibleTo(db: Database, actor: Actor, test: TestRow): E
     case 'campus':
       return sql`attempts.campus_id = ${actor.campusId}`;
     case 'batches':
-      return sql`attempts.batch_ids && array${selectAccessibleBatchIds(db, actor)}`;
+      // The batches imply the campus, but only the campus is indexed.
+      return sql`(attempts.campus_id = ${actor.campusId}
+        and attempts.batch_ids && array${selectAccessibleBatchIds(db, actor)})`;
   }
 }
 
