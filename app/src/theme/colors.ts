@@ -85,6 +85,9 @@ export const darkColors: Colors = {
 /** A palette colour, or a tone, which stands for its text colour. */
 export type ColorName = Exclude<keyof Colors, 'tones'> | Tone;
 
+const { tones, ...palette } = lightColors;
+export const COLOR_NAMES = Object.keys({ ...palette, ...tones }) as ColorName[];
+
 function isTone(name: ColorName): name is Tone {
   return name in lightTones;
 }

@@ -1,12 +1,12 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
-import { spacing, useTheme, type SpacingName } from '../../theme';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { spacing, useTheme } from '../../theme';
 
 interface ColumnProps extends ViewProps {
   ref?: Ref<View>;
-  gap?: SpacingName | 'none';
-  align?: FlexStyle['alignItems'];
-  justify?: FlexStyle['justifyContent'];
+  gap?: keyof typeof gapStyles;
+  align?: keyof typeof alignStyles;
+  justify?: keyof typeof justifyStyles;
   /** Takes the remaining space of its parent. */
   grow?: boolean;
 }
@@ -14,8 +14,6 @@ interface ColumnProps extends ViewProps {
 interface RowProps extends ColumnProps {
   wrap?: boolean;
 }
-
-const GAP_SIZES = { ...spacing, none: 0 };
 
 export function Column({
   gap = 'sm',
@@ -25,7 +23,7 @@ export function Column({
   style,
   ...props
 }: ColumnProps): ReactElement {
-  const layout = { gap: GAP_SIZES[gap], alignItems: align, justifyContent: justify };
+  const layout = [gapStyles[gap], align && alignStyles[align], justify && justifyStyles[justify]];
   return <View {...props} style={[layout, grow && styles.grow, style]} />;
 }
 
@@ -37,6 +35,30 @@ export function Divider(): ReactElement {
   const { colors } = useTheme();
   return <View style={[styles.divider, { backgroundColor: colors.divider }]} />;
 }
+
+const gapStyles = StyleSheet.create({
+  none: { gap: 0 },
+  xs: { gap: spacing.xs },
+  sm: { gap: spacing.sm },
+  gap: { gap: spacing.gap },
+  md: { gap: spacing.md },
+  lg: { gap: spacing.lg },
+  xl: { gap: spacing.xl },
+});
+
+const alignStyles = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  'flex-end': { alignItems: 'flex-end' },
+  center: { alignItems: 'center' },
+  stretch: { alignItems: 'stretch' },
+});
+
+const justifyStyles = StyleSheet.create({
+  'flex-start': { justifyContent: 'flex-start' },
+  'flex-end': { justifyContent: 'flex-end' },
+  center: { justifyContent: 'center' },
+  'space-between': { justifyContent: 'space-between' },
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },

@@ -1,6 +1,6 @@
 import type { AnswerValue, StudentQuestion } from '@ankpath/core/contract/questions';
 import type { GlyphTable } from '@ankpath/core/contract/richText';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../Card';
 import { Column } from '../Layout';
@@ -26,7 +26,7 @@ interface QuestionViewProps {
 }
 
 /** A question with its answer controls, and optionally its key and solution. It does not scroll. */
-export function QuestionView({
+export const QuestionView = memo(function QuestionViewContent({
   question,
   glyphs,
   value = null,
@@ -81,4 +81,4 @@ export function QuestionView({
       )}
     </Column>
   );
-}
+});

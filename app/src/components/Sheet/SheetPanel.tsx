@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
@@ -32,6 +32,22 @@ export interface SheetProps {
   children: ReactNode;
 }
 
+const SheetHeader = memo(function SheetHeaderContent({
+  title,
+  onClose,
+}: Pick<SheetProps, 'title' | 'onClose'>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Row style={styles.header}>
+      <Text role="heading" variant="heading" grow>
+        {title}
+      </Text>
+      <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+    </Row>
+  );
+});
+
 /** Fills its parent. A press outside the panel closes it. */
 export function SheetPanel({
   visible,
@@ -41,7 +57,6 @@ export function SheetPanel({
   scroll = true,
   children,
 }: SheetProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideScreen();
@@ -61,12 +76,7 @@ export function SheetPanel({
           visible && !isMotionReduced && SLIDE_IN,
         ]}
       >
-        <Row style={styles.header}>
-          <Text role="heading" variant="heading" grow>
-            {title}
-          </Text>
-          <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-        </Row>
+        <SheetHeader title={title} onClose={onClose} />
         {scroll ? (
           <ScrollView
             ref={scrollRef}

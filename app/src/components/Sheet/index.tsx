@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { createStylesHook } from '../../theme';
+import { Prerendered } from '../Prerendered';
 import { SheetPanel, type SheetProps } from './SheetPanel';
 
 /**
@@ -38,19 +39,19 @@ export function Sheet(props: SheetProps): ReactElement | null {
 export function PersistentSheet(props: SheetProps): ReactElement {
   const styles = useStyles();
   return (
-    <View
+    <Prerendered
+      visible={props.visible}
       role="dialog"
       aria-label={props.title}
       aria-modal={props.visible}
-      style={[StyleSheet.absoluteFill, styles.scrim, !props.visible && styles.closed]}
+      style={styles.scrim}
     >
       <SheetPanel {...props} />
-    </View>
+    </Prerendered>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   fill: { flex: 1 },
-  closed: { display: 'none' },
 }));

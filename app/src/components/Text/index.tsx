@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import {
+  COLOR_NAMES,
+  createStylesHook,
   fonts,
   resolveColor,
   typography,
-  useTheme,
   type ColorName,
   type FontWeight,
   type TextVariant,
@@ -28,14 +29,15 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       {...props}
       style={[
         styles[variant],
-        { color: resolveColor(colors, color), textAlign: align },
-        weight && fonts[weight],
+        colorStyles[color],
+        align && styles[align],
+        weight && styles[weight],
         grow && styles.grow,
         style,
       ]}
@@ -43,4 +45,16 @@ export function Text({
   );
 }
 
-const styles = StyleSheet.create({ ...typography, grow: { flex: 1 } });
+// Registered once, because an inline style is processed again on every render.
+const useColorStyles = createStylesHook(colors =>
+  Object.fromEntries(COLOR_NAMES.map(name => [name, { color: resolveColor(colors, name) }])),
+);
+
+const styles = StyleSheet.create({
+  ...typography,
+  ...fonts,
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  grow: { flex: 1 },
+});

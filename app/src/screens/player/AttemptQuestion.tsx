@@ -1,10 +1,13 @@
 import type { Paper, PaperQuestion } from '@ankpath/core/contract/attempts';
-import { memo, type ReactElement } from 'react';
+import type { AnswerValue } from '@ankpath/core/contract/questions';
+import type { ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 import { QuestionHeading } from '../../components/QuestionHeading';
 import { QuestionView } from '../../components/QuestionView';
 import type { LocalAttempt } from '../../services/attemptSync/localAttempt';
 import { usePreferencesStore } from '../../store/preferencesStore';
+import { useCurrentPosition } from './usePaperPosition';
 
 interface AttemptQuestionProps {
   attempt: LocalAttempt;
@@ -12,13 +15,16 @@ interface AttemptQuestionProps {
   question: PaperQuestion;
 }
 
-export const AttemptQuestion = memo(function AttemptQuestionContent({
-  attempt,
-  paper,
-  question,
-}: AttemptQuestionProps): ReactElement {
+export function AttemptQuestion({ attempt, paper, question }: AttemptQuestionProps): ReactElement {
   const textScale = usePreferencesStore(state => state.questionTextScale);
   const value = useStore(attempt.store, state => state.queue[question.id]?.answer.value ?? null);
+  const isCurrent = useCurrentPosition().question === question;
+  const changeValue = useLatestCallback((newValue: AnswerValue) => {
+    // A hidden neighbour of the current question receives keyboard keys too.
+    if (isCurrent) {
+      attempt.setValue(question, newValue);
+    }
+  });
   return (
     <>
       <QuestionHeading paper={paper} question={question} />
@@ -27,8 +33,8 @@ export const AttemptQuestion = memo(function AttemptQuestionContent({
         glyphs={paper.glyphs}
         value={value}
         textScale={textScale}
-        onChange={newValue => attempt.setValue(question, newValue)}
+        onChange={changeValue}
       />
     </>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { SHEET_MAX_WIDTH } from '../../components/Sheet/SheetPanel';
@@ -48,43 +48,20 @@ const PaletteCell = memo(function PaletteCellContent({
 interface PaletteGridProps {
   statuses: QuestionStatus[];
   currentIndex: number;
-  isVisible: boolean;
   onSelect: (index: number) => void;
 }
 
-const PaletteCells = memo(function PaletteCellsContent({
-  statuses,
-  currentIndex,
-  onSelect,
-}: Omit<PaletteGridProps, 'isVisible'>): ReactElement[] {
-  return statuses.map((status, index) => (
-    <PaletteCell
-      key={index}
-      index={index}
-      status={status}
-      isCurrent={index === currentIndex}
-      onSelect={onSelect}
-    />
-  ));
-});
-
-/** Opens with the current question in its middle row. */
-export function PaletteGrid({
-  statuses,
-  currentIndex,
-  isVisible,
-  onSelect,
-}: PaletteGridProps): ReactElement {
+/** Keeps the current question in its middle row. */
+export function PaletteGrid({ statuses, currentIndex, onSelect }: PaletteGridProps): ReactElement {
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
   const gridWidth = Math.min(useWindowDimensions().width, SHEET_MAX_WIDTH) - 2 * spacing.gap;
   const currentRowIndex = Math.floor(currentIndex / Math.floor(gridWidth / CELL_PITCH));
   const offsetY = Math.max(currentRowIndex - Math.floor(VISIBLE_ROW_COUNT / 2), 0) * CELL_PITCH;
-  useLayoutEffect(() => {
-    if (isVisible) {
-      scrollRef.current?.scrollTo({ y: offsetY, animated: false });
-    }
-  }, [isVisible, offsetY]);
+  const scrollToCurrentRow = useCallback(() => {
+    scrollRef.current?.scrollTo({ y: offsetY, animated: false });
+  }, [offsetY]);
+  useEffect(scrollToCurrentRow, [scrollToCurrentRow, currentIndex]);
 
   return (
     <ScrollView
@@ -92,8 +69,17 @@ export function PaletteGrid({
       showsVerticalScrollIndicator={false}
       style={styles.scroller}
       contentContainerStyle={styles.grid}
+      onContentSizeChange={scrollToCurrentRow}
     >
-      <PaletteCells statuses={statuses} currentIndex={currentIndex} onSelect={onSelect} />
+      {statuses.map((status, index) => (
+        <PaletteCell
+          key={index}
+          index={index}
+          status={status}
+          isCurrent={index === currentIndex}
+          onSelect={onSelect}
+        />
+      ))}
     </ScrollView>
   );
 }

@@ -23,7 +23,7 @@ export function PaperPlayer(props: PaperPlayerProps): ReactElement {
   const { t } = useTranslation();
   const { attempt, paper } = props;
   const position = usePaperPosition(attempt, paper);
-  const { section, question, questionIndex, selectQuestion, selectAdjacentQuestion } = position;
+  const { section, question, selectAdjacentQuestion } = position;
   const { sheet, openPalette, openSubmit, openLeave, closeSheet, leaveTest } = usePlayerSheet();
   useQuestionVisit(attempt, question.id);
 
@@ -42,23 +42,19 @@ export function PaperPlayer(props: PaperPlayerProps): ReactElement {
   });
 
   return (
-    <>
+    <PaperPositionContext value={position}>
       <Column grow aria-hidden={sheet === 'palette'}>
-        <PaperPositionContext value={position}>
-          <QuestionPage
-            {...props}
-            onMove={selectAdjacentQuestion}
-            onOpenPalette={openPalette}
-            onSubmit={openSubmit}
-          />
-        </PaperPositionContext>
+        <QuestionPage
+          {...props}
+          onMove={selectAdjacentQuestion}
+          onOpenPalette={openPalette}
+          onSubmit={openSubmit}
+        />
       </Column>
       <PaletteSheet
         visible={sheet === 'palette'}
+        title={section.name}
         attempt={attempt}
-        section={section}
-        questionIndex={questionIndex}
-        onSelect={selectQuestion}
         onLeave={openLeave}
         onSubmit={openSubmit}
         onClose={closeSheet}
@@ -73,6 +69,6 @@ export function PaperPlayer(props: PaperPlayerProps): ReactElement {
         onConfirm={leaveTest}
         onCancel={closeSheet}
       />
-    </>
+    </PaperPositionContext>
   );
 }

@@ -6,11 +6,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
-import type { LocalAttempt } from '../../services/attemptSync/localAttempt';
 import { setQuestionTextScale, usePreferencesStore } from '../../store/preferencesStore';
 import { createStylesHook } from '../../theme';
 import { formatPercent } from '../../utils/formatNumber';
@@ -18,20 +16,18 @@ import { formatPercent } from '../../utils/formatNumber';
 const TEXT_SCALES = [1, 1.15, 1.3, 1.5];
 
 interface AnswerControlsProps {
-  attempt: LocalAttempt;
-  questionId: string;
+  isMarked: boolean;
+  onToggleMark: () => void;
+  onClear: () => void;
 }
 
 export const AnswerControls = memo(function AnswerControlsContent({
-  attempt,
-  questionId,
+  isMarked,
+  onToggleMark,
+  onClear,
 }: AnswerControlsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isMarked = useStore(
-    attempt.store,
-    state => state.queue[questionId]?.answer.marked ?? false,
-  );
   return (
     <Row align="stretch">
       <Button
@@ -40,14 +36,9 @@ export const AnswerControls = memo(function AnswerControlsContent({
         variant="outline"
         grow
         style={isMarked && styles.marked}
-        onPress={() => attempt.toggleMark(questionId)}
+        onPress={onToggleMark}
       />
-      <Button
-        label={t('player.clear')}
-        variant="outline"
-        style={styles.clear}
-        onPress={() => attempt.clearValue(questionId)}
-      />
+      <Button label={t('player.clear')} variant="outline" style={styles.clear} onPress={onClear} />
     </Row>
   );
 });

@@ -1,15 +1,15 @@
 import type { Paper } from '@ankpath/core/contract/attempts';
-import { Activity, memo, useLayoutEffect, useRef, type ReactElement, type RefObject } from 'react';
-import type { ScrollView } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
+import { useStore } from 'zustand';
 import { Notice } from '../../components/Notice';
-import { Page } from '../../components/Page';
+import { PageFrame } from '../../components/Page/PageFrame';
 import type { LocalAttempt } from '../../services/attemptSync/localAttempt';
-import { AttemptQuestion } from './AttemptQuestion';
 import { TimeWarning } from './ExamTimer';
 import { AnswerControls, NavigationControls } from './PlayerControls';
 import { PlayerHeader } from './PlayerHeader';
+import { QuestionPager } from './QuestionPager';
 import { NotSavedNotice } from './SaveIndicator';
-import { SwipeArea } from './SwipeArea';
 import { useCurrentPosition } from './usePaperPosition';
 
 interface QuestionPageProps {
@@ -34,23 +34,6 @@ function Header({ attempt, onSubmit }: QuestionPageProps): ReactElement {
   );
 }
 
-function Questions({
-  attempt,
-  paper,
-  scrollRef,
-}: QuestionPageProps & { scrollRef: RefObject<ScrollView | null> }): ReactElement[] {
-  const { question, questionIndex } = useCurrentPosition();
-  useLayoutEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [question, scrollRef]);
-  // The next question is rendered, hidden, while the student reads this one.
-  return paper.questions.slice(questionIndex, questionIndex + 2).map(mounted => (
-    <Activity key={mounted.id} mode={mounted === question ? 'visible' : 'hidden'}>
-      <AttemptQuestion attempt={attempt} paper={paper} question={mounted} />
-    </Activity>
-  ));
-}
-
 function Controls({
   attempt,
   paper,
@@ -59,9 +42,15 @@ function Controls({
   onSubmit,
 }: QuestionPageProps): ReactElement {
   const { question, questionIndex } = useCurrentPosition();
+  const isMarked = useStore(
+    attempt.store,
+    state => state.queue[question.id]?.answer.marked ?? false,
+  );
+  const toggleMark = useLatestCallback(() => attempt.toggleMark(question.id));
+  const clearValue = useLatestCallback(() => attempt.clearValue(question.id));
   return (
     <>
-      <AnswerControls attempt={attempt} questionId={question.id} />
+      <AnswerControls isMarked={isMarked} onToggleMark={toggleMark} onClear={clearValue} />
       <NavigationControls
         isFirst={questionIndex === 0}
         isLast={questionIndex === paper.questions.length - 1}
@@ -73,12 +62,11 @@ function Controls({
   );
 }
 
-/** Only its parts read the position, so a move does not render the frame or the scroll view. */
+/** Only its parts read the position, so a move does not render the frame. */
 export const QuestionPage = memo(function QuestionPageContent(
   props: QuestionPageProps,
 ): ReactElement {
-  const { attempt, downloadWarning, onMove } = props;
-  const scrollRef = useRef<ScrollView>(null);
+  const { attempt, paper, downloadWarning, onMove } = props;
   // Warnings stand in the footer, so that they never move an option from under a finger.
   const footer = (
     <>
@@ -89,11 +77,17 @@ export const QuestionPage = memo(function QuestionPageContent(
     </>
   );
   return (
-    <Page background="plain" toolbar={<Header {...props} />} footer={footer} scrollRef={scrollRef}>
-      {/* The key reloads a figure that was missing, once the download completes. */}
-      <SwipeArea key={downloadWarning ? 'incomplete' : 'complete'} onSwipe={onMove}>
-        <Questions {...props} scrollRef={scrollRef} />
-      </SwipeArea>
-    </Page>
+    <PageFrame background="plain" toolbar={<Header {...props} />} footer={footer}>
+      {contentStyle => (
+        // The key reloads a figure that was missing, once the download completes.
+        <QuestionPager
+          key={downloadWarning ? 'incomplete' : 'complete'}
+          attempt={attempt}
+          paper={paper}
+          contentStyle={contentStyle}
+          onSwipe={onMove}
+        />
+      )}
+    </PageFrame>
   );
 });

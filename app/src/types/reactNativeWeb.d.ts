@@ -1,0 +1,12 @@
+import 'react-native';
+
+// What react-native-web adds to React Native's types.
+declare module 'react-native' {
+  interface ViewStyle {
+    visibility?: 'hidden';
+  }
+
+  interface PressableProps {
+    delayPressOut?: number;
+  }
+}
