@@ -1,4 +1,4 @@
-import { findChromium } from '@ankpath/dev/testing/chromium';
+import { getLaunchOptions } from '@ankpath/dev/testing/chromium';
 import { defineConfig } from '@playwright/test';
 
 export default defineConfig({
@@ -11,7 +11,7 @@ export default defineConfig({
   forbidOnly: true,
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: getLaunchOptions(),
     viewport: { width: 360, height: 780 },
     actionTimeout: 60_000,
     locale: 'en-IN',
