@@ -38,6 +38,30 @@ test('an option chosen in the player is sent to the server', async () => {
   expect(screen.getByText('Saved on server')).toBeVisible();
 });
 
+test('the prerendered next question is transparent and hidden from screen readers', () => {
+  const stem = 'What is the SI unit of work?';
+
+  expect(screen.queryByText(stem)).toBeNull();
+  expect(screen.getByText(stem, { includeHiddenElements: true })).not.toBeVisible();
+});
+
+test('Next shows the prerendered question, and its option is saved for it', async () => {
+  await userEvent.press(screen.getByRole('button', { name: 'Next' }));
+  await userEvent.press(screen.getByRole('radio', { name: 'Option A: joule' }));
+  await advanceTime(SECOND_MS);
+
+  expect(JSON.parse(mockServer.history.put[0].data).answers).toMatchObject({
+    'question-1': { value: null },
+    'question-2': { value: 0 },
+  });
+});
+
+test('the closed palette takes no touch', async () => {
+  await userEvent.press(screen.getByLabelText(/^Question 2:/, { includeHiddenElements: true }));
+
+  expect(screen.getByText('What is the SI unit of force?')).toBeVisible();
+});
+
 test('the player keeps the screen awake', () => {
   expect(activateKeepAwake).toHaveBeenCalled();
 });

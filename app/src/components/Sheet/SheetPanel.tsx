@@ -2,7 +2,11 @@ import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+import Animated, {
+  css,
+  useReducedMotion,
+  type CSSAnimationProperties,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, radii, spacing, useIsWideScreen } from '../../theme';
 import { IconButton } from '../IconButton';
@@ -13,10 +17,10 @@ import { Text } from '../Text';
 export const SHEET_MAX_WIDTH = 560;
 
 const SLIDE_IN: CSSAnimationProperties = {
-  animationName: {
+  animationName: css.keyframes({
     from: { transform: [{ translateY: 48 }] },
     to: { transform: [{ translateY: 0 }] },
-  },
+  }),
   animationDuration: 140,
   animationTimingFunction: 'ease-out',
 };

@@ -1,25 +1,25 @@
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { PersistentSheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { getAdapters } from '../../services/adapters';
-import type { AnswerQueue } from '../../services/attemptSync/answerQueue';
 import type { LocalAttempt } from '../../services/attemptSync/localAttempt';
 import { useIsWideScreen } from '../../theme';
 import { PaletteGrid } from './PaletteGrid';
 import { PaletteLegend } from './PaletteLegend';
 import type { PaperSection } from './paperSections';
-import { getQuestionStatuses } from './questionStatus';
+import { getQuestionStatuses, type QuestionStatus } from './questionStatus';
 import { useCurrentPosition } from './usePaperPosition';
 
 interface PaletteBodyProps {
   section: PaperSection;
   questionIndex: number;
-  queue: AnswerQueue;
+  statuses: QuestionStatus[];
   onSelect: (questionIndex: number) => void;
   onClose: () => void;
 }
@@ -27,13 +27,12 @@ interface PaletteBodyProps {
 const PaletteBody = memo(function PaletteBodyContent({
   section,
   questionIndex,
-  queue,
+  statuses,
   onSelect,
   onClose,
 }: PaletteBodyProps): ReactElement {
   const { t } = useTranslation();
   const hasKeyboard = useIsWideScreen() && getAdapters().subscribeToKeys !== undefined;
-  const statuses = getQuestionStatuses(queue, section.questions);
   const selectCell = useLatestCallback((index: number) => {
     onClose();
     onSelect(section.startIndex + index);
@@ -55,18 +54,25 @@ const PaletteBody = memo(function PaletteBodyContent({
   );
 });
 
-/** Follows the attempt at low priority, so that keeping it current never delays a tap. */
+/** While hidden it follows the attempt at low priority, so that it never delays a tap. */
 const DeferredPaletteBody = memo(function DeferredPaletteBodyContent({
+  visible,
   attempt,
   onClose,
-}: Pick<PaletteSheetProps, 'attempt' | 'onClose'>): ReactElement {
-  const { section, questionIndex, selectQuestion } = useDeferredValue(useCurrentPosition());
-  const queue = useDeferredValue(useStore(attempt.store, state => state.queue));
+}: Pick<PaletteSheetProps, 'visible' | 'attempt' | 'onClose'>): ReactElement {
+  const { section, questionIndex, selectQuestion } = useCurrentPosition();
+  const statuses = useStore(
+    attempt.store,
+    useShallow(state => getQuestionStatuses(state.queue, section.questions)),
+  );
+  const currentProps = useMemo(
+    () => ({ section, questionIndex, statuses }),
+    [section, questionIndex, statuses],
+  );
+  const deferredProps = useDeferredValue(currentProps);
   return (
     <PaletteBody
-      section={section}
-      questionIndex={questionIndex}
-      queue={queue}
+      {...(visible ? currentProps : deferredProps)}
       onSelect={selectQuestion}
       onClose={onClose}
     />
@@ -110,7 +116,11 @@ export const PaletteSheet = memo(function PaletteSheetContent({
       footer={<PaletteFooter onSubmit={onSubmit} onLeave={onLeave} />}
       scroll={false}
     >
-      <DeferredPaletteBody attempt={attempt} onClose={sheetProps.onClose} />
+      <DeferredPaletteBody
+        visible={sheetProps.visible}
+        attempt={attempt}
+        onClose={sheetProps.onClose}
+      />
     </PersistentSheet>
   );
 });

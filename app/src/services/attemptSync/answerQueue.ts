@@ -8,7 +8,7 @@ export interface QueueEntry {
   unsent: 'change' | 'timing' | null;
 }
 
-/** By question ID. Entries are immutable, so an entry that is the same object is unchanged. */
+/** By question ID. It and its entries are immutable, so the same object is unchanged. */
 export type AnswerQueue = Record<string, QueueEntry>;
 
 export function hasSameStamps(left: Answer, right: Answer | undefined): boolean {
@@ -28,16 +28,26 @@ export function enqueueUpdate(
   return { ...queue, [questionId]: { answer, unsent: isChange ? 'change' : 'timing' } };
 }
 
+// Many selectors read each queue, and a scan for each would slow taps as the paper fills up.
+const unsentEntriesByQueue = new WeakMap<AnswerQueue, [string, QueueEntry][]>();
+
+export function getUnsentEntries(queue: AnswerQueue): readonly [string, QueueEntry][] {
+  let entries = unsentEntriesByQueue.get(queue);
+  if (!entries) {
+    entries = Object.entries(queue).filter(([, entry]) => entry.unsent !== null);
+    unsentEntriesByQueue.set(queue, entries);
+  }
+  return entries;
+}
+
 export function getUnsentAnswers(queue: AnswerQueue): Answers {
   return Object.fromEntries(
-    Object.entries(queue)
-      .filter(([, entry]) => entry.unsent !== null)
-      .map(([questionId, entry]) => [questionId, entry.answer]),
+    getUnsentEntries(queue).map(([questionId, entry]) => [questionId, entry.answer]),
   );
 }
 
 export function countUnsentChanges(queue: AnswerQueue): number {
-  return Object.values(queue).filter(entry => entry.unsent === 'change').length;
+  return getUnsentEntries(queue).filter(([, entry]) => entry.unsent === 'change').length;
 }
 
 /** Dequeues exactly what `sentAnswers` held. An update made since then stays queued. */

@@ -3,7 +3,12 @@ import type { Timestamp } from '@ankpath/core/contract/common';
 import type { TestScope } from '@ankpath/core/contract/tests';
 import type { StoreApi } from 'zustand/vanilla';
 import { ApiError } from '../api/apiError';
-import { countUnsentChanges, hasSameStamps, type AnswerQueue } from './answerQueue';
+import {
+  countUnsentChanges,
+  getUnsentEntries,
+  hasSameStamps,
+  type AnswerQueue,
+} from './answerQueue';
 
 export interface AttemptHeader extends Pick<Attempt, 'id' | 'testId' | 'startedAt' | 'deadline'> {
   title: string;
@@ -62,7 +67,7 @@ export function getPhase(state: AttemptState): AttemptPhase {
 function hasUnstoredChange({ header, queue, storedRecord }: AttemptState): boolean {
   return (
     header.submittedAt !== storedRecord?.header.submittedAt ||
-    Object.entries(queue).some(
+    getUnsentEntries(queue).some(
       ([questionId, { answer, unsent }]) =>
         unsent === 'change' && !hasSameStamps(answer, storedRecord.queue[questionId]?.answer),
     )

@@ -1,7 +1,7 @@
 import type { TestScope } from '@ankpath/core/contract/tests';
 import { MINUTE_MS, SECOND_MS } from '@ankpath/core/rules/time';
 import { addJitter } from '../api/apiClient';
-import { countUnsentChanges } from './answerQueue';
+import { countUnsentChanges, getUnsentEntries } from './answerQueue';
 import { getPhase, getSaveStatus, type AttemptHeader, type AttemptState } from './attemptState';
 
 /** Lets quickly typed digits share one request. */
@@ -34,7 +34,7 @@ export function selectNextRequest(state: AttemptState): RequestKind | null {
       if (state.isStale) {
         return 'refresh';
       }
-      return Object.values(state.queue).some(entry => entry.unsent) ? 'saveTiming' : null;
+      return getUnsentEntries(state.queue).length > 0 ? 'saveTiming' : null;
     default:
       return null;
   }
