@@ -1,7 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary } from '../components/ErrorBoundary';
+import { IsFirstFrameContext } from '../components/Page/firstFrame';
 
 /** A boundary per screen keeps navigation and answer sync running when one screen crashes. */
+function ScreenLayout({ children }: { children: ReactNode }): ReactElement {
+  const isFirstFrame = useDeferredValue(false, true);
+  return (
+    <IsFirstFrameContext value={isFirstFrame}>
+      <ErrorBoundary>{children}</ErrorBoundary>
+    </IsFirstFrameContext>
+  );
+}
+
 export function renderScreenLayout({ children }: { children: ReactNode }): ReactElement {
-  return <ErrorBoundary>{children}</ErrorBoundary>;
+  return <ScreenLayout>{children}</ScreenLayout>;
 }

@@ -1,4 +1,4 @@
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { lazy, startTransition, Suspense, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getAdapters } from '../../services/adapters';
@@ -58,13 +58,20 @@ export function Chart({
 }: ChartProps): ReactElement {
   const { t } = useTranslation();
   const [plotWidth, setPlotWidth] = useState(0);
+  // A canvas is slow to create, so the rest of the screen is painted first.
+  const [isCanvasMounted, setIsCanvasMounted] = useState(false);
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => startTransition(() => setIsCanvasMounted(true)));
+    return () => cancelAnimationFrame(frameId);
+  }, []);
+
   const values = series.flatMap(entry => entry.values);
   if (values.every(value => value === null)) {
     return <Text color="textMuted">{t('common.noChartData')}</Text>;
   }
 
   const pointList = <PointList label={label} points={points} annotation={annotation} />;
-  if (getAdapters().chartEngine?.isSupported() === false) {
+  if (isCanvasMounted && getAdapters().chartEngine?.isSupported() === false) {
     return pointList;
   }
 
@@ -99,12 +106,14 @@ export function Chart({
             )}
             <View style={[StyleSheet.absoluteFill, styles.canvas]}>
               <Suspense fallback={<Spinner />}>
-                <PlotCanvas
-                  kind={kind}
-                  pointCount={points.length}
-                  series={series}
-                  domain={axis.domain}
-                />
+                {isCanvasMounted && (
+                  <PlotCanvas
+                    kind={kind}
+                    pointCount={points.length}
+                    series={series}
+                    domain={axis.domain}
+                  />
+                )}
               </Suspense>
             </View>
             {annotation && (

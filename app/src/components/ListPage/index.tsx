@@ -1,13 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import type { ListQuery } from '../../types/listQuery';
 import { EmptyState, type EmptyStateProps } from '../EmptyState';
 import { ErrorState } from '../ErrorState';
+import { IsFirstFrameContext } from '../Page/firstFrame';
 import { PageFrame, type PageFrameProps } from '../Page/PageFrame';
 import { useRefreshControl } from '../Page/useRefreshControl';
 import { QueryState } from '../QueryState';
 import { Spinner } from '../Spinner';
+
+/** About one screen of cards. */
+const INITIAL_ITEM_COUNT = 4;
 
 interface ListPageProps<Item> extends PageFrameProps {
   /** The result of `usePagedQuery`, or of any query whose data is an array. */
@@ -36,6 +40,7 @@ export function ListPage<Item>({
   onRefresh = query.refetch,
   ...frameProps
 }: ListPageProps<Item>): ReactElement {
+  const isFirstFrame = useContext(IsFirstFrameContext);
   const refreshControl = useRefreshControl(onRefresh);
 
   function loadNextPage(): void {
@@ -51,29 +56,32 @@ export function ListPage<Item>({
   );
   return (
     <PageFrame {...frameProps}>
-      {contentStyle => (
-        <FlatList
-          data={query.data}
-          keyExtractor={getKey}
-          renderItem={({ item, index }) => renderItem(item, index)}
-          ItemSeparatorComponent={ItemSeparator}
-          ListHeaderComponent={
-            listHeader ? <View style={styles.listHeader}>{listHeader}</View> : null
-          }
-          ListEmptyComponent={
-            <View>
-              <QueryState query={query}>{() => empty && <EmptyState {...empty} />}</QueryState>
-            </View>
-          }
-          ListFooterComponent={query.hasNextPage ? nextPageState : null}
-          onEndReached={query.isFetchNextPageError || query.isFetching ? undefined : loadNextPage}
-          onEndReachedThreshold={1}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          refreshControl={refreshControl}
-          contentContainerStyle={contentStyle}
-        />
-      )}
+      {contentStyle =>
+        !isFirstFrame && (
+          <FlatList
+            data={query.data}
+            initialNumToRender={INITIAL_ITEM_COUNT}
+            keyExtractor={getKey}
+            renderItem={({ item, index }) => renderItem(item, index)}
+            ItemSeparatorComponent={ItemSeparator}
+            ListHeaderComponent={
+              listHeader ? <View style={styles.listHeader}>{listHeader}</View> : null
+            }
+            ListEmptyComponent={
+              <View>
+                <QueryState query={query}>{() => empty && <EmptyState {...empty} />}</QueryState>
+              </View>
+            }
+            ListFooterComponent={query.hasNextPage ? nextPageState : null}
+            onEndReached={query.isFetchNextPageError || query.isFetching ? undefined : loadNextPage}
+            onEndReachedThreshold={1}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={contentStyle}
+          />
+        )
+      }
     </PageFrame>
   );
 }

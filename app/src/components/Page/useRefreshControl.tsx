@@ -18,7 +18,8 @@ export function useRefreshControl(
   useFocusEffect(
     useCallback(() => {
       if (hasLostFocus.current) {
-        latestOnRefresh.current?.();
+        // Starting the requests at once would delay the screen's first frame.
+        setTimeout(() => latestOnRefresh.current?.(), 0);
       }
       return () => {
         hasLostFocus.current = true;

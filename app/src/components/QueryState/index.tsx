@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { EmptyState, type EmptyStateProps } from '../EmptyState';
 import { ErrorState } from '../ErrorState';
+import { IsFirstFrameContext } from '../Page/firstFrame';
 import { Skeleton } from '../Skeleton';
 
 interface QueryStateProps<Data> {
@@ -21,6 +22,9 @@ export function QueryState<Data>({
   offlineMessage,
   children,
 }: QueryStateProps<Data>): ReactNode {
+  if (useContext(IsFirstFrameContext)) {
+    return null;
+  }
   if (data === undefined) {
     return error ? (
       <ErrorState error={error} onRetry={refetch} offlineMessage={offlineMessage} />
