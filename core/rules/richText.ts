@@ -28,8 +28,13 @@ function findNodes<Node extends BlockNode>(
 
 /** The glyphs that the documents anywhere inside `reply` draw. */
 export function collectGlyphIds(reply: unknown): string[] {
-  const pieces = findNodes<FormulaNode>(reply, 'formula').flatMap(formula => formula.pieces);
-  return [...new Set(pieces.flatMap(piece => piece.placements.map(([glyphId]) => glyphId)))];
+  const glyphIds = new Set<string>();
+  for (const formula of findNodes<FormulaNode>(reply, 'formula')) {
+    for (const piece of formula.pieces) {
+      piece.placements.forEach(([glyphId]) => glyphIds.add(glyphId));
+    }
+  }
+  return [...glyphIds];
 }
 
 /** The figures that the documents anywhere inside `reply` show. */

@@ -9,11 +9,11 @@ import { getMarks, markQuestion } from '@ankpath/core/rules/scoring';
 import { getActiveQuestionIds } from '../attempts/activeAttempt';
 import { getMarkedAttempt } from '../attempts/markedAttempt';
 import type { ServerContext } from '../context';
+import { getCachedContents } from '../tests/cachedContents';
 import { getBriefing } from '../tests/listTests';
 import { getPaperHeader } from '../tests/paperContent';
 import { getPaperKey, type PaperKey } from '../tests/paperKey';
 import { attachGlyphs } from '../typesetting/glyphs';
-import { getCachedContents } from './cachedContents';
 import { loadNameLookup } from './names';
 import { getReleasedData } from './releasedData';
 

@@ -50,9 +50,12 @@ export function getPaperHeader(test: FrozenTest | TestRow): Omit<Paper, 'questio
   return { testId, title, durationMin, correctMarks, wrongMarks, sections };
 }
 
-/** Compresses the students' copy of a test whose questions have just been frozen. */
-export async function storeCompressedPaper(db: Database, test: TestRow): Promise<void> {
-  const contents = await getPaperContents(db, test.id);
+/** Compresses the students' copy of a test whose `contents` have just been frozen. */
+export async function storeCompressedPaper(
+  db: Database,
+  test: TestRow,
+  contents: PaperContent[],
+): Promise<void> {
   // Built from named fields, so that nothing added to PaperContent later can reach a student.
   const questions = contents.map(({ id, type, subjectId, stem, options }): PaperQuestion => ({
     id,

@@ -3,8 +3,9 @@ import type { Actor } from '@ankpath/core/rules/access';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { attachGlyphs } from '../typesetting/glyphs';
+import { getCachedContents } from './cachedContents';
 import { assertUsableQuestions, buildSections, getDraftQuestions } from './draftContents';
-import { getPaperContents, getPaperHeader } from './paperContent';
+import { getPaperHeader } from './paperContent';
 import { getPaperKey } from './paperKey';
 import { getReadableTest } from './staffAccess';
 import { getQuestionIds } from './testQueries';
@@ -13,7 +14,7 @@ type PreviewBody = Pick<TestPreview, 'sections' | 'questions'>;
 
 async function getPublishedBody(db: Database, testId: string): Promise<PreviewBody> {
   const key = await getPaperKey(db, testId);
-  const contents = await getPaperContents(db, testId);
+  const contents = await getCachedContents(db, testId);
   const questions = key.questions.flatMap(({ index, accepted, dropped }) => {
     const content = contents[index];
     return content ? { ...content, accepted, dropped } : [];

@@ -65,7 +65,7 @@ export function publishTest(context: ServerContext, actor: Actor, testId: string
       .where('id', '=', testId)
       .returningAll()
       .executeTakeFirstOrThrow();
-    await storeCompressedPaper(db, publishedTest);
+    await storeCompressedPaper(db, publishedTest, questions);
     await db.insertInto('scoreRevisions').values({ testId }).execute();
     return getTest(db, actor, testId, now);
   });

@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../database/connection';
-import { getPaperContents, type PaperContent } from '../tests/paperContent';
+import { getPaperContents, type PaperContent } from './paperContent';
 
 /** About 20 papers of 75 questions. Parsed, they take several times as many bytes. */
 const MAX_CACHED_JSON_LENGTH = 8_000_000;
