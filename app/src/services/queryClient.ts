@@ -13,7 +13,14 @@ export const queryClient = new QueryClient({
   mutationCache: new MutationCache({ onError: reportUnexpectedError }),
   // NetInfo can report offline while the network works, so it triggers requests but never blocks one.
   defaultOptions: {
-    queries: { networkMode: 'always', refetchOnReconnect: true, retry: false },
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      retry: false,
+      // By default a query reports only the fields read so far. Deferred content reads them late,
+      // and would miss a reply that arrived first.
+      notifyOnChangeProps: 'all',
+    },
     mutations: { networkMode: 'always' },
   },
 });
