@@ -10,8 +10,8 @@ test.each([
 });
 
 test.each([
-  [4, -1, '+4 / −1'],
-  [2, 0, '+2 / 0'],
+  [4, -1, '+4\u00A0/\u00A0−1'],
+  [2, 0, '+2\u00A0/\u00A00'],
 ])('formatMarkingScheme(%d, %d) is %s', (correctMarks, wrongMarks, expected) => {
   expect(formatMarkingScheme(correctMarks, wrongMarks)).toBe(expected);
 });

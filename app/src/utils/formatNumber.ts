@@ -1,3 +1,5 @@
+import { preventLineBreaks } from './preventLineBreaks';
+
 const MINUS_SIGN = '−';
 
 // Constructing an Intl.NumberFormat is slow on Hermes.
@@ -24,7 +26,9 @@ export function formatSignedNumber(value: number): string {
 
 /** `+4 / −1`. */
 export function formatMarkingScheme(correctMarks: number, wrongMarks: number): string {
-  return `${formatSignedNumber(correctMarks)} / ${formatSignedNumber(wrongMarks)}`;
+  return preventLineBreaks(
+    `${formatSignedNumber(correctMarks)} / ${formatSignedNumber(wrongMarks)}`,
+  );
 }
 
 /** `percent` is on the scale of 0 to 100. */
@@ -35,5 +39,7 @@ export function formatPercent(percent: number, maxDecimals: number = 0): string 
 /** `340 kB`, `12.5 MB`. */
 export function formatFileSize(sizeBytes: number): string {
   const kilobytes = Math.ceil(sizeBytes / 1024);
-  return kilobytes < 1000 ? `${kilobytes} kB` : `${formatNumber(kilobytes / 1024, 1)} MB`;
+  return preventLineBreaks(
+    kilobytes < 1000 ? `${kilobytes} kB` : `${formatNumber(kilobytes / 1024, 1)} MB`,
+  );
 }

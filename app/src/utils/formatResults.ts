@@ -5,6 +5,7 @@ import { formatAnswerKey } from '@ankpath/core/rules/answerKeyText';
 import { isAnswered } from '@ankpath/core/rules/marking';
 import { i18n } from '../i18n';
 import { formatNumber, formatPercent } from './formatNumber';
+import { preventLineBreaks } from './preventLineBreaks';
 
 /** Stands for a figure that is undefined, such as the accuracy of a blank paper. */
 export const NO_FIGURE = '–';
@@ -25,7 +26,7 @@ export function formatRank({ rank, rankedCount }: Standing): string {
 
 /** `184 / 300`. */
 export function formatScore({ score, maxScore }: { score: number; maxScore: number }): string {
-  return `${formatNumber(score)} / ${formatNumber(maxScore)}`;
+  return preventLineBreaks(`${formatNumber(score)} / ${formatNumber(maxScore)}`);
 }
 
 /** `1 mark`, `35 marks`. */

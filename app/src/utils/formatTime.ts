@@ -13,6 +13,7 @@ import 'dayjs/locale/hi';
 import utc from 'dayjs/plugin/utc';
 import { i18n } from '../i18n';
 import { serverClock } from '../services/serverClock';
+import { preventLineBreaks } from './preventLineBreaks';
 
 dayjs.extend(utc);
 
@@ -21,6 +22,10 @@ type TimeInput = string | number | Date;
 
 function toIndiaTime(time: TimeInput): Dayjs {
   return dayjs.utc(new Date(time)).add(INDIA_UTC_OFFSET_MINUTES, 'minute').locale(i18n.language);
+}
+
+function formatIndiaTime(time: TimeInput, pattern: string): string {
+  return preventLineBreaks(toIndiaTime(time).format(pattern));
 }
 
 function countIndiaDays(from: TimeInput, to: TimeInput): number {
@@ -34,17 +39,17 @@ export function getToday(): CalendarDate {
 
 /** `17 Jan 2027`. */
 export function formatDate(time: TimeInput): string {
-  return toIndiaTime(time).format('D MMM YYYY');
+  return formatIndiaTime(time, 'D MMM YYYY');
 }
 
 /** `17 Jan`. */
 export function formatShortDate(time: TimeInput): string {
-  return toIndiaTime(time).format('D MMM');
+  return formatIndiaTime(time, 'D MMM');
 }
 
 /** `9:00 am`. */
 export function formatTime(time: TimeInput): string {
-  return toIndiaTime(time).format('h:mm a');
+  return formatIndiaTime(time, 'h:mm a');
 }
 
 /** `Today`, `Sun 17 Jan`, or `17 Jan 2026` in another year. */
@@ -59,7 +64,7 @@ export function formatDay(time: TimeInput): string {
       return i18n.t('common.time.tomorrow');
     default:
       return toIndiaTime(time).year() === toIndiaTime(nowMs).year()
-        ? toIndiaTime(time).format('ddd D MMM')
+        ? formatIndiaTime(time, 'ddd D MMM')
         : formatDate(time);
   }
 }
