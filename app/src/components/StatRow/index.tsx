@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 
@@ -13,11 +15,18 @@ interface StatRowProps {
   onInk?: boolean;
 }
 
+/** Equal columns. With large system text, each takes the width of its text and the row wraps. */
 export function StatRow({ stats, onInk }: StatRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <Row align="flex-start" gap="xs">
+    <Row
+      align="flex-start"
+      justify="space-around"
+      gap={isLargeText ? 'md' : 'xs'}
+      wrap={isLargeText}
+    >
       {stats.map(({ value, label }) => (
-        <Column key={label} accessible gap="none" grow>
+        <Column key={label} accessible gap="none" grow={!isLargeText} style={styles.stat}>
           <Text variant="heading" align="center" color={onInk ? 'onInk' : 'text'}>
             {value}
           </Text>
@@ -29,3 +38,5 @@ export function StatRow({ stats, onInk }: StatRowProps): ReactElement {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ stat: { maxWidth: '100%' } });

@@ -14,7 +14,7 @@ export function GroupActions({ group }: { group: ChallengeGroup }): ReactElement
   const decideChallenges = useDecideChallenges(group.id);
   return (
     <>
-      <Row>
+      <Row wrap>
         <Button
           grow
           variant="outline"

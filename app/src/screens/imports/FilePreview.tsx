@@ -55,7 +55,7 @@ export function FilePreview({
           message={t('imports.preview.ignoredColumns', { columns: ignoredColumns.join(', ') })}
         />
       )}
-      <Row>
+      <Row wrap>
         <Button variant="outline" label={t('common.cancel')} onPress={onClose} />
         {hasProblems || newCount === 0 ? (
           <Button grow icon={Upload} label={t('imports.choose')} onPress={onChooseFile} />

@@ -9,6 +9,7 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useResetPassword, useUpdateUser } from '../../hooks/queries/useUsers';
 import { showErrorNotice } from '../../services/notices';
+import { MAX_DENSE_FONT_SCALE } from '../../theme';
 
 export function AccountActions({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
@@ -17,7 +18,7 @@ export function AccountActions({ user }: { user: User }): ReactElement {
   const updateUser = useUpdateUser(id);
   return (
     <>
-      <Row>
+      <Row wrap>
         <ConfirmButton
           grow
           variant="outline"
@@ -51,7 +52,12 @@ export function AccountActions({ user }: { user: User }): ReactElement {
           title={t('people.account.newPassword')}
           message={t('people.account.newPasswordMessage', { name, collegeId })}
         >
-          <Text variant="title" selectable testID="new-password">
+          <Text
+            variant="title"
+            selectable
+            maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+            testID="new-password"
+          >
             {resetPassword.data.password}
           </Text>
         </Notice>

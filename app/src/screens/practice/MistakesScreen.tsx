@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Column, Row } from '../../components/Layout';
 import { ListPage } from '../../components/ListPage';
+import { ListRow } from '../../components/ListRow';
 import { RichText } from '../../components/RichText';
 import { Text } from '../../components/Text';
 import { useMistakes } from '../../hooks/queries/usePractice';
@@ -23,18 +23,16 @@ function MistakeCard({ mistake }: { mistake: WithGlyphs<Mistake> }): ReactElemen
   const isDue = dueDate <= getToday();
   return (
     <Card onPress={() => navigation.navigate('PracticeSession', { mode: 'mistakes', questionId })}>
-      <Row>
-        <Column gap="none" grow>
-          <Text variant="label">{mistake.topicName}</Text>
-          <Text variant="caption" color="textMuted">
-            {t('practice.mistakes.wrongCount', { count: mistake.wrongCount })}
-          </Text>
-        </Column>
-        <Badge
-          label={isDue ? t('practice.mistakes.dueNow') : formatDay(dueDate)}
-          tone={isDue ? 'caution' : 'neutral'}
-        />
-      </Row>
+      <ListRow
+        title={mistake.topicName}
+        subtitle={t('practice.mistakes.wrongCount', { count: mistake.wrongCount })}
+        badge={
+          <Badge
+            label={isDue ? t('practice.mistakes.dueNow') : formatDay(dueDate)}
+            tone={isDue ? 'caution' : 'neutral'}
+          />
+        }
+      />
       <RichText document={mistake.excerpt} glyphs={mistake.glyphs} size="small" />
     </Card>
   );

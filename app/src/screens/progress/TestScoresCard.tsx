@@ -67,7 +67,7 @@ export function TestScoresCard({ tests, onOpenResult }: TestScoresCardProps): Re
                 ? t('progress.scores.rank', { rank: formatRank(test.comparison) })
                 : t('progress.scores.rankPending'),
             )}
-            trailing={<Text weight="bold">{formatScore(test)}</Text>}
+            badge={<Text weight="bold">{formatScore(test)}</Text>}
             onPress={() => onOpenResult(test.attemptId)}
           />
         ))}

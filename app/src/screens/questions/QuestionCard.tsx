@@ -25,7 +25,7 @@ export function QuestionCard({ question, selected, onPress }: QuestionCardProps)
     >
       <Card>
         <Row>
-          <Text variant="caption" color="textMuted" numberOfLines={2} grow>
+          <Text variant="caption" color="textMuted" grow>
             {`${question.subjectName} · ${question.chapterName} · ${question.topicName}`}
           </Text>
           {selected !== undefined && <ChoiceMark kind="checkbox" checked={selected} />}

@@ -33,7 +33,7 @@ export function RanksCard({ test, ranking }: RanksCardProps): ReactElement {
           subtitle={t('results.percentileValue', {
             percentile: formatPercentile(standing.percentile),
           })}
-          trailing={<Text weight="bold">{formatRank(standing)}</Text>}
+          badge={<Text weight="bold">{formatRank(standing)}</Text>}
         />
       ))}
       {test.scope === 'national' && (

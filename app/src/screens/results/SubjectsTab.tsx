@@ -2,7 +2,7 @@ import type { CohortMeans, ScoreSummary, SubjectResult } from '@ankpath/core/con
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
-import { Row } from '../../components/Layout';
+import { CardHeading } from '../../components/CardHeading';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Table } from '../../components/Table';
 import { Text } from '../../components/Text';
@@ -41,12 +41,7 @@ function SubjectCard({ subject }: { subject: SubjectResult }): ReactElement {
     : [];
   return (
     <Card accessibilityLabel={name}>
-      <Row>
-        <Text role="heading" variant="subheading" grow>
-          {name}
-        </Text>
-        <Text variant="subheading">{formatScore(summary)}</Text>
-      </Row>
+      <CardHeading title={name} badge={<Text variant="subheading">{formatScore(summary)}</Text>} />
       <ProgressBar
         fraction={summary.score / summary.maxScore}
         label={t('results.score')}

@@ -84,7 +84,7 @@ function WorkOrderCard({ result, onOpenQuestions }: ResultPartProps): ReactEleme
               count: visitCount,
               time: formatDuration(timeSec),
             })}
-            trailing={<OutcomeBadge outcome={outcome} />}
+            badge={<OutcomeBadge outcome={outcome} />}
             onPress={() => onOpenQuestions({ label, questionIds: [questionId] })}
           />
         ))}

@@ -9,11 +9,11 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { CardHeading } from '../../components/CardHeading';
 import { IconButton } from '../../components/IconButton';
 import { IconText } from '../../components/IconText';
 import { Row } from '../../components/Layout';
 import { ListPage } from '../../components/ListPage';
-import { Text } from '../../components/Text';
 import { useSeriesList } from '../../hooks/queries/useSeries';
 import { SeriesSheet } from './SeriesSheet';
 
@@ -24,16 +24,14 @@ function ManagedSeriesCard({ series }: { series: SeriesSummary }): ReactElement 
   const { id: seriesId, testCount, closedTestCount } = series;
   return (
     <Card accessibilityLabel={series.name}>
-      <Row align="flex-start">
-        <Text role="heading" variant="subheading" grow>
-          {series.name}
-        </Text>
-        <Badge tone="info" label={t(`common.streams.${series.stream}`)} />
-      </Row>
+      <CardHeading
+        title={series.name}
+        badge={<Badge tone="info" label={t(`common.streams.${series.stream}`)} />}
+      />
       <IconText icon={Calendar}>
         {t('series.manage.testCounts', { testCount, closedTestCount })}
       </IconText>
-      <Row>
+      <Row wrap>
         <Button
           grow
           label={t('series.manage.addTest')}

@@ -52,7 +52,7 @@ export function SeriesOverview({ series }: { series: SeriesDetails }): ReactElem
             xLabels={closedTests.map(test => formatShortDate(test.startAt))}
             pointTitles={closedTests.map(test => test.title)}
             series={[{ label: t('results.percentile'), values: percentiles }]}
-            domain={[80, 100]}
+            domain={[0, 100]}
           />
         </Card>
       )}

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { CardHeading } from '../../components/CardHeading';
 import { IconText } from '../../components/IconText';
 import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
@@ -94,25 +95,21 @@ export function QuestionStatsCard(props: QuestionStatsCardProps): ReactElement {
   const meanTime =
     meanTimeSec !== null &&
     t('testResults.questions.meanTime', { time: formatDuration(meanTimeSec) });
+  const droppedBadge = <Badge tone="teal" label={t('results.outcomes.dropped')} />;
+  const accuracyBadge = hasAccuracy && (
+    <Badge
+      tone={getAccuracyTone(correctPercent)}
+      label={t('testResults.questions.right', { percent: formatPercent(correctPercent) })}
+    />
+  );
+
   return (
     <Card accessibilityLabel={label}>
-      <Row>
-        <Column gap="none" grow>
-          <Text role="heading" variant="subheading">
-            {label}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {question.topicName}
-          </Text>
-        </Column>
-        {dropped && <Badge tone="teal" label={t('results.outcomes.dropped')} />}
-        {hasAccuracy && (
-          <Badge
-            tone={getAccuracyTone(correctPercent)}
-            label={t('testResults.questions.right', { percent: formatPercent(correctPercent) })}
-          />
-        )}
-      </Row>
+      <CardHeading
+        title={label}
+        subtitle={question.topicName}
+        badge={dropped ? droppedBadge : accuracyBadge}
+      />
       <RichText document={question.stem} glyphs={glyphs} size="small" />
       {attemptCount > 0 && question.optionCounts.length > 0 && <OptionCounts {...props} />}
       <Text variant="caption" color="textMuted">

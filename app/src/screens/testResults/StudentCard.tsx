@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatNumber } from '../../utils/formatNumber';
 import { formatRank } from '../../utils/formatResults';
 import { formatDateTime } from '../../utils/formatTime';
@@ -17,6 +18,8 @@ interface StudentCardProps {
 
 export function StudentCard({ student, sections }: StudentCardProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const Layout = isLargeText ? Column : Row;
   const { name, collegeId, campusName, status, startedAt, marks } = student;
   const subjectScores = marks && sections.length > 1 ? marks.subjectScores : [];
   const details = joinDetails(
@@ -28,15 +31,15 @@ export function StudentCard({ student, sections }: StudentCardProps): ReactEleme
   );
   return (
     <Card accessibilityLabel={name}>
-      <Row>
-        <Column gap="none" grow>
+      <Layout>
+        <Column gap="none" grow={!isLargeText}>
           <Text variant="label">{name}</Text>
           <Text variant="caption" color="textMuted">
             {joinDetails(collegeId, campusName)}
           </Text>
         </Column>
         {marks && (
-          <Column gap="none" align="flex-end">
+          <Column gap="none" align={isLargeText ? 'flex-start' : 'flex-end'}>
             <Text variant="heading">{formatNumber(marks.score)}</Text>
             {marks.standing && (
               <Text variant="caption">
@@ -45,7 +48,7 @@ export function StudentCard({ student, sections }: StudentCardProps): ReactEleme
             )}
           </Column>
         )}
-      </Row>
+      </Layout>
       {details !== '' && (
         <Text variant="caption" color="textMuted">
           {details}

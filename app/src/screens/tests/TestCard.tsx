@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Row } from '../../components/Layout';
+import { CardHeading } from '../../components/CardHeading';
 import { TestSchedule } from '../../components/TestSchedule';
-import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useOpenTest } from '../../hooks/useOpenTest';
 import { canAnswerTest, useTestAvailability } from '../../hooks/useTestAvailability';
@@ -35,12 +34,7 @@ export function TestCard({ test, children }: TestCardProps): ReactElement {
         onPress={() => openTest(test)}
         style={styles.details}
       >
-        <Row align="flex-start">
-          <Text role="heading" variant="subheading" grow>
-            {test.title}
-          </Text>
-          <AvailabilityBadge availability={availability} />
-        </Row>
+        <CardHeading title={test.title} badge={<AvailabilityBadge availability={availability} />} />
         <TestSchedule test={test} />
         {test.attempt && <AttemptScore attempt={test.attempt} maxScore={test.maxScore} />}
       </Touchable>

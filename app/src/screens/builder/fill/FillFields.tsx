@@ -12,7 +12,8 @@ import {
   FormSelectField,
   FormTextField,
 } from '../../../components/FormFields';
-import { Row } from '../../../components/Layout';
+import { Column, Row } from '../../../components/Layout';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { toSyllabusOptions } from '../../../utils/syllabus';
 import { getModeOptions } from '../../questions/questionOptions';
 import { getFillSections, type FillValues } from './fillForm';
@@ -26,6 +27,7 @@ interface FillFieldsProps {
 
 export function FillFields({ form, subjects }: FillFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const FieldGroup = useIsLargeText() ? Column : Row;
   const { control } = form;
   const values = form.watch();
   const mixTotal = DIFFICULTY_BANDS.reduce(
@@ -49,7 +51,7 @@ export function FillFields({ form, subjects }: FillFieldsProps): ReactElement {
             label={t('questions.fields.subject')}
             options={toSyllabusOptions(subjects)}
           />
-          <Row align="flex-start">
+          <FieldGroup align="stretch">
             {QUESTION_TYPES.map(type => (
               <FormTextField
                 key={type}
@@ -60,7 +62,7 @@ export function FillFields({ form, subjects }: FillFieldsProps): ReactElement {
                 label={t(`builder.fill.types.${type}`)}
               />
             ))}
-          </Row>
+          </FieldGroup>
         </>
       )}
       {getFillSections(values, subjects).map(({ subject, chapters }) => (
@@ -78,7 +80,7 @@ export function FillFields({ form, subjects }: FillFieldsProps): ReactElement {
         hint={t('builder.fill.mixHint')}
         error={mixTotal === 100 ? undefined : t('builder.fill.mixTotal', { total: mixTotal })}
       >
-        <Row align="flex-start">
+        <FieldGroup align="stretch">
           {DIFFICULTY_BANDS.map(band => (
             <FormTextField
               key={band}
@@ -89,7 +91,7 @@ export function FillFields({ form, subjects }: FillFieldsProps): ReactElement {
               label={t(`builder.fill.bands.${band}`)}
             />
           ))}
-        </Row>
+        </FieldGroup>
       </Field>
       <FormMultiSelectField
         control={control}

@@ -4,14 +4,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { CardHeading } from '../../../components/CardHeading';
 import { Row } from '../../../components/Layout';
 import { ChapterLinks } from '../ChapterLinks';
 import { LossBadge } from '../LossBadge';
+import { formatTopicPath } from '../topicText';
 import { usePractiseTopic } from '../usePractiseTopic';
 import { LastResults } from './LastResults';
 import { Remedy } from './Remedy';
 import { TestLosses } from './TestLosses';
-import { TopicHeading } from './TopicHeading';
 
 interface DangerCardProps {
   area: DangerArea;
@@ -23,7 +24,11 @@ export function DangerCard({ area, glyphs }: DangerCardProps): ReactElement {
   const practiseTopic = usePractiseTopic();
   return (
     <Card testID="danger-topic">
-      <TopicHeading topic={area} badge={<LossBadge topic={area} />} />
+      <CardHeading
+        title={area.topicName}
+        subtitle={formatTopicPath(area)}
+        badge={<LossBadge topic={area} />}
+      />
       <LastResults topic={area} />
       <Remedy area={area} glyphs={glyphs} />
       {area.testLosses.length > 0 && <TestLosses losses={area.testLosses} />}

@@ -40,7 +40,7 @@ export function ClearedSheet({ topic, onFinish }: ClearedSheetProps): ReactEleme
       title={t('practice.celebration.title')}
       onClose={closeSheet}
       footer={
-        <Row>
+        <Row wrap>
           <Button
             grow
             variant="outline"

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, Row } from '../../../components/Layout';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
+import { MAX_DENSE_FONT_SCALE } from '../../../theme';
 import { formatPercent } from '../../../utils/formatNumber';
 import { describeLastResults } from '../topicText';
 
@@ -33,11 +34,11 @@ export function ClearingProgress({ topic, showsTopicName }: ClearingProgressProp
         label={t('practice.session.progress')}
       />
       <Row align="flex-start">
-        <Text variant="caption" color="textMuted" grow>
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE} grow>
           {showsTopicName && topic ? `${topic.topicName}: ` : ''}
           {describeLastResults(lastResults)}
         </Text>
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
           {t(`practice.session.${goalKey}`, { percent: formatPercent(CLEARING_PERCENT) })}
         </Text>
       </Row>

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { CardHeading } from '../../../components/CardHeading';
 import { EmptyState } from '../../../components/EmptyState';
 import { Page } from '../../../components/Page';
 import { QueryState } from '../../../components/QueryState';
@@ -18,7 +19,7 @@ import { formatPercent } from '../../../utils/formatNumber';
 import { formatDuration } from '../../../utils/formatTime';
 import { ScoreText } from '../../results/ScoreText';
 import { LastResults } from '../danger/LastResults';
-import { TopicHeading } from '../danger/TopicHeading';
+import { formatTopicPath } from '../topicText';
 import { DrillComparison } from './DrillComparison';
 import { NextStep } from './NextStep';
 
@@ -52,7 +53,11 @@ function TopicCard({ topic }: { topic: TopicStat }): ReactElement {
   const clearBadge = <Badge tone="right" icon={Check} label={t('practice.summary.clear')} />;
   return (
     <Card>
-      <TopicHeading topic={topic} badge={isClear(topic) && clearBadge} />
+      <CardHeading
+        title={topic.topicName}
+        subtitle={formatTopicPath(topic)}
+        badge={isClear(topic) && clearBadge}
+      />
       <LastResults topic={topic} />
     </Card>
   );

@@ -53,8 +53,8 @@ export function TileField<Value extends string>({
 
 const useStyles = createStylesHook(colors => ({
   // Minimums, so that a tile widens for a long word instead of breaking it.
-  half: { minWidth: '44%' },
-  third: { minWidth: '28%' },
+  half: { minWidth: '48%' },
+  third: { minWidth: '31%' },
   tile: {
     flexGrow: 1,
     paddingHorizontal: spacing.xs,

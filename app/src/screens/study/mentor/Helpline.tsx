@@ -6,6 +6,7 @@ import { Button } from '../../../components/Button';
 import { Divider, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { callHelpline } from '../../../services/helpline';
+import { MAX_DENSE_FONT_SCALE } from '../../../theme';
 
 export function Helpline(): ReactElement {
   const { t } = useTranslation();
@@ -13,7 +14,7 @@ export function Helpline(): ReactElement {
   return (
     <>
       <Row>
-        <Text variant="caption" color="textMuted" grow>
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE} grow>
           {t('study.mentor.helpline')}
         </Text>
         <Button

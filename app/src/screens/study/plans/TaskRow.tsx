@@ -7,6 +7,7 @@ import { Button } from '../../../components/Button';
 import { CheckboxRow } from '../../../components/CheckboxRow';
 import { Column, Row } from '../../../components/Layout';
 import { useUpdateTask } from '../../../hooks/queries/usePlans';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { formatMinutes, getToday } from '../../../utils/formatTime';
 import { joinDetails } from '../../../utils/joinDetails';
 import { usePractiseTopic } from '../../practice/usePractiseTopic';
@@ -17,6 +18,8 @@ export function TaskRow({ task }: { task: PlanTask }): ReactElement {
   const navigation = useNavigation();
   const practiseTopic = usePractiseTopic();
   const updateTask = useUpdateTask();
+  const isLargeText = useIsLargeText();
+  const Layout = isLargeText ? Column : Row;
   const isOverdue = !task.done && task.dueDate < getToday();
   const actionLabel = t(`study.plans.actions.${activity}`);
 
@@ -29,8 +32,8 @@ export function TaskRow({ task }: { task: PlanTask }): ReactElement {
   }
 
   return (
-    <Row>
-      <Column grow>
+    <Layout>
+      <Column grow={!isLargeText}>
         <CheckboxRow
           label={task.text}
           description={joinDetails(
@@ -50,7 +53,7 @@ export function TaskRow({ task }: { task: PlanTask }): ReactElement {
         onPress={openTask}
         style={styles.action}
       />
-    </Row>
+    </Layout>
   );
 }
 
