@@ -6,9 +6,9 @@ import {
 } from '@ankpath/core/contract/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FieldQueryState } from '../../components/FieldQueryState';
 import { FormChoiceField, FormMultiSelectField } from '../../components/FormFields';
 import { Notice } from '../../components/Notice';
-import { QueryState } from '../../components/QueryState';
 import { Sheet } from '../../components/Sheet';
 import { SubmitButton } from '../../components/SubmitButton';
 import { useCampusesWithBatches } from '../../hooks/queries/useCampuses';
@@ -75,7 +75,9 @@ export function AssignBatchesSheet({
       footer={campusId && <SubmitButton form={form} />}
     >
       {campusId ? (
-        <QueryState query={campuses}>{() => fields}</QueryState>
+        <FieldQueryState label={t('people.fields.batches')} query={campuses}>
+          {() => fields}
+        </FieldQueryState>
       ) : (
         <Notice tone="caution" message={t('people.assign.oneCampus')} />
       )}

@@ -4,13 +4,13 @@ import { Controller, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
+import { FieldQueryState } from '../../components/FieldQueryState';
 import {
   FormChoiceField,
   FormMultiSelectField,
   FormSwitchRow,
   FormTextField,
 } from '../../components/FormFields';
-import { QueryState } from '../../components/QueryState';
 import { SelectField } from '../../components/SelectField';
 import { useCampusesWithBatches } from '../../hooks/queries/useCampuses';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
@@ -121,7 +121,9 @@ export function PersonFields({ form }: { form: UseFormReturn<UserInput> }): Reac
           autoCorrect={false}
         />
       </Card>
-      <QueryState query={campuses}>{() => assignmentFields}</QueryState>
+      <FieldQueryState label={t('people.campuses.title')} query={campuses}>
+        {() => assignmentFields}
+      </FieldQueryState>
     </>
   );
 }

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
+import { FieldQueryState } from '../../components/FieldQueryState';
 import { Column, Divider, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Page } from '../../components/Page';
-import { QueryState } from '../../components/QueryState';
 import { Text } from '../../components/Text';
 import { useOwnDeletionRequest } from '../../hooks/queries/useDeletionRequests';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
@@ -74,9 +74,9 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
         )}
       </Card>
       <SignOutButton />
-      <QueryState query={deletionRequest}>
+      <FieldQueryState label={t('profile.deletion.title')} query={deletionRequest}>
         {request => <DeletionCard request={request} />}
-      </QueryState>
+      </FieldQueryState>
     </Page>
   );
 }

@@ -5,9 +5,9 @@ import { Controller, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AnswerKeyField } from '../../../components/AnswerKeyField';
 import { ChoiceField } from '../../../components/ChoiceField';
+import { FieldQueryState } from '../../../components/FieldQueryState';
 import { FormChoiceField, FormSwitchRow } from '../../../components/FormFields';
 import { Column, Divider } from '../../../components/Layout';
-import { QueryState } from '../../../components/QueryState';
 import { SyllabusPicker } from '../../../components/SyllabusPicker';
 import { useSyllabus } from '../../../hooks/queries/useSyllabus';
 import { DIFFICULTY_OPTIONS, getModeOptions, getTypeOptions } from '../questionOptions';
@@ -64,7 +64,7 @@ export function QuestionFields(props: EditorFieldProps): ReactElement {
         hint={t('questions.editor.solutionHint')}
       />
       <Divider />
-      <QueryState query={syllabus}>
+      <FieldQueryState label={t('questions.fields.topic')} query={syllabus}>
         {({ subjects }) => (
           <Controller
             control={control}
@@ -81,7 +81,7 @@ export function QuestionFields(props: EditorFieldProps): ReactElement {
             )}
           />
         )}
-      </QueryState>
+      </FieldQueryState>
       <FormChoiceField
         control={control}
         name="difficulty"
