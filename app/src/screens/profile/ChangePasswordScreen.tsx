@@ -18,12 +18,15 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
   const form = useSchemaForm<PasswordChange & { repeatedPassword: string }>({
     schema: passwordChangeSchema
       .fork('newPassword', field =>
-        field.messages({ 'any.invalid': t('profile.password.unchanged') }),
+        field.empty('').messages({ 'any.invalid': t('profile.password.unchanged') }),
       )
       .append({
-        repeatedPassword: Joi.valid(Joi.ref('newPassword')).messages({
-          'any.only': t('profile.password.mismatch'),
-        }),
+        repeatedPassword: Joi.valid(Joi.ref('newPassword'))
+          .empty('')
+          .required()
+          .messages({
+            'any.only': t('profile.password.mismatch'),
+          }),
       }),
     defaultValues: { currentPassword: '', newPassword: '', repeatedPassword: '' },
     async onSubmit({ currentPassword, newPassword }) {
