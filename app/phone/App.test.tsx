@@ -1,6 +1,7 @@
 import { setUserId } from '@react-native-firebase/crashlytics';
 import { screen, userEvent } from '@testing-library/react-native';
-import { STUDENT } from '../test/mockServer';
+import { mockOpenTest } from '../test/mockExam';
+import { createReply, mockServer, STUDENT } from '../test/mockServer';
 import { resetApp, signInAsStudent } from '../test/phoneApp';
 
 jest.useFakeTimers();
@@ -26,4 +27,27 @@ test('a blank password form marks each field as required', async () => {
   await userEvent.press(await screen.findByRole('button', { name: 'Save' }));
 
   expect(await screen.findAllByText('This is required.')).toHaveLength(3);
+});
+
+test("another stream's nationwide tests follow the student's own", async () => {
+  const summary = mockOpenTest();
+  const items = ['NEET', 'JEE'].map(stream => ({
+    ...summary,
+    id: stream,
+    title: `${stream} mock`,
+    scope: 'national',
+    series: { id: stream, name: stream, stream },
+  }));
+  mockServer.onGet('/tests').reply(() => createReply({ items, next: null }));
+  await signInAsStudent();
+
+  await userEvent.press(screen.getByRole('tab', { name: 'Tests' }));
+  await userEvent.press(screen.getByRole('tab', { name: 'Nationwide' }));
+
+  const headings = await screen.findAllByText(/mock$|^From other streams$/);
+  expect(headings.map(heading => heading.props.children)).toEqual([
+    'JEE mock',
+    'From other streams',
+    'NEET mock',
+  ]);
 });

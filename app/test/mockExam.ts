@@ -63,4 +63,5 @@ export function mockOpenTest() {
   mockServer
     .onPut(`/attempts/${attempt.id}/answers`)
     .reply(() => createReply({ ignoredQuestionIds: [] }));
+  return summary;
 }

@@ -1,11 +1,15 @@
+import type { TestSummary } from '@ankpath/core/contract/tests';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
+import { Column } from '../../components/Layout';
 import { ListPage } from '../../components/ListPage';
+import { SectionHeading } from '../../components/SectionHeading';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { invalidateSeriesQueries } from '../../hooks/queries/useSeries';
 import { useStudentTests } from '../../hooks/queries/useStudentTests';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { selectOpenAttempts, useAttemptStore } from '../../store/attemptStore';
 import type { TabScreenProps } from '../../types/navigation';
 import { SeriesHeadlines } from '../series/SeriesHeadlines';
@@ -16,11 +20,23 @@ const TABS = ['college', 'national', 'completed'] as const;
 
 export function TestListScreen({ navigation, route }: TabScreenProps<'TestsTab'>): ReactElement {
   const { t } = useTranslation();
+  const { stream } = useCurrentUser();
   const tab = route.params?.tab ?? 'college';
   const tests = useStudentTests(tab);
   const unlistedAttempts = useAttemptStore(useShallow(selectOpenAttempts)).filter(
     ({ testId }) => !tests.data?.some(test => test.id === testId),
   );
+  const isFromOtherStream = ({ series, attempt }: TestSummary): boolean =>
+    series !== null && series.stream !== stream && attempt === null;
+  const otherStreamTests = tests.data?.filter(isFromOtherStream) ?? [];
+  const orderedTests = tests.data
+    ?.filter(test => !isFromOtherStream(test))
+    .concat(otherStreamTests);
+
+  function refetchAll(): Promise<unknown> {
+    return Promise.all([tests.refetch(), invalidateSeriesQueries()]);
+  }
+
   const listHeader = (tab === 'national' || unlistedAttempts.length > 0) && (
     <>
       {unlistedAttempts.map(attempt => (
@@ -40,10 +56,14 @@ export function TestListScreen({ navigation, route }: TabScreenProps<'TestsTab'>
         />
       }
       listHeader={listHeader}
-      onRefresh={() => Promise.all([tests.refetch(), invalidateSeriesQueries()])}
-      query={tests}
+      query={{ ...tests, data: orderedTests, refetch: refetchAll }}
       getKey={test => test.id}
-      renderItem={test => <TestCard test={test} />}
+      renderItem={test => (
+        <Column gap="gap">
+          {test === otherStreamTests[0] && <SectionHeading title={t('tests.otherStreams')} />}
+          <TestCard test={test} />
+        </Column>
+      )}
       empty={{
         icon: ClipboardList,
         message: t(tab === 'completed' ? 'tests.noCompletedTests' : 'tests.noTests'),
