@@ -8,6 +8,7 @@ import { reportError } from './services/crashReports';
 import { serverClock } from './services/serverClock';
 import { bindAttemptsToSession } from './store/attemptStore';
 import { setOnline, useConnectionStore } from './store/connectionStore';
+import { bindPracticeAnswersToSession } from './store/practiceAnswerQueue';
 import { usePreferencesStore } from './store/preferencesStore';
 import { handleRefusedToken, restoreSession, useSessionStore } from './store/sessionStore';
 import type { Adapters } from './types/adapters';
@@ -43,6 +44,7 @@ export async function startServices(adapters: Adapters): Promise<void> {
   );
   subscribeToDeviceState();
   bindAttemptsToSession();
+  bindPracticeAnswersToSession();
   subscribeToLanguage(adapters.settings.deviceLanguage);
   await Promise.all([
     usePreferencesStore.persist.rehydrate(),

@@ -20,6 +20,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { api } from '../../services/api';
+import { submitPracticeAnswer } from '../../store/practiceAnswerQueue';
 
 export const practiceKeys = {
   availability: ['practice', 'availability'] as const,
@@ -82,7 +83,7 @@ export function useSubmitPracticeAnswer(): UseMutationResult<
   Error,
   PracticeAnswerInput
 > {
-  return useMutation({ mutationFn: input => api.call(practiceRoutes.submitAnswer, { input }) });
+  return useMutation({ mutationFn: submitPracticeAnswer });
 }
 
 export function useSessionSummary(sessionId: string): UseQueryResult<SessionSummary> {

@@ -16,7 +16,6 @@ import { Row } from '../../../components/Layout';
 import { Page } from '../../../components/Page';
 import { QuestionView } from '../../../components/QuestionView';
 import { Text } from '../../../components/Text';
-import { UnsavedChangesGuard } from '../../../components/UnsavedChangesGuard';
 import { useSessionQuestion } from '../../../hooks/queries/usePractice';
 import { useKeepAwake } from '../../../hooks/useKeepAwake';
 import { hasErrorCode } from '../../../services/api/apiError';
@@ -133,7 +132,6 @@ export function QuestionPage(props: QuestionPageProps): ReactElement {
       {feedback?.hasClearedTopic && topicStat && (
         <ClearedSheet topic={topicStat} onFinish={onFinish} />
       )}
-      <UnsavedChangesGuard hasChanges={isUnsent} />
     </Page>
   );
 }
