@@ -13,8 +13,8 @@ export function PercentileTargets({ targets }: { targets: PercentileTarget[] }):
   return (
     <Card title={t('series.targets.title')}>
       {targets.map(({ percentile, score, missingMarks }) => (
-        <Row key={percentile} accessible>
-          <Text variant="label" grow>
+        <Row key={percentile} accessible justify="space-between" wrap>
+          <Text variant="label">
             {t('series.targets.percentile', { percentile })}
             <Text variant="caption" color="textMuted">
               {` · ${t('series.targets.cutoff', { score: formatNumber(score) })}`}

@@ -27,7 +27,8 @@ interface FillFieldsProps {
 
 export function FillFields({ form, subjects }: FillFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const FieldGroup = useIsLargeText() ? Column : Row;
+  const isLargeText = useIsLargeText();
+  const FieldGroup = isLargeText ? Column : Row;
   const { control } = form;
   const values = form.watch();
   const mixTotal = DIFFICULTY_BANDS.reduce(
@@ -55,7 +56,7 @@ export function FillFields({ form, subjects }: FillFieldsProps): ReactElement {
             {QUESTION_TYPES.map(type => (
               <FormTextField
                 key={type}
-                grow
+                grow={!isLargeText}
                 control={control}
                 name={`counts.${type}`}
                 inputMode="numeric"
@@ -84,7 +85,7 @@ export function FillFields({ form, subjects }: FillFieldsProps): ReactElement {
           {DIFFICULTY_BANDS.map(band => (
             <FormTextField
               key={band}
-              grow
+              grow={!isLargeText}
               control={control}
               name={`difficultyMix.${band}`}
               inputMode="numeric"
