@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffectEvent, useLayoutEffect } from 'react';
 import { getAdapters } from '../services/adapters';
 
 /**
@@ -10,7 +10,8 @@ import { getAdapters } from '../services/adapters';
 export function useHardwareKeys(onKey: (key: string) => boolean): void {
   const isFocused = useIsFocused();
   const handleKey = useEffectEvent(onKey);
-  useEffect(
+  // A passive effect runs after paint, and would miss a key pressed as the screen appears.
+  useLayoutEffect(
     () => (isFocused ? getAdapters().subscribeToKeys?.(key => handleKey(key)) : undefined),
     [isFocused],
   );
