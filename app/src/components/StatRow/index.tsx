@@ -21,7 +21,7 @@ export function StatRow({ stats, onInk }: StatRowProps): ReactElement {
   return (
     <Row
       align="flex-start"
-      justify="space-around"
+
       gap={isLargeText ? 'md' : 'xs'}
       wrap={isLargeText}
     >
@@ -39,4 +39,4 @@ export function StatRow({ stats, onInk }: StatRowProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ stat: { maxWidth: '100%' } });
+const styles = StyleSheet.create({ stat: { flexGrow: 1, maxWidth: '100%' } });
