@@ -12,6 +12,8 @@ import { Spinner } from '../Spinner';
 
 /** About one screen of cards. */
 const INITIAL_ITEM_COUNT = 4;
+/** In screens. The default of 21 is more than a cheap phone draws quickly. */
+const MOUNTED_WINDOW_SIZE = 5;
 
 interface ListPageProps<Item> extends PageFrameProps {
   /** The result of `usePagedQuery`, or of any query whose data is an array. */
@@ -61,6 +63,7 @@ export function ListPage<Item>({
           <FlatList
             data={query.data}
             initialNumToRender={INITIAL_ITEM_COUNT}
+            windowSize={MOUNTED_WINDOW_SIZE}
             keyExtractor={getKey}
             renderItem={({ item, index }) => renderItem(item, index)}
             ItemSeparatorComponent={ItemSeparator}
