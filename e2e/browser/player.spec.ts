@@ -110,6 +110,21 @@ test('keyboard keys answer each type of question', async ({ page, server, colleg
   await expect.poll(getServerValues).toEqual([1, [0, 2], '-2.5', null]);
 });
 
+test('at a desk, the Tab key never reaches the page behind the palette', async ({
+  page,
+  server,
+  college,
+}) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await enterNewTest(page, server, college);
+  await getButton(page, 'Question palette').click();
+
+  for (let pressCount = 0; pressCount < 10; pressCount++) {
+    await page.keyboard.press('Tab');
+    await expect(page.locator('[role=main] :focus')).toHaveCount(0);
+  }
+});
+
 test('a swipe across an option opens the next question and chooses nothing', async ({
   page,
   server,

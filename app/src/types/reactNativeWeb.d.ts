@@ -6,6 +6,10 @@ declare module 'react-native' {
     visibility?: 'hidden';
   }
 
+  interface ViewProps {
+    inert?: boolean;
+  }
+
   interface PressableProps {
     delayPressOut?: number;
   }

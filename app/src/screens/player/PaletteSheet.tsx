@@ -7,9 +7,8 @@ import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { PersistentSheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { getAdapters } from '../../services/adapters';
+import { useHasKeyboard } from '../../hooks/useHasKeyboard';
 import type { LocalAttempt } from '../../services/attemptSync/localAttempt';
-import { useIsWideScreen } from '../../theme';
 import { PaletteGrid } from './PaletteGrid';
 import { PaletteLegend } from './PaletteLegend';
 import type { PaperSection } from './paperSections';
@@ -32,7 +31,7 @@ const PaletteBody = memo(function PaletteBodyContent({
   onClose,
 }: PaletteBodyProps): ReactElement {
   const { t } = useTranslation();
-  const hasKeyboard = useIsWideScreen() && getAdapters().subscribeToKeys !== undefined;
+  const hasKeyboard = useHasKeyboard();
   const selectCell = useLatestCallback((index: number) => {
     onClose();
     onSelect(section.startIndex + index);

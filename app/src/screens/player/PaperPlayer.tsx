@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Column } from '../../components/Layout';
 import { useHardwareKeys } from '../../hooks/useHardwareKeys';
+import { useHasKeyboard } from '../../hooks/useHasKeyboard';
 import type { LocalAttempt } from '../../services/attemptSync/localAttempt';
 import { PaletteSheet } from './PaletteSheet';
 import { QuestionPage } from './QuestionPage';
@@ -25,6 +26,8 @@ export function PaperPlayer(props: PaperPlayerProps): ReactElement {
   const position = usePaperPosition(attempt, paper);
   const { section, question, selectAdjacentQuestion } = position;
   const { sheet, openPalette, openSubmit, openLeave, closeSheet, leaveTest } = usePlayerSheet();
+  const hasKeyboard = useHasKeyboard();
+  const isPaletteOpen = sheet === 'palette';
   useQuestionVisit(attempt, question.id);
 
   const keyActions: Record<string, () => void> = {
@@ -43,7 +46,8 @@ export function PaperPlayer(props: PaperPlayerProps): ReactElement {
 
   return (
     <PaperPositionContext value={position}>
-      <Column grow aria-hidden={sheet === 'palette'}>
+      {/* `inert` keeps the Tab key within the palette, at the cost of restyling the page. */}
+      <Column grow aria-hidden={isPaletteOpen} inert={isPaletteOpen && hasKeyboard}>
         <QuestionPage
           {...props}
           onMove={selectAdjacentQuestion}
@@ -52,7 +56,7 @@ export function PaperPlayer(props: PaperPlayerProps): ReactElement {
         />
       </Column>
       <PaletteSheet
-        visible={sheet === 'palette'}
+        visible={isPaletteOpen}
         title={section.name}
         attempt={attempt}
         onLeave={openLeave}
