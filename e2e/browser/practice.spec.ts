@@ -14,6 +14,7 @@ import {
   expectAccessible,
   getVisibleText,
   openScreen,
+  openTab,
   signIn,
   test,
 } from './support';
@@ -38,6 +39,15 @@ test('a new student is told to take a test', async ({ page, college }) => {
   await openDangerAreas(page);
   await expect(getButton(page, 'See tests')).toBeVisible();
   await expect(getVisibleText(page, 'Take a test to find your weak topics.')).toBeVisible();
+});
+
+test('the tab bar of Danger areas leads to another tab', async ({ page, college }) => {
+  await signIn(page, college.student);
+  await openDangerAreas(page);
+
+  await openTab(page, 'Study');
+
+  await expect(page.getByRole('heading', { name: 'Study', exact: true })).toBeVisible();
 });
 
 test('acceptance 7: six wrong answers in a test put the topic first', async ({

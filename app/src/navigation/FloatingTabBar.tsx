@@ -1,40 +1,49 @@
-import {
-  BottomTabBarHeightCallbackContext,
-  type BottomTabBarProps,
-} from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { useCurrentUser } from '../hooks/useCurrentUser';
 import { createStylesHook, radii, shadows, spacing } from '../theme';
-import { TABS, type TabName } from './tabs';
+import { TABS, TABS_BY_ROLE, type TabName } from './tabs';
 
 const DISC_SIZE = 54;
 
-export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+interface FloatingTabBarProps {
+  selectedTab: TabName;
+  onSelect: (name: TabName) => void;
+  onHeightChange: ((height: number) => void) | undefined;
+}
+
+export function FloatingTabBar({
+  selectedTab,
+  onSelect,
+  onHeightChange,
+}: FloatingTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const insets = useSafeAreaInsets();
+  const { role } = useCurrentUser();
   return (
     <View
       role="navigation"
-      onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
+      onLayout={event => onHeightChange?.(event.nativeEvent.layout.height)}
       style={[styles.frame, { paddingBottom: insets.bottom + spacing.gap }]}
     >
       <View role="tablist" style={styles.bar}>
-        {state.routes.map((route, index) => {
-          const { icon, labelKey } = TABS[route.name as TabName];
+        {TABS_BY_ROLE[role].map(name => {
+          const { icon, labelKey } = TABS[name];
           const label = t(`common.tabs.${labelKey}`);
-          const isSelected = index === state.index;
+          const isSelected = name === selectedTab;
           return (
             <Touchable
-              key={route.key}
+              key={name}
               role="tab"
               aria-label={label}
               aria-selected={isSelected}
-              onPress={() => navigation.navigate(route.name, route.params)}
+              onPress={() => onSelect(name)}
               style={styles.tab}
             >
               {isSelected ? (

@@ -1,5 +1,9 @@
-import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ComponentType, ReactElement } from 'react';
+import {
+  BottomTabBarHeightCallbackContext,
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { useContext, type ComponentType, type ReactElement } from 'react';
 import { useSessionRefresh } from '../hooks/queries/useSessionRefresh';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { useAttemptRecovery } from '../hooks/useAttemptRecovery';
@@ -7,12 +11,23 @@ import { useReceiptInvalidation } from '../hooks/useReceiptInvalidation';
 import type { TabRoutes } from '../types/navigation';
 import { FloatingTabBar } from './FloatingTabBar';
 import { renderScreenLayout } from './screenLayout';
-import { TABS, TABS_BY_ROLE } from './tabs';
+import { TABS, TABS_BY_ROLE, type TabName } from './tabs';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
+function NavigatorTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  return (
+    <FloatingTabBar
+      selectedTab={state.routeNames[state.index] as TabName}
+      onSelect={name => navigation.navigate(name, undefined, { merge: true })}
+      onHeightChange={reportHeight}
+    />
+  );
+}
+
 function renderTabBar(props: BottomTabBarProps): ReactElement {
-  return <FloatingTabBar {...props} />;
+  return <NavigatorTabBar {...props} />;
 }
 
 function AttemptEffects(): null {

@@ -16,7 +16,7 @@ import { useTheme, type Theme } from '../theme';
 import type { StackRoutes } from '../types/navigation';
 import { createLinking } from './linking';
 import { RoleTabs } from './RoleTabs';
-import { renderScreenLayout } from './screenLayout';
+import { createTabBarLayout, renderScreenLayout } from './screenLayout';
 import { STACK_SCREENS } from './screens';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -44,11 +44,12 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Tabs" component={RoleTabs} />
             <Stack.Screen name="Menu" component={MenuScreen} />
             {STACK_SCREENS.filter(screen => screen.roles.includes(role)).map(
-              ({ name, component, options }) => (
+              ({ name, component, tab, options }) => (
                 <Stack.Screen
                   key={name}
                   name={name}
                   component={component as ComponentType}
+                  layout={tab && createTabBarLayout(tab)}
                   options={options}
                 />
               ),

@@ -69,6 +69,8 @@ export type StackScreen = {
     name: Name;
     component: ComponentType<ScreenProps<Name>>;
     roles: readonly Role[];
+    /** The tab that this screen belongs to, if it shows the tab bar. */
+    tab?: keyof TabRoutes;
     options?: NativeStackNavigationOptions;
   };
 }[keyof StackRoutes];

@@ -7,7 +7,7 @@ import { PracticeSetupScreen } from '../../screens/practice/setup/PracticeSetupS
 import type { StackScreen } from '../../types/navigation';
 
 export const practiceScreens: StackScreen[] = [
-  { name: 'DangerAreas', component: DangerAreasScreen, roles: STUDENTS },
+  { name: 'DangerAreas', component: DangerAreasScreen, roles: STUDENTS, tab: 'PracticeTab' },
   { name: 'PracticeSetup', component: PracticeSetupScreen, roles: STUDENTS },
   { name: 'PracticeSession', component: PracticeSessionScreen, roles: STUDENTS },
   { name: 'Mistakes', component: MistakesScreen, roles: STUDENTS },

@@ -58,7 +58,7 @@ export function DangerAreasScreen({ navigation }: ScreenProps<'DangerAreas'>): R
   const query = useDangerAreas();
   const pages = query.data?.pages ?? [];
   return (
-    <Page title={t('practice.danger.title')} onRefresh={query.refetch}>
+    <Page title={t('practice.danger.title')} navigationButton="back" onRefresh={query.refetch}>
       <QueryState query={{ data: pages[0], error: query.error, refetch: query.refetch }}>
         {areas => (
           <>
