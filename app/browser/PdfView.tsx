@@ -5,6 +5,7 @@ import 'pdfjs-dist/legacy/web/pdf_viewer.css';
 import { EventBus, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
 import { useEffect, useEffectEvent, useRef, type CSSProperties, type ReactElement } from 'react';
 import { Column } from '../src/components/Layout';
+import { useTheme } from '../src/theme';
 import type { PdfViewProps } from '../src/types/adapters';
 
 GlobalWorkerOptions.workerSrc = workerUrl;
@@ -12,12 +13,8 @@ GlobalWorkerOptions.workerSrc = workerUrl;
 const RESOURCES_URL = `${import.meta.env.BASE_URL}pdfjs/`;
 const CONTAINER_STYLE: CSSProperties = { position: 'absolute', inset: 0, overflow: 'auto' };
 
-export default function PdfView({
-  uri,
-
-  onPageChange,
-  onError,
-}: PdfViewProps): ReactElement {
+export default function PdfView({ uri, onPageChange, onError }: PdfViewProps): ReactElement {
+  const { colors } = useTheme();
   const containerRef = useRef<HTMLDivElement>(null);
   const reportPage = useEffectEvent((viewer: PDFViewer) =>
     onPageChange?.(viewer.currentPageNumber, viewer.pagesCount),
@@ -67,7 +64,7 @@ export default function PdfView({
   }, [uri]);
 
   return (
-    <Column grow>
+    <Column grow style={{ backgroundColor: colors.field }}>
       <div ref={containerRef} tabIndex={0} style={CONTAINER_STYLE}>
         <div className="pdfViewer" />
       </div>

@@ -56,7 +56,7 @@ export function FloatingTabBar({
                   <Text
                     weight="semibold"
                     numberOfLines={1}
-                    maxFontSizeMultiplier={1.2}
+                    maxFontSizeMultiplier={1}
                     style={styles.label}
                   >
                     {label}

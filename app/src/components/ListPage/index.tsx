@@ -72,7 +72,9 @@ export function ListPage<Item>({
             }
             ListEmptyComponent={
               <View>
-                <QueryState query={query}>{() => empty && <EmptyState {...empty} />}</QueryState>
+                <QueryState query={{ ...query, refetch: onRefresh }}>
+                  {() => empty && <EmptyState {...empty} />}
+                </QueryState>
               </View>
             }
             ListFooterComponent={query.hasNextPage ? nextPageState : null}

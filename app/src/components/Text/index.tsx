@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
   left: { textAlign: 'left' },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
-  grow: { flex: 1 },
+  grow: { flex: 1, minWidth: 0 },
 });

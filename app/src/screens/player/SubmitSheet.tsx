@@ -8,6 +8,7 @@ import { Divider, Row } from '../../components/Layout';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import type { LocalAttempt } from '../../services/attemptSync/localAttempt';
+import { MAX_DENSE_FONT_SCALE } from '../../theme';
 import { PaletteLegend } from './PaletteLegend';
 import { getPaperSections } from './paperSections';
 import {
@@ -30,7 +31,7 @@ function SectionSummary({ name, statuses }: SectionSummaryProps): ReactElement {
   );
   return (
     <Row accessible role="img" aria-label={`${name}: ${descriptions.join(', ')}`}>
-      <Text variant="label" grow>
+      <Text variant="label" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE} grow>
         {name}
       </Text>
       {QUESTION_STATUSES.map(status =>
