@@ -29,9 +29,9 @@ test('a blank password form marks each field as required', async () => {
   expect(await screen.findAllByText('This is required.')).toHaveLength(3);
 });
 
-test("another stream's nationwide tests follow the student's own", async () => {
+test("another stream's nationwide tests have a heading of their own", async () => {
   const summary = mockOpenTest();
-  const items = ['NEET', 'JEE'].map(stream => ({
+  const items = ['JEE', 'NEET'].map(stream => ({
     ...summary,
     id: stream,
     title: `${stream} mock`,

@@ -61,13 +61,15 @@ function applyStudentView(
   view: StudentTestView | undefined,
   now: Date,
 ): TestQuery {
-  const pending = sortSoonestFirst(query.where(eb => eb.not(isCompletedBy(student, now))));
+  const pending = query.where(eb => eb.not(isCompletedBy(student, now)));
   switch (view) {
     case 'college':
     case 'national':
-      return pending.where('tests.scope', '=', view);
+      return sortSoonestFirst(
+        pending.where('tests.scope', '=', view).orderBy(isRelevantTo(student), 'desc'),
+      );
     case 'upcoming':
-      return pending.where(isRelevantTo(student));
+      return sortSoonestFirst(pending.where(isRelevantTo(student)));
     case 'completed':
       return sortLatestFirst(query.where(isCompletedBy(student, now)).where(isRelevantTo(student)));
     case undefined:

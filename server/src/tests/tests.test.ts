@@ -1,9 +1,10 @@
 import { attemptRoutes } from '@ankpath/core/contract/attempts';
 import { questionRoutes } from '@ankpath/core/contract/questions';
 import { testRoutes } from '@ankpath/core/contract/tests';
-import { DAY_MS, HOUR_MS } from '@ankpath/core/rules/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@ankpath/core/rules/time';
 import { test } from '@ankpath/dev/testing/fixtures';
 import { createTestQuestion, createTestSyllabus } from '@ankpath/dev/testing/questions';
+import { createTestSeries } from '@ankpath/dev/testing/series';
 import { startAttemptClient } from '@ankpath/dev/testing/attemptClient';
 import {
   buildTestInput,
@@ -196,11 +197,7 @@ describe("a student's list", () => {
   });
 
   test("has another stream's series under Nationwide only", async ({ server, college }) => {
-    const series = await server.context.db
-      .insertInto('series')
-      .values({ name: 'NEET mocks', stream: 'NEET' })
-      .returning('id')
-      .executeTakeFirstOrThrow();
+    const series = await createTestSeries(server, { stream: 'NEET' });
     const paper = await publishTestPaper(server, college, {
       scope: 'national',
       seriesId: series.id,
@@ -211,6 +208,23 @@ describe("a student's list", () => {
 
     server.clock.setTime(paper.endAt);
     expect(await listView('completed')).toEqual([]);
+  });
+
+  test("has another stream's test after the student's own, even if it starts sooner", async ({
+    server,
+    college,
+  }) => {
+    const publishMock = async (stream, startOffsetMs) =>
+      publishTestPaper(server, college, {
+        scope: 'national',
+        seriesId: (await createTestSeries(server, { stream })).id,
+        startAt: getStamp(server, startOffsetMs),
+      });
+    const papers = [await publishMock('JEE', MINUTE_MS), await publishMock('NEET', 0)];
+
+    const testIds = await listTestIds(college.student, { view: 'national' }, papers);
+
+    expect(testIds).toEqual(papers.map(({ id }) => id));
   });
 
   test('shows an attempt past its deadline as scored without a job', async ({

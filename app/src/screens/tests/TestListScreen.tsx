@@ -1,4 +1,3 @@
-import type { TestSummary } from '@ankpath/core/contract/tests';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,17 +25,10 @@ export function TestListScreen({ navigation, route }: TabScreenProps<'TestsTab'>
   const unlistedAttempts = useAttemptStore(useShallow(selectOpenAttempts)).filter(
     ({ testId }) => !tests.data?.some(test => test.id === testId),
   );
-  const isFromOtherStream = ({ series, attempt }: TestSummary): boolean =>
-    series !== null && series.stream !== stream && attempt === null;
-  const otherStreamTests = tests.data?.filter(isFromOtherStream) ?? [];
-  const orderedTests = tests.data
-    ?.filter(test => !isFromOtherStream(test))
-    .concat(otherStreamTests);
-
-  function refetchAll(): Promise<unknown> {
-    return Promise.all([tests.refetch(), invalidateSeriesQueries()]);
-  }
-
+  // The server lists these last.
+  const firstOtherStreamTest = tests.data?.find(
+    ({ series, attempt }) => series !== null && series.stream !== stream && attempt === null,
+  );
   const listHeader = (tab === 'national' || unlistedAttempts.length > 0) && (
     <>
       {unlistedAttempts.map(attempt => (
@@ -56,11 +48,12 @@ export function TestListScreen({ navigation, route }: TabScreenProps<'TestsTab'>
         />
       }
       listHeader={listHeader}
-      query={{ ...tests, data: orderedTests, refetch: refetchAll }}
+      onRefresh={() => Promise.all([tests.refetch(), invalidateSeriesQueries()])}
+      query={tests}
       getKey={test => test.id}
       renderItem={test => (
         <Column gap="gap">
-          {test === otherStreamTests[0] && <SectionHeading title={t('tests.otherStreams')} />}
+          {test === firstOtherStreamTest && <SectionHeading title={t('tests.otherStreams')} />}
           <TestCard test={test} />
         </Column>
       )}
