@@ -1,4 +1,9 @@
-import type { GroupFilter, GroupResult, TestResults } from '@ankpath/core/contract/testResults';
+import type {
+  GroupFilter,
+  GroupResult,
+  Participation,
+  TestResults,
+} from '@ankpath/core/contract/testResults';
 import type { Actor } from '@ankpath/core/rules/access';
 import {
   buildDistribution,
@@ -6,12 +11,13 @@ import {
   type CohortScores,
 } from '@ankpath/core/rules/analysis/distribution';
 import { multiplyMarks } from '@ankpath/core/rules/marks';
+import { countAttempts } from '@ankpath/core/rules/ranks';
 import { getTestSolutionsAt } from '@ankpath/core/rules/release';
 import { canManageTest, canReadPaper } from '@ankpath/core/rules/tests';
 import type { ServerContext } from '../context';
 import { getCohorts } from './cohorts';
 import { toResultTest } from './names';
-import { loadParticipation } from './participation';
+import { loadUnfinishedCounts } from './participation';
 import { getQuestionInsights } from './questionResults';
 import { getStaffScope } from './staffScope';
 
@@ -36,11 +42,15 @@ export async function getTestResults(
   const comparedGroups = filterGroups.filter(group => group.kind === comparedKind);
   const countedGroups = scope.group ? [...comparedGroups, scope.group] : comparedGroups;
   const batchIds = countedGroups.filter(group => group.kind === 'batch').map(group => group.id);
-  const [getParticipation, cohorts, insights] = await Promise.all([
-    loadParticipation(context.db, test, batchIds),
+  const [getUnfinishedCounts, cohorts, insights] = await Promise.all([
+    loadUnfinishedCounts(context.db, test, batchIds),
     getCohorts(context.db, testId, [selectedId, ...comparedGroups.map(group => group.id)]),
     getQuestionInsights(context, scope),
   ]);
+  const getParticipation = (groupId: string): Participation => ({
+    submitted: countAttempts(cohorts.get(groupId)?.scoreCounts ?? []),
+    ...getUnfinishedCounts(groupId),
+  });
 
   const maxScore = multiplyMarks(test.correctMarks, test.questionCount);
   const selectedCohort = cohorts.get(selectedId);
