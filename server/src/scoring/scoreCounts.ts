@@ -8,7 +8,6 @@ import {
 } from '@ankpath/core/rules/ranks';
 import { computeAccuracyPercent } from '@ankpath/core/rules/scoring';
 import { sql } from 'kysely';
-import { anyUuid } from '../database/arrays';
 import type { Database } from '../database/connection';
 import { isTestFullyScored } from './rankStatus';
 
