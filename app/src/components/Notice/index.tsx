@@ -5,7 +5,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { radii, spacing, useTheme, type Tone } from '../../theme';
+import { MAX_DENSE_FONT_SCALE, radii, spacing, useTheme, type Tone } from '../../theme';
 import { Button, type ButtonProps } from '../Button';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
@@ -23,6 +23,8 @@ interface NoticeProps {
   tone?: Tone;
   icon?: LucideIcon;
   action?: ButtonProps;
+  /** For a fixed footer, where every line is taken from the scrolling content. */
+  compact?: boolean;
   children?: ReactNode;
 }
 
@@ -32,6 +34,7 @@ export function Notice({
   tone = 'info',
   icon = TONE_ICONS[tone] ?? Info,
   action,
+  compact,
   children,
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
@@ -40,12 +43,21 @@ export function Notice({
       role={tone === 'wrong' ? 'alert' : undefined}
       aria-live="polite"
       align="flex-start"
-      style={[styles.notice, { backgroundColor: colors.tones[tone].soft }]}
+      style={[
+        styles.notice,
+        compact && styles.compact,
+        { backgroundColor: colors.tones[tone].soft },
+      ]}
     >
       <Icon icon={icon} color={tone} />
       <Column gap="xs" grow>
         {title !== undefined && <Text variant="label">{title}</Text>}
-        <Text>{message}</Text>
+        <Text
+          variant={compact ? 'caption' : 'body'}
+          maxFontSizeMultiplier={compact ? MAX_DENSE_FONT_SCALE : undefined}
+        >
+          {message}
+        </Text>
         {children}
         {action && <Button variant="outline" compact style={styles.action} {...action} />}
       </Column>
@@ -55,5 +67,6 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { padding: spacing.gap, borderRadius: radii.tile },
+  compact: { paddingVertical: spacing.sm },
   action: { alignSelf: 'flex-start', marginTop: spacing.xs },
 });

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { setQuestionTextScale, usePreferencesStore } from '../../store/preferencesStore';
 import { createStylesHook } from '../../theme';
 import { formatPercent } from '../../utils/formatNumber';
@@ -28,10 +29,12 @@ export const AnswerControls = memo(function AnswerControlsContent({
 }: AnswerControlsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const markKey = isMarked ? 'unmark' : 'mark';
   return (
     <Row align="stretch">
       <Button
-        label={t(isMarked ? 'player.unmark' : 'player.mark')}
+        label={t(isLargeText ? `player.${markKey}Short` : `player.${markKey}`)}
         icon={isMarked ? BookmarkCheck : Bookmark}
         variant="outline"
         grow

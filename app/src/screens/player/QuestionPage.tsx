@@ -71,7 +71,7 @@ export const QuestionPage = memo(function QuestionPageContent(
   const footer = (
     <>
       <NotSavedNotice attempt={attempt} />
-      {downloadWarning !== undefined && <Notice tone="caution" message={downloadWarning} />}
+      {downloadWarning !== undefined && <Notice tone="caution" message={downloadWarning} compact />}
       <TimeWarning attempt={attempt} />
       <Controls {...props} />
     </>

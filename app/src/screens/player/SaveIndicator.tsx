@@ -52,5 +52,5 @@ export function SaveIndicator({ attempt }: { attempt: LocalAttempt }): ReactElem
 export function NotSavedNotice({ attempt }: { attempt: LocalAttempt }): ReactElement | null {
   const { t } = useTranslation();
   const isNotSaved = useStore(attempt.store, state => getSaveStatus(state) === 'notSaved');
-  return isNotSaved ? <Notice tone="wrong" message={t('player.notSavedHelp')} /> : null;
+  return isNotSaved ? <Notice tone="wrong" message={t('player.notSavedHelp')} compact /> : null;
 }
