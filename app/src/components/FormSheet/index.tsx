@@ -11,6 +11,7 @@ interface FormSheetProps {
   /** The result of `useSchemaForm`. */
   form: SubmitState & { hasUnsavedChanges: boolean };
   submitLabel?: string;
+  submitDisabled?: boolean;
   /** Stays above the submit button. */
   summary?: ReactNode;
   onClose: () => void;
@@ -22,6 +23,7 @@ export function FormSheet({
   title,
   form,
   submitLabel,
+  submitDisabled,
   summary,
   onClose,
   children,
@@ -48,7 +50,7 @@ export function FormSheet({
   ) : (
     <>
       {summary}
-      <SubmitButton form={form} label={submitLabel} />
+      <SubmitButton form={form} label={submitLabel} disabled={submitDisabled} />
     </>
   );
   return (

@@ -14,10 +14,11 @@ interface SubmitButtonProps {
   form: SubmitState;
   /** Defaults to Save. */
   label?: string;
+  disabled?: boolean;
 }
 
 /** A form's button, below the reason why its last submit failed. */
-export function SubmitButton({ form, label }: SubmitButtonProps): ReactElement {
+export function SubmitButton({ form, label, disabled }: SubmitButtonProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -25,6 +26,7 @@ export function SubmitButton({ form, label }: SubmitButtonProps): ReactElement {
       <Button
         label={label ?? t('common.save')}
         loading={form.isSubmitting}
+        disabled={disabled}
         onPress={form.submitForm}
       />
     </>

@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { FieldQueryState } from '../../components/FieldQueryState';
 import { Notice } from '../../components/Notice';
-import { QueryState } from '../../components/QueryState';
-import { Spinner } from '../../components/Spinner';
 import { useSelectedQuestions } from '../../hooks/queries/usePapers';
 import { usePublishTest } from '../../hooks/queries/useStaffTests';
 import { PaperWarnings } from './paper/PaperWarnings';
@@ -42,9 +41,9 @@ export function PublishDialog({ test, onPublished, onCancel }: PublishDialogProp
       {windowMin < test.durationMin && (
         <Notice tone="caution" message={t('builder.publish.shortWindow', { windowMin })} />
       )}
-      <QueryState query={questions} skeleton={<Spinner />}>
+      <FieldQueryState label={t('builder.publish.questionCheck')} query={questions}>
         {items => <PaperWarnings questions={items} />}
-      </QueryState>
+      </FieldQueryState>
     </ConfirmDialog>
   );
 }

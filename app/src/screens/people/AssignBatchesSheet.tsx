@@ -72,7 +72,7 @@ export function AssignBatchesSheet({
       visible
       title={t('people.assign.title')}
       onClose={onClose}
-      footer={campusId && <SubmitButton form={form} />}
+      footer={campusId && <SubmitButton form={form} disabled={!campuses.data} />}
     >
       {campusId ? (
         <FieldQueryState label={t('people.fields.batches')} query={campuses}>

@@ -40,6 +40,7 @@ export function FillSheet({
     <FormSheet
       title={t('builder.fill.title')}
       submitLabel={t('builder.fill.submit')}
+      submitDisabled={!syllabus.data}
       form={form}
       onClose={onClose}
     >
