@@ -8,7 +8,13 @@ import Animated, {
   type CSSAnimationProperties,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStylesHook, radii, spacing, useIsWideScreen } from '../../theme';
+import {
+  createStylesHook,
+  MAX_DENSE_FONT_SCALE,
+  radii,
+  spacing,
+  useIsWideScreen,
+} from '../../theme';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
 import { ScrollToViewContext, useScrollToView } from '../ScrollArea/useScrollToView';
@@ -44,7 +50,7 @@ const SheetHeader = memo(function SheetHeaderContent({
   const styles = useStyles();
   return (
     <Row style={styles.header}>
-      <Text role="heading" variant="heading" grow>
+      <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE} grow>
         {title}
       </Text>
       <IconButton icon={X} label={t('common.close')} onPress={onClose} />
