@@ -21,7 +21,7 @@ const ScrollingQuestion = memo(function ScrollingQuestionContent({
   ...props
 }: QuestionPagerProps & { question: PaperQuestion }): ReactElement {
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={contentStyle}>
+    <ScrollView tabIndex={0} persistentScrollbar contentContainerStyle={contentStyle}>
       <SwipeArea onSwipe={onSwipe}>
         <AttemptQuestion {...props} />
       </SwipeArea>
