@@ -19,12 +19,7 @@ interface StatRowProps {
 export function StatRow({ stats, onInk }: StatRowProps): ReactElement {
   const isLargeText = useIsLargeText();
   return (
-    <Row
-      align="flex-start"
-
-      gap={isLargeText ? 'md' : 'xs'}
-      wrap={isLargeText}
-    >
+    <Row align="flex-start" gap={isLargeText ? 'md' : 'xs'} wrap={isLargeText}>
       {stats.map(({ value, label }) => (
         <Column key={label} accessible gap="none" grow={!isLargeText} style={styles.stat}>
           <Text variant="heading" align="center" color={onInk ? 'onInk' : 'text'}>
