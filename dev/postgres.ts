@@ -51,5 +51,11 @@ export async function createDatabase(
 }
 
 export async function dropDatabase(databaseName: string): Promise<void> {
-  await queryServer(`drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`);
+  // Not `with (force)`, which fails for an ordinary role while autovacuum is connected.
+  await queryServer(
+    `select pg_terminate_backend(pid) from pg_stat_activity
+     where datname = $1 and usename = current_user`,
+    [databaseName],
+  );
+  await queryServer(`drop database if exists ${pg.escapeIdentifier(databaseName)}`);
 }
