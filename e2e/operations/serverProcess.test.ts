@@ -75,6 +75,36 @@ test('a killed process is replaced', async ({ server }) => {
   await expect.poll(getProcessIds, { timeout: 120_000 }).toHaveLength(3);
 });
 
+test("a connection lost while a job's outcome is recorded does not stop later jobs", async ({
+  server,
+}) => {
+  const { pool } = server.context;
+  const addJob = async () =>
+    (await pool.query("select id from graphile_worker.add_job('deleteExpiredRecords')")).rows[0].id;
+  const countJobs = async jobId =>
+    (await pool.query('select from graphile_worker.jobs where id = $1', [jobId])).rowCount;
+  await pool.query(`
+    create function terminate_connection() returns trigger language plpgsql as
+      'begin perform pg_terminate_backend(pg_backend_pid()); return null; end';
+    create trigger terminate_connection after delete on graphile_worker._private_jobs for each row
+      when (old.id = ${await addJob()}) execute function terminate_connection()`);
+  const logError = vi.spyOn(console, 'error').mockReturnValue();
+  onTestFinished(() => logError.mockRestore());
+  const { logLines, child } = await startProcess(server);
+  await vi.waitUntil(
+    () => child.exitCode !== null || logLines.join().includes('terminating connection'),
+    60_000,
+  );
+
+  const laterJobId = await addJob();
+
+  await vi.waitUntil(
+    async () => child.exitCode !== null || (await countJobs(laterJobId)) === 0,
+    60_000,
+  );
+  expect(child.exitCode).toBeNull();
+});
+
 test('the most verbose log holds no password or token', async ({ server, college }) => {
   const { url, logLines, stop } = await startProcess(server, { LOG_LEVEL: 'debug' });
   const { token } = await createApiClient(url).call(authRoutes.login, {

@@ -21,6 +21,9 @@ export async function serveUntilStopped(settings: Settings): Promise<void> {
     trustedProxies,
     browserBuildDirectory: BROWSER_BUILD_DIRECTORY,
   });
+  // graphile-worker does not await the query that records a job's outcome, so a lost connection
+  // would end the process. Polling queues that job again if it is still due.
+  process.on('unhandledRejection', err => context.log.error({ err }, 'Unhandled rejection'));
   const worker = await startWorker(context);
   await http.listen({ host, port });
 
