@@ -29,11 +29,17 @@ test(
       scheduleArbitrary,
       fc.boolean(),
       async (steps, isFirstPhoneDestroyed) => {
-        const exam = await startExam(server, college, {
-          questionIds: questions.map(question => question.id),
-          durationMin: DURATION_MIN,
-          endAt: getStamp(server, (DURATION_MIN + 1) * MINUTE_MS),
-        });
+        // One student for a long run would reach the rate limit, which counts in real time.
+        const student = await college.addStudent();
+        const exam = await startExam(
+          server,
+          { ...college, student },
+          {
+            questionIds: questions.map(question => question.id),
+            durationMin: DURATION_MIN,
+            endAt: getStamp(server, (DURATION_MIN + 1) * MINUTE_MS),
+          },
+        );
 
         const outcome = await runSchedule(exam, steps, isFirstPhoneDestroyed);
 
