@@ -6,6 +6,7 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   globalSetup: ['./browser/support/buildApp.ts', '../dev/testing/globalSetup.ts'],
   workers: 2,
+  fullyParallel: true,
   timeout: 360_000,
   expect: { timeout: 45_000 },
   forbidOnly: true,

@@ -8,15 +8,15 @@ import {
   expect,
   expectAccessible,
   getVisibleText,
+  openApp,
   openTab,
-  signIn,
   test,
 } from './support';
 import { pickQuestions, publishDraft } from './support/builder';
 import { getButton, getOption } from './support/player';
 
 async function openDraftQuestions(page, teacher) {
-  await signIn(page, teacher);
+  await openApp(page, teacher);
   await getButton(page, 'Edit draft').click();
   await page.getByRole('tab', { name: 'Questions' }).click();
 }
@@ -46,7 +46,7 @@ test('acceptance 2: a published test appears in its batch’s College tab', asyn
   college,
 }) => {
   const questions = await createTestQuestions(server, college.teacher, 3);
-  await signIn(page, college.teacher);
+  await openApp(page, college.teacher);
   await getButton(page, 'New test').click();
   await page.getByLabel('Title').fill('Rotation quiz');
   await checkOption(page, 'Batches', college.batch.name);
@@ -59,7 +59,7 @@ test('acceptance 2: a published test appears in its batch’s College tab', asyn
   await expectAccessible(page);
 
   const studentPage = await browser.newPage();
-  await signIn(studentPage, college.student);
+  await openApp(studentPage, college.student);
   await openTab(studentPage, 'Tests');
   await expect(studentPage.getByRole('tab', { name: 'College', selected: true })).toBeVisible();
   await expect(studentPage.getByRole('group', { name: 'Rotation quiz' })).toContainText(
@@ -70,7 +70,7 @@ test('acceptance 2: a published test appears in its batch’s College tab', asyn
 
 test('an unsaved test survives a reload', async ({ page, server, college }) => {
   const questions = await createTestQuestions(server, college.teacher, 1);
-  await signIn(page, college.teacher);
+  await openApp(page, college.teacher);
   await getButton(page, 'New test').click();
   await page.getByLabel('Title').fill('Half written');
   await pickQuestions(page, questions);
@@ -81,7 +81,7 @@ test('an unsaved test survives a reload', async ({ page, server, college }) => {
 });
 
 test('a test without questions cannot be published', async ({ page, college }) => {
-  await signIn(page, college.teacher);
+  await openApp(page, college.teacher);
   await getButton(page, 'New test').click();
   await page.getByLabel('Title').fill('Empty');
   await getButton(page, 'Publish').click();
@@ -157,7 +157,7 @@ test('the preview hides the key until asked', async ({ page, server, college }) 
 
 test('a copy is a draft that can be deleted on its own', async ({ page, server, college }) => {
   await publishTestPaper(server, college, { title: 'Optics quiz', wrongMarks: -0.25 });
-  await signIn(page, college.teacher);
+  await openApp(page, college.teacher);
   await page.getByRole('searchbox').fill('Optics quiz');
   const cards = page.getByRole('group', { name: 'Optics quiz' });
   await getButton(cards, 'More actions').click();

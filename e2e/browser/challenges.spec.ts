@@ -1,10 +1,10 @@
 import { createPracticeTopic } from '@ankpath/dev/testing/practice';
 import { createChallengedTest } from '@ankpath/dev/testing/series';
-import { expect, expectAccessible, getVisibleText, openScreen, signIn, test } from './support';
+import { expect, expectAccessible, getVisibleText, openApp, openScreen, test } from './support';
 import { chooseAnswer, getButton } from './support/player';
 
 async function openOnlyChallenge(page, teacher) {
-  await signIn(page, teacher);
+  await openApp(page, teacher);
   await getButton(page, 'Challenges (1)').click();
   await page.getByRole('button', { name: '1 challenge' }).click();
 }
@@ -16,8 +16,7 @@ test('a student reads why their practice challenge was rejected', async ({
   college,
 }) => {
   const { chapterId } = await createPracticeTopic(server, college.teacher, 1);
-  await signIn(page, college.student);
-  await openScreen(page, 'PracticeSession', { mode: 'standard', chapterId });
+  await openApp(page, college.student, 'PracticeSession', { mode: 'standard', chapterId });
   await chooseAnswer(page, 'B');
   await getButton(page, 'Challenge this question').click();
   await page.getByLabel('Reason').fill('B is right.');

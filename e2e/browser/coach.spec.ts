@@ -12,8 +12,8 @@ import {
   expect,
   expectAccessible,
   getVisibleText,
+  openApp,
   openTab,
-  signIn,
   test,
 } from './support';
 
@@ -40,7 +40,7 @@ test('acceptance 9: a backlog plan is ordered, and a tick updates the rating', a
   college,
 }) => {
   await createTestSyllabus(server);
-  await signIn(page, college.student);
+  await openApp(page, college.student);
   await openPlan(page, 'Backlog plan');
   await clickButton(page, 'Create');
   await checkOption(page, 'Pending chapters', /^Optics /);
@@ -69,7 +69,7 @@ test('a revision plan for an upcoming test says what will not fit', async ({
     startAt: new Date(startMs).toISOString(),
     endAt: new Date(startMs + HOUR_MS).toISOString(),
   });
-  await signIn(page, college.student);
+  await openApp(page, college.student);
   await openPlan(page, 'Revision plan');
   await clickButton(page, 'Create');
   await chooseOption(page, 'Upcoming test', 'Optics Retest');
@@ -88,7 +88,7 @@ test("a new revision plan does not start from the last plan's expired date", asy
   const targetDate = addDays(toIndiaDate(server.clock.now()), 1);
   await createTestPlan(server, college.student, { kind: 'revision', targetDate });
   server.clock.advanceTime(2 * DAY_MS);
-  await signIn(page, college.student);
+  await openApp(page, college.student);
   await openPlan(page, 'Revision plan');
   await clickButton(page, 'New plan');
   await expect(page.getByLabel('Exam date')).toHaveValue('');
@@ -97,7 +97,7 @@ test("a new revision plan does not start from the last plan's expired date", asy
 test('a failed plan request keeps the last plan', async ({ page, server, college, model }) => {
   await createTestPlan(server, college.student);
   model.mode = 'rubbish';
-  await signIn(page, college.student);
+  await openApp(page, college.student);
   await openPlan(page, 'Backlog plan');
   await clickButton(page, 'New plan');
   await clickButton(page, 'Create plan');
@@ -110,7 +110,7 @@ test("Home's tasks open their notes and their practice", async ({ page, server, 
   const { chapterId } = await createPracticeTopic(server, college.teacher, 1);
   const note = await createTestNote(college.admin, chapterId);
   await createTestPlan(server, college.student, { chapterIds: [chapterId] });
-  await signIn(page, college.student);
+  await openApp(page, college.student);
   await page.getByRole('button', { name: 'Notes: ' }).click();
   await expect(page.getByRole('button', { name: note.title })).toBeVisible();
   await clickButton(page, 'Back');
@@ -120,7 +120,7 @@ test("Home's tasks open their notes and their practice", async ({ page, server, 
 
 test('a tick that cannot be saved is reverted', async ({ page, context, server, college }) => {
   await createTestPlan(server, college.student);
-  await signIn(page, college.student);
+  await openApp(page, college.student);
   await openTab(page, 'Study');
   await expect(getVisibleText(page, '0 of 4 tasks done')).toBeVisible();
   await expectAccessible(page);
@@ -132,7 +132,7 @@ test('a tick that cannot be saved is reverted', async ({ page, context, server, 
 
 test('acceptance 10: a failed mentor message offers Retry', async ({ page, college, model }) => {
   model.mode = 'error';
-  await signIn(page, college.student);
+  await openApp(page, college.student);
   await clickButton(page, 'Mentor');
   await sendText(page, 'What should I study?');
   await expect(getVisibleText(page, 'Message failed')).toBeVisible();
@@ -146,7 +146,7 @@ test('acceptance 10: a failed mentor message offers Retry', async ({ page, colle
 });
 
 test('a message typed offline is kept for Retry', async ({ page, context, college }) => {
-  await signIn(page, college.student);
+  await openApp(page, college.student);
   await clickButton(page, 'Mentor');
   await context.setOffline(true);
   await sendText(page, 'What should I study?');
@@ -159,14 +159,14 @@ test('a message typed offline is kept for Retry', async ({ page, context, colleg
 test('the helpline is offered at the daily limit', async ({ page, college: { student } }) => {
   const messages = Array.from({ length: 30 }, () => buildMessage());
   await Promise.all(messages.map(input => student.call(mentorRoutes.sendMessage, { input })));
-  await signIn(page, student);
+  await openApp(page, student);
   await clickButton(page, 'Mentor');
   await expect(getVisibleText(page, 'You have used today’s 30 messages')).toBeVisible();
   await expect(getHelplineButton(page)).toBeVisible();
 });
 
 test('the mentor is closed during an attempt', async ({ page, server, college }) => {
-  await signIn(page, college.student);
+  await openApp(page, college.student);
   await startTestAttempt(college.student, await publishTestPaper(server, college));
   await clickButton(page, 'Mentor');
   await expect(getVisibleText(page, 'Closed during your test')).toBeVisible();

@@ -114,6 +114,7 @@ test('from an empty database, the first admin gets to a student sitting a test',
   installation,
 }) => {
   test.slow();
+  await page.goto('/app/');
   await signIn(page, ADMIN, installation.adminPassword);
   await addCampusAndBatch(page);
   await addTeacher(page);

@@ -5,6 +5,7 @@ const isDataRequest = url => !/^\/(app|auth)\//.test(url.pathname);
 test.describe('when none of its requests gets through, Home', () => {
   test.beforeEach(async ({ page, college }) => {
     await page.route(isDataRequest, route => route.abort());
+    await page.goto('/app/');
     await signIn(page, college.student);
     await expect(getVisibleText(page, 'What you have opened works offline')).toBeVisible();
   });

@@ -7,13 +7,13 @@ import {
   expect,
   expectAccessible,
   getVisibleText,
-  signIn,
+  openApp,
   test,
 } from './support';
 import { chooseCsvFile, downloadPasswordSheet } from './support/imports';
 
 test.beforeEach(async ({ page, college }) => {
-  await signIn(page, college.admin);
+  await openApp(page, college.admin);
   await clickButton(page, 'Import');
 });
 

@@ -13,9 +13,8 @@ import {
   expect,
   expectAccessible,
   getVisibleText,
-  openScreen,
+  openApp,
   openTab,
-  signIn,
   test,
   waitForOfflineSupport,
 } from './support';
@@ -23,8 +22,7 @@ import {
 const getRow = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}`) });
 
 async function openChapterMaterial(page, user, chapter) {
-  await signIn(page, user);
-  await openScreen(page, 'ChapterMaterial', { chapterId: chapter.id });
+  await openApp(page, user, 'ChapterMaterial', { chapterId: chapter.id });
 }
 
 async function uploadFile(page, buffer) {
@@ -40,7 +38,7 @@ test('a student searches the formula sheet', async ({ page, server, college }) =
   const chapter = await createEmptyChapter(server);
   await createTestFormula(college.teacher, chapter.id);
   await createTestFormula(college.teacher, chapter.id, { name: 'Power', note: '' });
-  await signIn(page, college.student);
+  await openApp(page, college.student);
   await openTab(page, 'Study');
   await getRow(page, 'Formula sheet').click();
   await page.getByRole('searchbox').fill(`${chapter.name} temperature`);
@@ -52,7 +50,7 @@ test('a student searches the formula sheet', async ({ page, server, college }) =
 
 test('a teacher adds a formula', async ({ page, server, college }) => {
   await createEmptyChapter(server);
-  await signIn(page, college.teacher);
+  await openApp(page, college.teacher);
   await openTab(page, 'Formulas');
   await page.getByRole('button', { name: 'Class 11' }).first().click();
   await clickButton(page, 'Add formula');
@@ -68,7 +66,7 @@ test('a teacher adds a formula', async ({ page, server, college }) => {
 test('an admin edits a formula from the Material tab', async ({ page, server, college }) => {
   const chapter = await createEmptyChapter(server);
   await createTestFormula(college.teacher, chapter.id);
-  await signIn(page, college.admin);
+  await openApp(page, college.admin);
   await openTab(page, 'Material');
   await expect(page.getByRole('tab', { name: 'Physics' }).first()).toBeVisible();
   await expectAccessible(page);
@@ -170,7 +168,7 @@ test.describe('offline, after a restart', () => {
         await expect(getRow(page, title)).toContainText('Saved');
       }
     }
-    await signIn(page, college.student);
+    await openApp(page, college.student);
     await readAllItems();
     await waitForOfflineSupport(page);
 

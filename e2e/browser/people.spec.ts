@@ -7,11 +7,11 @@ import {
   expect,
   expectAccessible,
   getVisibleText,
-  signIn,
+  openApp,
   test,
 } from './support';
 
-test.beforeEach(({ page, college }) => signIn(page, college.admin));
+test.beforeEach(({ page, college }) => openApp(page, college.admin));
 
 test('the list shows an edit of a person who was found by search', async ({ page, college }) => {
   await page.getByRole('searchbox').fill(college.student.collegeId);

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@ankpath/core/rules/time';
 import { createTestSyllabus } from '@ankpath/dev/testing/questions';
 import { getStamp, publishTestPaper } from '@ankpath/dev/testing/tests';
-import { expect, expectAccessible, getVisibleText, openScreen, signIn, test } from './support';
+import { expect, expectAccessible, getVisibleText, openApp, test } from './support';
 import {
   advanceClocks,
   chooseAnswer,
@@ -54,8 +54,7 @@ test('a 50-minute test started 30 minutes before its end shows 30:00', async ({
     startAt: getStamp(server, -MINUTE_MS),
     endAt: getStamp(server, 30 * MINUTE_MS),
   });
-  await signIn(page, college.student);
-  await openScreen(page, 'TestBriefing', { testId: id });
+  await openApp(page, college.student, 'TestBriefing', { testId: id });
   await expect(getVisibleText(page, 'Less than the full time')).toBeVisible();
   await expectAccessible(page);
 

@@ -13,9 +13,8 @@ import {
   expect,
   expectAccessible,
   getVisibleText,
-  openScreen,
+  openApp,
   openTab,
-  signIn,
   test,
 } from './support';
 import { chooseAnswer, getButton, getOption } from './support/player';
@@ -27,22 +26,21 @@ import {
 } from './support/practice';
 
 async function openSession(page, student, { chapterId, topicId }, mode = 'standard') {
-  await signIn(page, student);
-  await openScreen(page, 'PracticeSession', { mode, chapterId, topicId });
+  await openApp(page, student, 'PracticeSession', { mode, chapterId, topicId });
   await expect(getVisibleText(page, 'Question 1 ·')).toBeVisible();
 }
 
 const getTopicStats = async student => (await student.call(statRoutes.getTopicStats)).items;
 
 test('a new student is told to take a test', async ({ page, college }) => {
-  await signIn(page, college.student);
+  await openApp(page, college.student);
   await openDangerAreas(page);
   await expect(getButton(page, 'See tests')).toBeVisible();
   await expect(getVisibleText(page, 'Take a test to find your weak topics.')).toBeVisible();
 });
 
 test('the tab bar of Danger areas leads to another tab', async ({ page, college }) => {
-  await signIn(page, college.student);
+  await openApp(page, college.student);
   await openDangerAreas(page);
 
   await openTab(page, 'Study');
@@ -57,7 +55,7 @@ test('acceptance 7: six wrong answers in a test put the topic first', async ({
 }) => {
   await completeNewTopicTest(server, college, 'WWWCC');
   const { topic } = await completeNewTopicTest(server, college, 'WWWWWW');
-  await signIn(page, college.student);
+  await openApp(page, college.student);
   await expect(getVisibleText(page, '30 marks lost')).toBeVisible();
   await expectAccessible(page);
 
@@ -200,7 +198,7 @@ test("Practise on a topic with no open question leads on to its chapter's, in an
     await publishTopicTest(server, college, topic),
     [1, 1, 1, 1, 1],
   );
-  await signIn(page, student);
+  await openApp(page, student);
   await page.getByRole('button', { name: topic.topicName }).click();
   await clickButton(page, 'Practise the whole chapter');
   await expect(getVisibleText(page, otherTopic.questions[0].stem)).toBeVisible();
@@ -232,7 +230,7 @@ test("yesterday's mistake is due on Home until it is reviewed", async ({
   server.clock.advanceTime(-DAY_MS);
   await practiseNewTopic(server, college, [false]);
   server.clock.advanceTime(DAY_MS);
-  await signIn(page, college.student);
+  await openApp(page, college.student);
   await page.getByRole('button', { name: '1 mistake is due today' }).click();
   await expect(getVisibleText(page, 'Wrong once')).toBeVisible();
   await expectAccessible(page);

@@ -5,8 +5,8 @@ import {
   clickButton,
   expect,
   expectAccessible,
+  openApp,
   openTab,
-  signIn,
   test as baseTest,
 } from './support';
 import {
@@ -74,7 +74,7 @@ for (const [stream, topicName] of [
       { solutions: 'afterSubmit' },
     );
 
-    await signIn(page, student);
+    await openApp(page, student);
     await startTest(page, paper.title);
     for (const [index, questionId] of paper.questionIds.entries()) {
       if (index > 0) {
@@ -105,7 +105,7 @@ for (const [stream, topicName] of [
 }
 
 test('Practice setup remembers the last choice after a restart', async ({ page, college }) => {
-  await signIn(page, college.student);
+  await openApp(page, college.student);
   await clickButton(page, 'Speed drill');
   await page.getByRole('radio', { name: PHYSICS_CHAPTER }).click();
   await page.getByRole('radio', { name: PHYSICS_TOPIC }).click();
@@ -124,7 +124,7 @@ test('Practice setup remembers the last choice after a restart', async ({ page, 
 
 test('a Foundation student is offered Foundation practice', async ({ page, server, college }) => {
   const student = await college.addStudent({ stream: 'Foundation' });
-  await signIn(page, student);
+  await openApp(page, student);
   await openTab(page, 'Practice');
   await clickButton(page, 'Choose a chapter');
   await page.getByRole('radio', { name: FOUNDATION_CHAPTER }).click();
@@ -140,7 +140,7 @@ test('the mastery map tells a weak chapter from an untouched one', async ({
 }) => {
   const { student } = college;
   await runPracticeSession(server, student, await findTopic(student, PHYSICS_TOPIC), [false]);
-  await signIn(page, student);
+  await openApp(page, student);
   await openTab(page, 'Practice');
   await page.getByRole('button', { name: 'Mastery map' }).click();
   await expect(page.getByRole('button', { name: PHYSICS_CHAPTER })).toContainText('0% · Weak');
@@ -151,7 +151,7 @@ test('the mastery map tells a weak chapter from an untouched one', async ({
 test('the rating card explains its three parts', async ({ page, server, college }) => {
   const { student } = college;
   await runPracticeSession(server, student, await findTopic(student, PHYSICS_TOPIC), [true, false]);
-  await signIn(page, student);
+  await openApp(page, student);
   await getRatingCard(page, 15).click();
   await expect(page.getByRole('dialog')).toContainText(/0 of 50.*15 of 30.*0 of 20/);
   await expectAccessible(page);

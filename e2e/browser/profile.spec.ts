@@ -8,6 +8,7 @@ import {
   expect,
   expectAccessible,
   getVisibleText,
+  openApp,
   openProfile,
   openTab,
   signIn,
@@ -23,7 +24,7 @@ test('acceptance 11: an approved deletion deactivates the user and removes their
 }) => {
   const { student, admin } = college;
   await completeTestAttempt(server, student, await publishTestPaper(server, college), [0, 1]);
-  await signIn(page, student);
+  await openApp(page, student);
   await openProfile(page);
   await clickButton(page, 'Request data deletion');
   await expectAccessible(page);
@@ -50,7 +51,7 @@ test('acceptance 11: an approved deletion deactivates the user and removes their
 
 test('a denied request shows its reason in Profile', async ({ page, college }) => {
   await college.student.call(deletionRoutes.createRequest);
-  await signIn(page, college.admin);
+  await openApp(page, college.admin);
   await openTab(page, 'Requests');
   await clickButton(page, 'Deny: Asha Patil');
   await page.getByLabel('Reason').fill('A parent must agree first.');
@@ -64,7 +65,7 @@ test('a denied request shows its reason in Profile', async ({ page, college }) =
 
 test("Home's reminder goes once the issued password is changed", async ({ page, college }) => {
   const reminder = page.getByRole('button', { name: 'Choose your own password' });
-  await signIn(page, college.student);
+  await openApp(page, college.student);
   await reminder.click();
   await page.getByLabel('Current password').fill(TEST_PASSWORD);
   await page.getByLabel('New password').fill('my-own-password');
@@ -76,7 +77,7 @@ test("Home's reminder goes once the issued password is changed", async ({ page, 
 });
 
 test('a deactivated user is signed out at their next request', async ({ page, college }) => {
-  await signIn(page, college.student);
+  await openApp(page, college.student);
   await college.admin.call(userRoutes.updateUser, {
     params: { id: college.student.id },
     input: { active: false },

@@ -12,17 +12,16 @@ import {
   expect,
   expectAccessible,
   getVisibleText,
+  openApp,
   openScreen,
   openTab,
-  signIn,
   test,
 } from './support';
 
 const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 async function openNewQuestion(page, teacher) {
-  await signIn(page, teacher);
-  await openTab(page, 'Questions');
+  await openApp(page, teacher, 'QuestionsTab');
   await clickButton(page, 'New question');
 }
 
@@ -101,8 +100,7 @@ test('broken TeX is quoted beside its field while typing', async ({ page, colleg
 
 test('a teacher turns a question into a numeric one', async ({ page, server, college }) => {
   const { id } = await createTestQuestion(server, college.teacher);
-  await signIn(page, college.teacher);
-  await openScreen(page, 'QuestionEditor', { questionId: id });
+  await openApp(page, college.teacher, 'QuestionEditor', { questionId: id });
   await page.getByRole('radio', { name: 'Numerical' }).click();
   await getField(page, 'Correct answer').fill('1.25 to 1.15');
   await clickButton(page, 'Save');
@@ -119,8 +117,7 @@ test("a teacher copies another campus's question", async ({ page, server, colleg
   const { id, stem } = await createTestQuestion(server, college.other.teacher, {
     openForPractice: true,
   });
-  await signIn(page, college.teacher);
-  await openScreen(page, 'QuestionEditor', { questionId: id });
+  await openApp(page, college.teacher, 'QuestionEditor', { questionId: id });
   await expect(page.getByRole('radio', { name: 'Option A: First. Correct' })).toBeVisible();
   await expectAccessible(page);
   await clickButton(page, 'Copy to a new question');
@@ -136,8 +133,7 @@ test('the next question keeps the topic and starts with empty text', async ({
   college,
 }) => {
   const { id } = await createTestQuestion(server, college.teacher);
-  await signIn(page, college.teacher);
-  await openScreen(page, 'QuestionEditor', { questionId: id, isCopy: true });
+  await openApp(page, college.teacher, 'QuestionEditor', { questionId: id, isCopy: true });
   await clickButton(page, 'Add option');
   await getField(page, 'Option E').fill('Fifth');
   await clickButton(page, 'Save and add another');
@@ -149,8 +145,7 @@ test('the next question keeps the topic and starts with empty text', async ({
 test('a formula wider than the screen shows that it scrolls', async ({ page, server, college }) => {
   const stem = `Short $x$, wide $\\sqrt{${'a+'.repeat(20)}b}$ and $$${'a+'.repeat(20)}b$$`;
   const { id } = await createTestQuestion(server, college.admin, { stem });
-  await signIn(page, college.teacher);
-  await openScreen(page, 'QuestionEditor', { questionId: id });
+  await openApp(page, college.teacher, 'QuestionEditor', { questionId: id });
   await expect(page.getByTestId('scroll-cue')).toHaveCount(2);
 });
 
@@ -161,7 +156,7 @@ test('the bank combines a search with a filter', async ({ page, server, college 
     { stem: `Single ${word}` },
     { type: 'numeric' },
   ]);
-  await signIn(page, college.teacher);
+  await openApp(page, college.teacher);
   await openTab(page, 'Questions');
   const cards = page.getByRole('button', { name: /Level \d/ });
   await page.getByRole('searchbox').fill(word);
@@ -174,7 +169,7 @@ test('the bank combines a search with a filter', async ({ page, server, college 
 
 test('an admin adds a chapter, then adds and renames a topic', async ({ page, college }) => {
   const chapterName = `Acoustics ${generateSuffix()}`;
-  await signIn(page, college.admin);
+  await openApp(page, college.admin);
   await openTab(page, 'Questions');
   await clickButton(page, 'Syllabus');
   await clickButton(page, 'Add chapter');
@@ -197,8 +192,7 @@ test('an admin adds a chapter, then adds and renames a topic', async ({ page, co
 
 test('a teacher edits a remedy note', async ({ page, server, college }) => {
   const { biology } = await createTestSyllabus(server);
-  await signIn(page, college.teacher);
-  await openScreen(page, 'SyllabusChapter', { chapterId: biology.chapters[0].id });
+  await openApp(page, college.teacher, 'SyllabusChapter', { chapterId: biology.chapters[0].id });
   const topicCard = page.getByRole('group', { name: 'Linkage' });
   await clickButton(topicCard, 'Edit remedy');
   await getField(page, 'Remedy note').fill('Count the recombinants, then use $p^2$.');

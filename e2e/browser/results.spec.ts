@@ -12,9 +12,8 @@ import {
   expect,
   expectAccessible,
   getVisibleText,
-  openScreen,
+  openApp,
   openTab,
-  signIn,
   test,
 } from './support';
 
@@ -27,8 +26,7 @@ const getHeading = (page, name) => page.getByRole('heading', { name, exact: true
 const openResultTab = (page, name) => page.getByRole('tab', { name }).click();
 
 async function openResult(page, student, attempt) {
-  await signIn(page, student);
-  await openScreen(page, 'Result', { attemptId: attempt.id });
+  await openApp(page, student, 'Result', { attemptId: attempt.id });
 }
 
 test('Result says what is still to come, then fills in by itself', async ({
@@ -97,8 +95,7 @@ test('Review finds questions by filter and by palette', async ({ page, server, c
     null,
     { value: 1, marked: true },
   ]);
-  await signIn(page, college.student);
-  await openScreen(page, 'Review', { attemptId: attempt.id });
+  await openApp(page, college.student, 'Review', { attemptId: attempt.id });
 
   await page.getByRole('button', { name: 'open the palette' }).click();
   await expectAccessible(page);
@@ -195,8 +192,7 @@ test('a touched bar of the distribution names its score', async ({ page, server,
 test('a missed test has its solutions', async ({ page, server, college }) => {
   const paper = await publishTestPaper(server, college);
   await releaseSolutions(server, paper);
-  await signIn(page, college.student);
-  await openScreen(page, 'MissedTestSolutions', { testId: paper.id });
+  await openApp(page, college.student, 'MissedTestSolutions', { testId: paper.id });
 
   await expect(getVisibleText(page, SOLUTION_TEXT)).toBeVisible();
 });
@@ -235,7 +231,7 @@ test('unusual cohorts read well on Progress and on every tab of Result', async (
   }
   const expectFiniteFigures = async () =>
     expect(await page.locator('body').ariaSnapshot()).not.toMatch(/NaN|Infinity|∞|undefined/);
-  await signIn(page, student);
+  await openApp(page, student);
   await openTab(page, 'Progress');
   await expect(page.getByRole('img', { name: /^Test scores.*Negative: You −25%/ })).toBeVisible();
   await expect(page.locator('canvas')).toHaveCount(3);

@@ -3,15 +3,7 @@ import { generateSuffix } from '@ankpath/dev/testing/accounts';
 import { createTestQuestions } from '@ankpath/dev/testing/questions';
 import { createTestSeries, runTestToRelease } from '@ankpath/dev/testing/series';
 import { releaseSolutions } from '@ankpath/dev/testing/tests';
-import {
-  expect,
-  expectAccessible,
-  getVisibleText,
-  openScreen,
-  openTab,
-  signIn,
-  test,
-} from './support';
+import { expect, expectAccessible, getVisibleText, openApp, openTab, test } from './support';
 import { pickQuestions, publishDraft } from './support/builder';
 import { chooseAnswer, getButton, startTest, submitTest } from './support/player';
 
@@ -36,7 +28,7 @@ test('a nationwide test goes from publishing, through a challenge, to new ranks'
   const [punePage, nagpurPage] = [await browser.newPage(), await browser.newPage()];
 
   const paper = await test.step('an admin publishes it in a new series', async () => {
-    await signIn(adminPage, college.admin);
+    await openApp(adminPage, college.admin);
     await openTab(adminPage, 'Nationwide');
     await getButton(adminPage, 'Manage series').click();
     await getButton(adminPage, 'New series').click();
@@ -52,7 +44,7 @@ test('a nationwide test goes from publishing, through a challenge, to new ranks'
 
   await test.step('students of two campuses sit it', async () => {
     async function completePaper(page, student, letter) {
-      await signIn(page, student);
+      await openApp(page, student);
       await openNationwideTests(page);
       await startTest(page, title);
       await chooseAnswer(page, letter);
@@ -116,8 +108,7 @@ test.describe('after a series test', () => {
       [college.student, [0, 1]],
       [college.other.student, [0, 0]],
     ]);
-    await signIn(page, college.student);
-    await openScreen(page, 'Series', { seriesId });
+    await openApp(page, college.student, 'Series', { seriesId });
   });
 
   test('the calendar names its chapters', async ({ page }) => {

@@ -2,6 +2,7 @@ import {
   expect,
   expectAccessible,
   getVisibleText,
+  openApp,
   openTab,
   signIn,
   test,
@@ -16,6 +17,7 @@ const TAB_NAMES = {
 
 for (const role of ['student', 'teacher', 'admin'] as const) {
   test(`the ${role} role gets its own tabs`, async ({ page, college }) => {
+    await page.goto('/app/');
     await signIn(page, college[role]);
 
     const tabs = page.getByRole('navigation').getByRole('tab');
@@ -26,7 +28,7 @@ for (const role of ['student', 'teacher', 'admin'] as const) {
 }
 
 test("the browser's Back button returns to the previous screen", async ({ page, college }) => {
-  await signIn(page, college.student);
+  await openApp(page, college.student);
   await openTab(page, 'Study');
   await page.getByRole('button', { name: 'Menu' }).click();
   await expect(page).toHaveURL(/screen=Menu/);
@@ -36,14 +38,14 @@ test("the browser's Back button returns to the previous screen", async ({ page, 
 });
 
 test('a truncated link opens the first tab', async ({ page, college }) => {
-  await signIn(page, college.teacher);
+  await openApp(page, college.teacher);
   await page.goto('/app/?screen=TestResults&params=%7B%22testId');
 
   await expect(page.getByRole('tab', { name: 'Tests', selected: true })).toBeVisible();
 });
 
 test('appearance and language survive a restart', async ({ page, college }) => {
-  await signIn(page, college.teacher);
+  await openApp(page, college.teacher);
   await page.getByRole('button', { name: 'Menu' }).click();
   await page.getByRole('radio', { name: 'Dark' }).click();
   await page.getByRole('radio', { name: 'हिन्दी' }).click();
@@ -57,7 +59,7 @@ test('appearance and language survive a restart', async ({ page, college }) => {
 test('a long list loads further pages as it scrolls', async ({ page, college }) => {
   const names = Array.from({ length: 60 }, (_, index) => `Zoya ${100 + index}`);
   await Promise.all(names.map(name => college.addStudent({ name })));
-  await signIn(page, college.admin);
+  await openApp(page, college.admin);
   await page.mouse.move(180, 500);
 
   await expect(async () => {
@@ -87,6 +89,7 @@ test.describe('with the service worker', () => {
   test.use({ serviceWorkers: 'allow' });
 
   test('the app opens offline as the stored user', async ({ page, context, college }) => {
+    await page.goto('/app/');
     await signIn(page, college.student);
     await waitForOfflineSupport(page);
     await context.setOffline(true);

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@ankpath/core/rules/time';
 import { getStamp, publishTestPaper } from '@ankpath/dev/testing/tests';
-import { expect, expectAccessible, openTab, signIn, test } from './support';
+import { expect, expectAccessible, openApp, openTab, test } from './support';
 import { advanceClocks, chooseAnswer, enterNewTest, getButton, submitTest } from './support/player';
 
 test('acceptance 3: a future test is locked with a countdown until it opens by itself', async ({
@@ -10,7 +10,7 @@ test('acceptance 3: a future test is locked with a countdown until it opens by i
 }) => {
   await page.clock.install();
   const { title } = await publishTestPaper(server, college, { startAt: getStamp(server, HOUR_MS) });
-  await signIn(page, college.student);
+  await openApp(page, college.student);
   await openTab(page, 'Tests');
   const card = page.getByRole('group', { name: title });
   await expect(card).toContainText(/Locked.*Opens in\s*5\d:\d\d/);
@@ -35,7 +35,7 @@ test('a missed test leaves the College tab empty and is listed under Completed',
     endAt: getStamp(server, MINUTE_MS),
   });
   server.clock.advanceTime(MINUTE_MS);
-  await signIn(page, college.student);
+  await openApp(page, college.student);
 
   await openTab(page, 'Tests');
   await expect(

@@ -14,16 +14,14 @@ import {
   expect,
   expectAccessible,
   getVisibleText,
-  openScreen,
-  signIn,
+  openApp,
   test,
 } from './support';
 
 const getCard = (page, name) => page.getByRole('group', { name, exact: true });
 
 async function openTestResults(page, staff, paper) {
-  await signIn(page, staff);
-  await openScreen(page, 'TestResults', { testId: paper.id });
+  await openApp(page, staff, 'TestResults', { testId: paper.id });
 }
 
 test('an admin watches the counts of each campus rise', async ({ page, server, college }) => {

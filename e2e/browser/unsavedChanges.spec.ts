@@ -1,7 +1,7 @@
-import { clickButton, expect, signIn, test } from './support';
+import { clickButton, expect, openApp, test } from './support';
 
 test('closing the browser tab over an unsaved form asks first', async ({ page, college }) => {
-  await signIn(page, college.admin);
+  await openApp(page, college.admin);
   await clickButton(page, 'Add person');
   await page.getByRole('textbox', { name: 'Name' }).fill('Kavya Rao');
 
@@ -14,7 +14,7 @@ test('closing the browser tab over an unsaved form asks first', async ({ page, c
 });
 
 test('a sheet keeps its typed text until Discard is chosen', async ({ page, college }) => {
-  await signIn(page, college.admin);
+  await openApp(page, college.admin);
   await page.getByRole('button', { name: /^Campuses/ }).click();
   await page.getByRole('button', { name: college.campus.name }).click();
   const sheet = page.getByRole('dialog');

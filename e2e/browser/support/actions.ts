@@ -1,31 +1,16 @@
-import { TEST_PASSWORD } from '@ankpath/dev/testing/accounts';
 import { expect, type Locator, type Page } from '@playwright/test';
-
-export async function submitSignIn(page: Page, collegeId: string, password: string): Promise<void> {
-  await page.getByLabel('College ID').fill(collegeId);
-  await page.getByLabel('Password').fill(password);
-  await page.getByRole('button', { name: 'Sign in' }).click();
-}
-
-/** Opens the app, signs in through the form, and waits for the user's first screen. */
-export async function signIn(
-  page: Page,
-  user: { collegeId: string },
-  password = TEST_PASSWORD,
-): Promise<void> {
-  await page.goto('/app/');
-  await submitSignIn(page, user.collegeId, password);
-  await expect(page.getByRole('navigation', { includeHidden: true })).toBeAttached();
-}
 
 export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('navigation').getByRole('tab', { name }).click();
 }
 
+export function getScreenUrl(name: string, params?: object): string {
+  return `/app/?${new URLSearchParams({ screen: name, params: JSON.stringify(params) ?? '' })}`;
+}
+
 /** Reloads the app at the route `name`, with the tabs beneath it. */
 export async function openScreen(page: Page, name: string, params?: object): Promise<void> {
-  const query = new URLSearchParams({ screen: name, params: JSON.stringify(params) ?? '' });
-  await page.goto(`/app/?${query}`);
+  await page.goto(getScreenUrl(name, params));
 }
 
 /** Like `getByText`, but ignores the screens that stay mounted beneath the current one. */
@@ -76,11 +61,4 @@ export async function checkOption(
 export async function openProfile(page: Page): Promise<void> {
   await clickButton(page, 'Menu');
   await page.getByRole('button', { name: /^Profile .+/ }).click();
-}
-
-/** Signs out from any tab. */
-export async function signOut(page: Page): Promise<void> {
-  await openProfile(page);
-  await clickButton(page, 'Sign out');
-  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
 }

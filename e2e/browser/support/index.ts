@@ -2,3 +2,4 @@ export { expect } from '@playwright/test';
 export * from './actions';
 export * from './fixtures';
 export * from './inspection';
+export * from './session';

@@ -7,7 +7,7 @@ import {
 } from '@ankpath/dev/testing/tests';
 import type { TestServer } from '@ankpath/dev/testing/testServer';
 import { expect, type Locator, type Page } from '@playwright/test';
-import { openTab, signIn } from './actions';
+import { openApp } from './session';
 
 export function getButton(page: Page | Locator, name: string): Locator {
   return page.getByRole('button', { name, exact: true });
@@ -52,9 +52,7 @@ export async function enterNewTest(
   options?: TestPaperOptions,
 ) {
   const paper = await publishTestPaper(server, college, options);
-  await signIn(page, college.student);
-  await openTab(page, 'Tests');
-  await expect(page.getByRole('tab', { name: 'College' })).toBeVisible();
+  await openApp(page, college.student, 'TestsTab');
   await startTest(page, paper.title);
   const { attempt } = await college.student.call(testRoutes.getBriefing, {
     params: { id: paper.id },
