@@ -44,10 +44,10 @@ export async function appendHistory(
     marksLost: 0,
     isFromTest: false,
   });
-  await storeTopicSummaries(db, studentId, new Map([[topicId, history]]), now);
+  const summaries = await storeTopicSummaries(db, studentId, new Map([[topicId, history]]), now);
 
   const previousSummary = summarizeTopic(earlierAnswers, now);
-  const summary = summarizeTopic(history, now);
+  const summary = summaries.get(topicId) ?? null;
   const wasInDanger = previousSummary !== null && isInDanger(previousSummary.figures);
   return {
     historyId,

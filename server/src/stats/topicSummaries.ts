@@ -1,4 +1,8 @@
-import { findSummaryExpiry, summarizeTopic } from '@ankpath/core/rules/topicSummary';
+import {
+  findSummaryExpiry,
+  summarizeTopic,
+  type TopicSummary,
+} from '@ankpath/core/rules/topicSummary';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { lockStudent } from '../accounts/lockUser';
 import { lockAttempts } from '../attempts/lockAttempts';
@@ -8,15 +12,18 @@ import type { Database } from '../database/connection';
 import type { Tables } from '../database/schema';
 import { readTopicHistories, type TopicHistories } from './topicHistories';
 
-/** The transaction `db` took the student's lock before it read `histories`. */
+/**
+ * Returns the stored summaries by topic ID. The transaction `db` took the student's lock before it
+ * read `histories`.
+ */
 export async function storeTopicSummaries(
   db: Database,
   studentId: string,
   histories: TopicHistories,
   now: Date,
-): Promise<void> {
+): Promise<Map<string, TopicSummary | null>> {
   if (histories.size === 0) {
-    return;
+    return new Map();
   }
   const rows = [...histories].map(([topicId, history]) => ({
     topicId,
@@ -30,6 +37,7 @@ export async function storeTopicSummaries(
     on conflict (student_id, topic_id) do update set
       computed_at = excluded.computed_at, expires_at = excluded.expires_at,
       summary = excluded.summary`.execute(db);
+  return new Map(rows.map(row => [row.topicId, row.summary]));
 }
 
 /** The transaction `db` holds the student's lock. */
