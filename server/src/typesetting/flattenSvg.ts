@@ -14,17 +14,19 @@ import {
   type Matrix,
 } from 'transformation-matrix';
 import { registerGlyph } from './glyphs';
+import { groupUnbreakableParts, type FormulaPart } from './lineBreaks';
 import { TypesettingError } from './typesettingError';
 
 type Box = [x: number, y: number, width: number, height: number];
+
+interface SvgPart extends FormulaPart {
+  svg: LiteElement;
+}
 
 /** MathJax's style sheet sets these, so its SVG does not carry them. */
 const ARRAY_LINE_THICKNESS = 70;
 const BREAK_WIDTHS_BY_SIZE = [0, 111, 167, 222, 278, 333];
 const DEVICE_FONT_SIZE = 884;
-
-/** Parts are joined up to this width, which spares the app views and short formulas a break. */
-const MAX_JOINED_WIDTH = 6.5 * FORMULA_UNITS_PER_EM;
 
 const glyphIdsByOutline = new Map<string, string>();
 
@@ -181,32 +183,40 @@ function readBreakWidth({ attributes }: LiteElement): number {
     : Math.round((1 + Number(letterSpacing)) * FORMULA_UNITS_PER_EM);
 }
 
-/** Reduces MathJax's nested SVG to glyph placements and rules. */
-export function flattenSvg(container: LiteElement): FormulaPiece[] {
-  const pieces: FormulaPiece[] = [];
-  let gap = 0;
+function readParts(container: LiteElement): SvgPart[] {
+  const parts: SvgPart[] = [];
+  let spaceBefore = 0;
   for (const element of getChildElements(container)) {
-    if (element.kind !== 'svg') {
-      gap += readBreakWidth(element);
-      continue;
+    if (element.kind === 'svg') {
+      const [, , width] = readViewBox(element);
+      parts.push({ svg: element, characters: readCharacters(element), width, spaceBefore });
+      spaceBefore = 0;
+    } else {
+      spaceBefore += readBreakWidth(element);
     }
-    const [, top, width, height] = readViewBox(element);
-    let piece = pieces.at(-1);
-    // A number in scientific notation is easy to misread when a line break splits it.
-    const maxWidth = MAX_JOINED_WIDTH * (readCharacters(element).startsWith('×10') ? 2 : 1);
-    if (!piece || piece.width + gap + width > maxWidth) {
-      if (piece) {
-        piece.spaceAfter = gap;
-      }
-      piece = { width: 0, ascent: 0, depth: 0, placements: [] };
-      pieces.push(piece);
-      gap = 0;
-    }
-    addChildren(piece, translate(piece.width + gap, 0), element);
-    piece.width = Math.max(0, Math.round(piece.width + gap + width));
+  }
+  return parts;
+}
+
+function buildPiece(parts: SvgPart[]): FormulaPiece {
+  const piece: FormulaPiece = { width: 0, ascent: 0, depth: 0, placements: [] };
+  for (const [index, { svg, spaceBefore }] of parts.entries()) {
+    const [, top, width, height] = readViewBox(svg);
+    const left = index === 0 ? 0 : piece.width + spaceBefore;
+    addChildren(piece, translate(left, 0), svg);
+    piece.width = Math.max(0, Math.round(left + width));
     piece.ascent = Math.max(piece.ascent, Math.round(-top));
     piece.depth = Math.max(piece.depth, Math.round(top + height));
-    gap = 0;
   }
-  return pieces;
+  return piece;
+}
+
+/** Reduces MathJax's nested SVG to glyph placements and rules. */
+export function flattenSvg(container: LiteElement): FormulaPiece[] {
+  const groups = groupUnbreakableParts(readParts(container));
+  return groups.map((parts, index) => {
+    const piece = buildPiece(parts);
+    const nextPart = groups[index + 1]?.[0];
+    return nextPart ? { ...piece, spaceAfter: nextPart.spaceBefore } : piece;
+  });
 }

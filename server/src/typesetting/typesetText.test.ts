@@ -1,3 +1,4 @@
+import { FORMULA_UNITS_PER_EM } from '@ankpath/core/contract/richText';
 import { collectGlyphIds, toPlainText } from '@ankpath/core/rules/richText';
 import { test as baseTest } from '@ankpath/dev/testing/fixtures';
 import fc from 'fast-check';
@@ -42,6 +43,18 @@ describe('formulas', () => {
   test('a number in scientific notation is one piece', async ({ typeset }) => {
     const [paragraph] = await typeset(tex`$6.62607015 \times 10^{-34}$`);
     expect(paragraph.content[0].pieces).toHaveLength(1);
+  });
+
+  test('a line breaks between two brackets and not inside one', async ({ typeset }) => {
+    const [paragraph] = await typeset('$(a+b) = (c+d+e+f)$');
+    const glyphCounts = paragraph.content[0].pieces.map(piece => piece.placements.length);
+    expect(glyphCounts).toEqual(['(a+b)'.length, '=(c+d+e+f)'.length]);
+  });
+
+  test('a bracket wider than 13 em can break', async ({ typeset }) => {
+    const [paragraph] = await typeset('$(a+b+c+d+e+f+g+h+i+j+k)$');
+    const widths = paragraph.content[0].pieces.map(piece => piece.width);
+    expect(Math.max(...widths)).toBeLessThanOrEqual(13 * FORMULA_UNITS_PER_EM);
   });
 
   test('a ruled array is drawn as thin lines, not as a solid block', async ({ typeset }) => {
