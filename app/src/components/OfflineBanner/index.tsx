@@ -5,7 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, spacing } from '../../theme';
 import { Text } from '../Text';
 
-/** Overlays the page's top padding, so that a flickering connection never moves an option under a finger. */
+/**
+ * Overlays the page's top padding, so that a flickering connection never moves an option under a
+ * finger. Its text does not scale, because a taller banner would cover the exam timer.
+ */
 export function OfflineBanner(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -17,7 +20,7 @@ export function OfflineBanner(): ReactElement {
         weight="semibold"
         color="onFill"
         align="center"
-        maxFontSizeMultiplier={1.2}
+        allowFontScaling={false}
         style={styles.text}
       >
         {t('common.offline')}

@@ -10,6 +10,7 @@ import {
   type FontWeight,
   type TextVariant,
 } from '../../theme';
+import { ScaleLimitedText } from './ScaleLimitedText';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -30,8 +31,9 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const colorStyles = useColorStyles();
+  const BaseText = props.maxFontSizeMultiplier ? ScaleLimitedText : NativeText;
   return (
-    <NativeText
+    <BaseText
       {...props}
       style={[
         styles[variant],
