@@ -142,6 +142,21 @@ test('a swipe across an option opens the next question and chooses nothing', asy
   await expect(page.getByRole('dialog')).toContainText('You have answered 0 of 3.');
 });
 
+test('a long question has a button that scrolls to its last option', async ({
+  page,
+  server,
+  college,
+}) => {
+  await enterNewTest(page, server, college, { questions: [{ stem: 'A long stem. '.repeat(50) }] });
+  const scrollButton = getButton(page, 'Show the rest of the question');
+  await expect(getOption(page, 'D')).not.toBeInViewport();
+
+  await scrollButton.click();
+
+  await expect(getOption(page, 'D')).toBeInViewport();
+  await expect(scrollButton).toBeHidden();
+});
+
 test('a double tap on Finish does not submit', async ({ page, server, college }) => {
   const { getServerValues } = await enterNewTest(page, server, college, { questions: 1 });
 

@@ -1,12 +1,10 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useScrollOverflow } from '../../hooks/useScrollOverflow';
 import { createStylesHook, shadows, spacing } from '../../theme';
 import { Icon } from '../Icon';
-
-/** Absorbs rounding in measured widths. */
-const EDGE_TOLERANCE = 2;
 
 interface SidewaysScrollerProps {
   style?: StyleProp<ViewStyle>;
@@ -21,29 +19,17 @@ export function SidewaysScroller({
   children,
 }: SidewaysScrollerProps): ReactElement {
   const styles = useStyles();
-  const metrics = useRef({ viewportWidth: Infinity, contentWidth: 0, offset: 0 });
-  const [hasHiddenStart, setHasHiddenStart] = useState(false);
-  const [hasHiddenEnd, setHasHiddenEnd] = useState(false);
-
-  function updateMetrics(changes: Partial<typeof metrics.current>): void {
-    const { viewportWidth, contentWidth, offset } = Object.assign(metrics.current, changes);
-    setHasHiddenStart(offset > EDGE_TOLERANCE);
-    setHasHiddenEnd(contentWidth - viewportWidth - offset > EDGE_TOLERANCE);
-  }
-
+  const { hasHiddenStart, hasHiddenEnd, scrollViewProps } = useScrollOverflow('x');
   return (
     <View style={style}>
       <ScrollView
+        {...scrollViewProps}
         horizontal
         tabIndex={hasHiddenStart || hasHiddenEnd ? 0 : undefined}
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={16}
         contentContainerStyle={[styles.content, contentStyle]}
-        onLayout={event => updateMetrics({ viewportWidth: event.nativeEvent.layout.width })}
-        onContentSizeChange={contentWidth => updateMetrics({ contentWidth })}
-        onScroll={event => updateMetrics({ offset: event.nativeEvent.contentOffset.x })}
       >
         {children}
       </ScrollView>

@@ -1,10 +1,11 @@
 import type { Paper, PaperQuestion } from '@ankpath/core/contract/attempts';
 import { memo, useDeferredValue, type ReactElement } from 'react';
-import { ScrollView, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { Column } from '../../components/Layout';
 import { Prerendered } from '../../components/Prerendered';
 import type { LocalAttempt } from '../../services/attemptSync/localAttempt';
 import { AttemptQuestion } from './AttemptQuestion';
+import { QuestionScroller } from './QuestionScroller';
 import { SwipeArea } from './SwipeArea';
 import { useCurrentPosition } from './usePaperPosition';
 
@@ -21,11 +22,11 @@ const ScrollingQuestion = memo(function ScrollingQuestionContent({
   ...props
 }: QuestionPagerProps & { question: PaperQuestion }): ReactElement {
   return (
-    <ScrollView tabIndex={0} persistentScrollbar contentContainerStyle={contentStyle}>
+    <QuestionScroller contentStyle={contentStyle}>
       <SwipeArea onSwipe={onSwipe}>
         <AttemptQuestion {...props} />
       </SwipeArea>
-    </ScrollView>
+    </QuestionScroller>
   );
 });
 
