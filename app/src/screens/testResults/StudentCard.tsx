@@ -3,7 +3,8 @@ import type { StudentResult } from '@ankpath/core/contract/testResults';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
-import { Column, Row } from '../../components/Layout';
+import { Column } from '../../components/Layout';
+import { StackingCell, StackingRow } from '../../components/StackingRow';
 import { Text } from '../../components/Text';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatNumber } from '../../utils/formatNumber';
@@ -19,7 +20,6 @@ interface StudentCardProps {
 export function StudentCard({ student, sections }: StudentCardProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  const Layout = isLargeText ? Column : Row;
   const { name, collegeId, campusName, status, startedAt, marks } = student;
   const subjectScores = marks && sections.length > 1 ? marks.subjectScores : [];
   const details = joinDetails(
@@ -31,13 +31,13 @@ export function StudentCard({ student, sections }: StudentCardProps): ReactEleme
   );
   return (
     <Card accessibilityLabel={name}>
-      <Layout>
-        <Column gap="none" grow={!isLargeText}>
+      <StackingRow>
+        <StackingCell gap="none">
           <Text variant="label">{name}</Text>
           <Text variant="caption" color="textMuted">
             {joinDetails(collegeId, campusName)}
           </Text>
-        </Column>
+        </StackingCell>
         {marks && (
           <Column gap="none" align={isLargeText ? 'flex-start' : 'flex-end'}>
             <Text variant="heading">{formatNumber(marks.score)}</Text>
@@ -48,7 +48,7 @@ export function StudentCard({ student, sections }: StudentCardProps): ReactEleme
             )}
           </Column>
         )}
-      </Layout>
+      </StackingRow>
       {details !== '' && (
         <Text variant="caption" color="textMuted">
           {details}

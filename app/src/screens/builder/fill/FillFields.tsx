@@ -12,8 +12,7 @@ import {
   FormSelectField,
   FormTextField,
 } from '../../../components/FormFields';
-import { Column, Row } from '../../../components/Layout';
-import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { StackingCell, StackingRow } from '../../../components/StackingRow';
 import { toSyllabusOptions } from '../../../utils/syllabus';
 import { getModeOptions } from '../../questions/questionOptions';
 import { getFillSections, type FillValues } from './fillForm';
@@ -27,8 +26,6 @@ interface FillFieldsProps {
 
 export function FillFields({ form, subjects }: FillFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
-  const FieldGroup = isLargeText ? Column : Row;
   const { control } = form;
   const values = form.watch();
   const mixTotal = DIFFICULTY_BANDS.reduce(
@@ -52,18 +49,18 @@ export function FillFields({ form, subjects }: FillFieldsProps): ReactElement {
             label={t('questions.fields.subject')}
             options={toSyllabusOptions(subjects)}
           />
-          <FieldGroup align="stretch">
+          <StackingRow align="stretch">
             {QUESTION_TYPES.map(type => (
-              <FormTextField
-                key={type}
-                grow={!isLargeText}
-                control={control}
-                name={`counts.${type}`}
-                inputMode="numeric"
-                label={t(`builder.fill.types.${type}`)}
-              />
+              <StackingCell key={type}>
+                <FormTextField
+                  control={control}
+                  name={`counts.${type}`}
+                  inputMode="numeric"
+                  label={t(`builder.fill.types.${type}`)}
+                />
+              </StackingCell>
             ))}
-          </FieldGroup>
+          </StackingRow>
         </>
       )}
       {getFillSections(values, subjects).map(({ subject, chapters }) => (
@@ -81,18 +78,18 @@ export function FillFields({ form, subjects }: FillFieldsProps): ReactElement {
         hint={t('builder.fill.mixHint')}
         error={mixTotal === 100 ? undefined : t('builder.fill.mixTotal', { total: mixTotal })}
       >
-        <FieldGroup align="stretch">
+        <StackingRow align="stretch">
           {DIFFICULTY_BANDS.map(band => (
-            <FormTextField
-              key={band}
-              grow={!isLargeText}
-              control={control}
-              name={`difficultyMix.${band}`}
-              inputMode="numeric"
-              label={t(`builder.fill.bands.${band}`)}
-            />
+            <StackingCell key={band}>
+              <FormTextField
+                control={control}
+                name={`difficultyMix.${band}`}
+                inputMode="numeric"
+                label={t(`builder.fill.bands.${band}`)}
+              />
+            </StackingCell>
           ))}
-        </FieldGroup>
+        </StackingRow>
       </Field>
       <FormMultiSelectField
         control={control}

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { CheckboxRow } from '../../../components/CheckboxRow';
-import { Column, Row } from '../../../components/Layout';
+import { StackingCell, StackingRow } from '../../../components/StackingRow';
 import { useUpdateTask } from '../../../hooks/queries/usePlans';
-import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { formatMinutes, getToday } from '../../../utils/formatTime';
 import { joinDetails } from '../../../utils/joinDetails';
 import { usePractiseTopic } from '../../practice/usePractiseTopic';
@@ -18,8 +17,6 @@ export function TaskRow({ task }: { task: PlanTask }): ReactElement {
   const navigation = useNavigation();
   const practiseTopic = usePractiseTopic();
   const updateTask = useUpdateTask();
-  const isLargeText = useIsLargeText();
-  const Layout = isLargeText ? Column : Row;
   const isOverdue = !task.done && task.dueDate < getToday();
   const actionLabel = t(`study.plans.actions.${activity}`);
 
@@ -32,8 +29,8 @@ export function TaskRow({ task }: { task: PlanTask }): ReactElement {
   }
 
   return (
-    <Layout>
-      <Column grow={!isLargeText}>
+    <StackingRow>
+      <StackingCell>
         <CheckboxRow
           label={task.text}
           description={joinDetails(
@@ -44,7 +41,7 @@ export function TaskRow({ task }: { task: PlanTask }): ReactElement {
           value={task.done}
           onChange={done => updateTask.mutate({ id, done })}
         />
-      </Column>
+      </StackingCell>
       <Button
         variant="outline"
         compact
@@ -53,7 +50,7 @@ export function TaskRow({ task }: { task: PlanTask }): ReactElement {
         onPress={openTask}
         style={styles.action}
       />
-    </Layout>
+    </StackingRow>
   );
 }
 
