@@ -2,12 +2,12 @@ import { TEST_SCOPES } from '@ankpath/core/contract/tests';
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FieldQueryState } from '../../components/FieldQueryState';
 import {
   FormChoiceField,
   FormMultiSelectField,
   FormSelectField,
 } from '../../components/FormFields';
+import { InlineQueryState } from '../../components/InlineQueryState';
 import { useBatches } from '../../hooks/queries/useCampuses';
 import { useSeriesList } from '../../hooks/queries/useSeries';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
@@ -20,7 +20,7 @@ interface FieldsProps {
 function BatchesField({ control }: FieldsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <FieldQueryState label={t('builder.fields.batches')} query={useBatches()}>
+    <InlineQueryState label={t('builder.fields.batches')} query={useBatches()}>
       {batches => (
         <FormMultiSelectField
           control={control}
@@ -34,14 +34,14 @@ function BatchesField({ control }: FieldsProps): ReactElement {
           }))}
         />
       )}
-    </FieldQueryState>
+    </InlineQueryState>
   );
 }
 
 function SeriesField({ control }: FieldsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <FieldQueryState label={t('series.title')} query={useSeriesList()}>
+    <InlineQueryState label={t('series.title')} query={useSeriesList()}>
       {seriesList => (
         <FormSelectField
           control={control}
@@ -57,7 +57,7 @@ function SeriesField({ control }: FieldsProps): ReactElement {
           ]}
         />
       )}
-    </FieldQueryState>
+    </InlineQueryState>
   );
 }
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { FieldQueryState } from '../../components/FieldQueryState';
+import { InlineQueryState } from '../../components/InlineQueryState';
 import { Notice } from '../../components/Notice';
 import { useSelectedQuestions } from '../../hooks/queries/usePapers';
 import { usePublishTest } from '../../hooks/queries/useStaffTests';
@@ -41,9 +41,9 @@ export function PublishDialog({ test, onPublished, onCancel }: PublishDialogProp
       {windowMin < test.durationMin && (
         <Notice tone="caution" message={t('builder.publish.shortWindow', { windowMin })} />
       )}
-      <FieldQueryState label={t('builder.publish.questionCheck')} query={questions}>
+      <InlineQueryState label={t('builder.publish.questionCheck')} query={questions}>
         {items => <PaperWarnings questions={items} />}
-      </FieldQueryState>
+      </InlineQueryState>
     </ConfirmDialog>
   );
 }

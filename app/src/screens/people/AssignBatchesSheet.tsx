@@ -6,7 +6,7 @@ import {
 } from '@ankpath/core/contract/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FieldQueryState } from '../../components/FieldQueryState';
+import { InlineQueryState } from '../../components/InlineQueryState';
 import { FormChoiceField, FormMultiSelectField } from '../../components/FormFields';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
@@ -75,9 +75,9 @@ export function AssignBatchesSheet({
       footer={campusId && <SubmitButton form={form} disabled={!campuses.data} />}
     >
       {campusId ? (
-        <FieldQueryState label={t('people.fields.batches')} query={campuses}>
+        <InlineQueryState label={t('people.fields.batches')} query={campuses}>
           {() => fields}
-        </FieldQueryState>
+        </InlineQueryState>
       ) : (
         <Notice tone="caution" message={t('people.assign.oneCampus')} />
       )}

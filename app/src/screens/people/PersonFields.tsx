@@ -4,7 +4,7 @@ import { Controller, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
-import { FieldQueryState } from '../../components/FieldQueryState';
+import { InlineQueryState } from '../../components/InlineQueryState';
 import {
   FormChoiceField,
   FormMultiSelectField,
@@ -121,9 +121,9 @@ export function PersonFields({ form }: { form: UseFormReturn<UserInput> }): Reac
           autoCorrect={false}
         />
       </Card>
-      <FieldQueryState label={t('people.campuses.title')} query={campuses}>
+      <InlineQueryState label={t('people.campuses.title')} query={campuses}>
         {() => assignmentFields}
-      </FieldQueryState>
+      </InlineQueryState>
     </>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
-import { FieldQueryState } from '../../components/FieldQueryState';
+import { InlineQueryState } from '../../components/InlineQueryState';
 import { Column, Divider, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Page } from '../../components/Page';
@@ -74,9 +74,9 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
         )}
       </Card>
       <SignOutButton />
-      <FieldQueryState label={t('profile.deletion.title')} query={deletionRequest}>
+      <InlineQueryState label={t('profile.deletion.title')} query={deletionRequest}>
         {request => <DeletionCard request={request} />}
-      </FieldQueryState>
+      </InlineQueryState>
     </Page>
   );
 }

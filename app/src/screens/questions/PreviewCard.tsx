@@ -4,8 +4,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
-import { QueryState } from '../../components/QueryState';
-import { Spinner } from '../../components/Spinner';
+import { InlineQueryState } from '../../components/InlineQueryState';
 import { Text } from '../../components/Text';
 
 interface PreviewCardProps {
@@ -17,7 +16,7 @@ export function PreviewCard({ query, children }: PreviewCardProps): ReactElement
   const { t } = useTranslation();
   return (
     <Card title={t('questions.editor.preview')} accessibilityLabel={t('questions.editor.preview')}>
-      <QueryState query={query} skeleton={<Spinner />}>
+      <InlineQueryState query={query}>
         {preview =>
           preview.documents.stem.length > 0 || preview.documents.solution.length > 0 ? (
             children(preview)
@@ -25,7 +24,7 @@ export function PreviewCard({ query, children }: PreviewCardProps): ReactElement
             <Text color="textMuted">{t('questions.editor.previewEmpty')}</Text>
           )
         }
-      </QueryState>
+      </InlineQueryState>
     </Card>
   );
 }

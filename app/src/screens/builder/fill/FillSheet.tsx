@@ -2,8 +2,7 @@ import type { FillReply, PaperSelection } from '@ankpath/core/contract/papers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '../../../components/FormSheet';
-import { QueryState } from '../../../components/QueryState';
-import { Spinner } from '../../../components/Spinner';
+import { InlineQueryState } from '../../../components/InlineQueryState';
 import { useFillPaper } from '../../../hooks/queries/usePapers';
 import { useSyllabus } from '../../../hooks/queries/useSyllabus';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
@@ -44,9 +43,9 @@ export function FillSheet({
       form={form}
       onClose={onClose}
     >
-      <QueryState query={syllabus} skeleton={<Spinner />}>
+      <InlineQueryState query={syllabus}>
         {({ subjects }) => <FillFields form={form} subjects={subjects} />}
-      </QueryState>
+      </InlineQueryState>
     </FormSheet>
   );
 }

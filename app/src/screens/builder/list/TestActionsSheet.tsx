@@ -7,12 +7,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmActions } from '../../../components/ConfirmActions';
 import { ErrorText } from '../../../components/ErrorText';
+import { InlineQueryState } from '../../../components/InlineQueryState';
 import { Column } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
-import { QueryState } from '../../../components/QueryState';
 import { Sheet } from '../../../components/Sheet';
-import { Spinner } from '../../../components/Spinner';
 import { Text } from '../../../components/Text';
 import { useCopyTest, useDeleteTest, useStaffTest } from '../../../hooks/queries/useStaffTests';
 import { useClockValue } from '../../../hooks/useClockValue';
@@ -104,7 +103,7 @@ export function TestActionsSheet({ testId, title, onClose }: TestActionsSheetPro
   const { t } = useTranslation();
   return (
     <Sheet visible title={title} onClose={onClose}>
-      <QueryState query={useStaffTest(testId)} skeleton={<Spinner />}>
+      <InlineQueryState query={useStaffTest(testId)}>
         {test =>
           test.canReadPaper ? (
             <TestActions test={test} onClose={onClose} />
@@ -112,7 +111,7 @@ export function TestActionsSheet({ testId, title, onClose }: TestActionsSheetPro
             <Notice message={t('builder.list.hiddenPaper')} />
           )
         }
-      </QueryState>
+      </InlineQueryState>
     </Sheet>
   );
 }

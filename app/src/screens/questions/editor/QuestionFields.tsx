@@ -5,8 +5,8 @@ import { Controller, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AnswerKeyField } from '../../../components/AnswerKeyField';
 import { ChoiceField } from '../../../components/ChoiceField';
-import { FieldQueryState } from '../../../components/FieldQueryState';
 import { FormChoiceField, FormSwitchRow } from '../../../components/FormFields';
+import { InlineQueryState } from '../../../components/InlineQueryState';
 import { Column, Divider } from '../../../components/Layout';
 import { SyllabusPicker } from '../../../components/SyllabusPicker';
 import { useSyllabus } from '../../../hooks/queries/useSyllabus';
@@ -64,7 +64,7 @@ export function QuestionFields(props: EditorFieldProps): ReactElement {
         hint={t('questions.editor.solutionHint')}
       />
       <Divider />
-      <FieldQueryState label={t('questions.fields.topic')} query={syllabus}>
+      <InlineQueryState label={t('questions.fields.topic')} query={syllabus}>
         {({ subjects }) => (
           <Controller
             control={control}
@@ -81,7 +81,7 @@ export function QuestionFields(props: EditorFieldProps): ReactElement {
             )}
           />
         )}
-      </FieldQueryState>
+      </InlineQueryState>
       <FormChoiceField
         control={control}
         name="difficulty"

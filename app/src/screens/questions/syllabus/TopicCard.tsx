@@ -4,10 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { InlineQueryState } from '../../../components/InlineQueryState';
 import { Row } from '../../../components/Layout';
-import { QueryState } from '../../../components/QueryState';
 import { RichText } from '../../../components/RichText';
-import { Spinner } from '../../../components/Spinner';
 import { Text } from '../../../components/Text';
 import { useRemedy } from '../../../hooks/queries/useSyllabus';
 import { TopicSheet } from './TopicSheet';
@@ -25,7 +24,7 @@ export function TopicCard({ chapterId, topic, canRename }: TopicCardProps): Reac
   const [isRenaming, setIsRenaming] = useState(false);
   return (
     <Card title={topic.name} accessibilityLabel={topic.name}>
-      <QueryState query={remedy} skeleton={<Spinner />}>
+      <InlineQueryState query={remedy}>
         {({ document, glyphs }) =>
           document.length > 0 ? (
             <Card variant="highlight" title={t('questions.syllabus.remedy')}>
@@ -35,7 +34,7 @@ export function TopicCard({ chapterId, topic, canRename }: TopicCardProps): Reac
             <Text color="textMuted">{t('questions.syllabus.noRemedy')}</Text>
           )
         }
-      </QueryState>
+      </InlineQueryState>
       <Row wrap>
         <Button
           variant="outline"

@@ -5,31 +5,28 @@ import { Field } from '../Field';
 import { Notice } from '../Notice';
 import { Spinner } from '../Spinner';
 
-interface FieldQueryStateProps<Data> {
-  /** Names the part that is loading or has failed. */
-  label: string;
+interface InlineQueryStateProps<Data> {
+  /** Names the part that is loading or has failed, unless its card or sheet does. */
+  label?: string;
   query: { data: Data | undefined; error: unknown; refetch: () => unknown };
   children: (data: Data) => ReactNode;
 }
 
 /** A compact QueryState, for one part of a screen whose other parts stay usable. */
-export function FieldQueryState<Data>({
+export function InlineQueryState<Data>({
   label,
   query: { data, error, refetch },
   children,
-}: FieldQueryStateProps<Data>): ReactNode {
+}: InlineQueryStateProps<Data>): ReactNode {
   const { t } = useTranslation();
   if (data !== undefined) {
     return children(data);
   }
   const action = { label: t('common.retry'), onPress: refetch };
-  return (
-    <Field label={label}>
-      {error ? (
-        <Notice tone="wrong" message={getErrorMessage(error)} action={action} />
-      ) : (
-        <Spinner />
-      )}
-    </Field>
+  const status = error ? (
+    <Notice tone="wrong" message={getErrorMessage(error)} action={action} />
+  ) : (
+    <Spinner />
   );
+  return label === undefined ? status : <Field label={label}>{status}</Field>;
 }

@@ -1,13 +1,13 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { ApiError } from '../../services/api/apiError';
-import { FieldQueryState } from '.';
+import { InlineQueryState } from '.';
 
 function renderFailedField() {
   const query = { data: undefined, error: new ApiError('offline'), refetch: jest.fn() };
   render(
-    <FieldQueryState label="Batches" query={query}>
+    <InlineQueryState label="Batches" query={query}>
       {() => null}
-    </FieldQueryState>,
+    </InlineQueryState>,
   );
   return query;
 }
