@@ -3,11 +3,12 @@ import type { TopicStat } from '@ankpath/core/contract/stats';
 import type { Actor } from '@ankpath/core/rules/access';
 import { groupBy } from '@ankpath/core/rules/collections';
 import { RATING_TEST_COUNT } from '@ankpath/core/rules/rating';
-import { computeMastery, sumAnswerCounts } from '@ankpath/core/rules/topics';
+import { computeMastery, listDangerTopics, sumAnswerCounts } from '@ankpath/core/rules/topics';
 import type { ServerContext } from '../context';
-import { getRating } from '../stats/rating';
+import { refreshStudentAttempts } from '../scoring/scoreDueAttempts';
+import { readCurrentRating } from '../stats/rating';
 import { readTestPercents } from '../stats/ratingRecords';
-import { getTopicStats } from '../stats/topicStats';
+import { loadSummarizedTopics, toTopicStat } from '../stats/topicStats';
 
 // These figures go to the model. They are built from named fields, so no ID or person's name can
 // slip in. Test titles are left out for the same reason: staff may put a name in one.
@@ -44,10 +45,11 @@ export async function getStudyFigures(
   context: ServerContext,
   student: Actor,
 ): Promise<StudyFigures> {
-  // First, because it refreshes the attempts that the other two read.
-  const { items, danger } = await getTopicStats(context, student.id);
+  await refreshStudentAttempts(context, student.id);
+  const summarizedTopics = await loadSummarizedTopics(context, student.id);
+  const topicStats = summarizedTopics.map(topic => toTopicStat(student.id, topic));
   const [rating, tests] = await Promise.all([
-    getRating(context, student.id),
+    readCurrentRating(context.db, student.id, summarizedTopics, context.clock.now()),
     readTestPercents(context.db, student.id),
   ]);
   return {
@@ -55,10 +57,10 @@ export async function getStudyFigures(
     studyRating: rating.rating,
     planTasksDonePercent: Math.round(rating.planPercent),
     recentTestPercents: tests.slice(-RATING_TEST_COUNT).map(test => Math.round(test.percent)),
-    subjects: [...groupBy(items, topic => topic.subjectName)].map(([name, topics]) => ({
+    subjects: [...groupBy(topicStats, topic => topic.subjectName)].map(([name, topics]) => ({
       name,
       masteryPercent: computeMasteryPercent(topics),
     })),
-    weakTopics: danger.slice(0, MAX_WEAK_TOPIC_COUNT).map(toTopicFigure),
+    weakTopics: listDangerTopics(topicStats).slice(0, MAX_WEAK_TOPIC_COUNT).map(toTopicFigure),
   };
 }
