@@ -1,7 +1,6 @@
 import { Platform, type TextStyle } from 'react-native';
 
 export const spacing = { xs: 4, sm: 8, gap: 12, md: 16, lg: 24, xl: 32 } as const;
-export type SpacingName = keyof typeof spacing;
 
 export const radii = { button: 8, tile: 12, card: 16, sheet: 24, pill: 999 } as const;
 

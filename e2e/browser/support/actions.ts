@@ -9,8 +9,8 @@ export function getScreenUrl(name: string, params?: object): string {
 }
 
 /** Reloads the app at the route `name`, with the tabs beneath it. */
-export async function openScreen(page: Page, name: string, params?: object): Promise<void> {
-  await page.goto(getScreenUrl(name, params));
+export async function openScreen(page: Page, name: string): Promise<void> {
+  await page.goto(getScreenUrl(name));
 }
 
 /** Like `getByText`, but ignores the screens that stay mounted beneath the current one. */

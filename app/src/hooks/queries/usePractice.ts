@@ -22,7 +22,7 @@ import {
 import { api } from '../../services/api';
 import { submitPracticeAnswer } from '../../store/practiceAnswerQueue';
 
-export const practiceKeys = {
+const practiceKeys = {
   availability: ['practice', 'availability'] as const,
   mistakes: ['practice', 'mistakes'] as const,
   session: (screenKey: string) => ['practice', 'session', screenKey] as const,
