@@ -14,7 +14,7 @@ import {
 } from '@ankpath/core/contract/questions';
 import type { Test } from '@ankpath/core/contract/tests';
 import type { Actor } from '@ankpath/core/rules/access';
-import { addDays, getIndiaDayStart, toIndiaDate } from '@ankpath/core/rules/time';
+import { getRelativeDayStart } from '@ankpath/core/rules/time';
 import { createChapter, createTopic } from '@ankpath/server/syllabus/editSyllabus';
 import { generateSuffix, type TestCollege } from './accounts';
 import type { ApiClient } from './apiClient';
@@ -144,7 +144,7 @@ export function repeatResult(isCorrect: boolean, count: number): boolean[] {
 
 /** Sets the clock to midnight in India, `dayCount` days after the current day began. */
 export function advanceToDayStart(server: TestServer, dayCount: number): void {
-  server.clock.setTime(getIndiaDayStart(addDays(toIndiaDate(server.clock.now()), dayCount)));
+  server.clock.setTime(getRelativeDayStart(server.clock.now(), dayCount));
 }
 
 /** Publishes the topic's questions as a test, by default at +4/-1 with solutions after the close. */

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useHardwareKeys } from '../../hooks/useHardwareKeys';
 import { spacing } from '../../theme';
+import { joinDetails } from '../../utils/joinDetails';
 import { toggleIndex } from '../../utils/toggleIndex';
 import { getChosenIndexes, getCorrectIndexes } from './feedback';
 import { Option } from './Option';
@@ -70,7 +71,7 @@ export function Options({
       !onChange && chosenIndexes.includes(index) && t('questions.view.yourAnswer'),
       correctIndexes.includes(index) && t('questions.view.correct'),
     ];
-    return labels.filter(Boolean).join(' · ');
+    return joinDetails(...labels);
   }
 
   return (

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatMarkingScheme } from '../../utils/formatNumber';
 import { formatMinutes, formatWindow } from '../../utils/formatTime';
+import { joinDetails } from '../../utils/joinDetails';
 import { IconText } from '../IconText';
 
 /** Two lines: a test's window, then its duration, length and marking. */
@@ -18,7 +19,7 @@ export function TestSchedule({ test }: { test: TestSummary }): ReactElement {
   return (
     <>
       <IconText icon={Calendar}>{formatWindow(test.startAt, test.endAt)}</IconText>
-      <IconText icon={Clock}>{facts.join(' · ')}</IconText>
+      <IconText icon={Clock}>{joinDetails(...facts)}</IconText>
     </>
   );
 }

@@ -6,7 +6,7 @@ import {
 } from '@ankpath/core/contract/tests';
 import { subtractMarks } from '@ankpath/core/rules/marks';
 import type { PaperPattern } from '@ankpath/core/rules/patterns';
-import { addDays, getIndiaDayStart, HOUR_MS, toIndiaDate } from '@ankpath/core/rules/time';
+import { getRelativeDayStart, HOUR_MS } from '@ankpath/core/rules/time';
 import type { NumberSchema } from 'joi';
 import type { UseFormReturn } from 'react-hook-form';
 
@@ -33,7 +33,7 @@ export function createFormValues(
   seriesId: string | null,
   now: Date,
 ): TestFormValues {
-  const tomorrowMs = getIndiaDayStart(addDays(toIndiaDate(now), 1)).getTime();
+  const tomorrowMs = getRelativeDayStart(now, 1).getTime();
   return {
     title: '',
     scope,

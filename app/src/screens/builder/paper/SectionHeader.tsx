@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
+import { joinDetails } from '../../../utils/joinDetails';
 
 interface SectionHeaderProps {
   subjectName: string;
@@ -31,7 +32,7 @@ export function SectionHeader({
           {subjectName}
         </Text>
         <Text variant="caption" color="textMuted">
-          {typeCounts.join(' · ')}
+          {joinDetails(...typeCounts)}
         </Text>
       </Column>
       {onMoveFirst && (
